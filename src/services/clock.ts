@@ -1,0 +1,11 @@
+export type Clock = {
+  /** Milliseconds since the Unix epoch. */
+  getNowMs(): number;
+  /** Local time minus UTC, at this moment: 60 in Paris in winter. */
+  getUtcOffsetMinutes(): number;
+};
+
+export const systemClock: Clock = {
+  getNowMs: () => Date.now(),
+  getUtcOffsetMinutes: () => -new Date().getTimezoneOffset(),
+};

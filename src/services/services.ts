@@ -1,0 +1,20 @@
+import type { Billing } from "./billing";
+import type { Clock } from "./clock";
+import type { KeepAwake } from "./keepAwake";
+import type { KeyValueStore } from "./keyValueStore";
+import type { NetworkStatus } from "./networkStatus";
+import type { Speech } from "./speech";
+import type { SqlConnection } from "./sqlConnection";
+
+/** Everything outside the app's own code. The entry point passes it to `App`. */
+export type Services = {
+  /** Base URL of the API, without a trailing slash. */
+  apiUrl: string;
+  billing: Billing;
+  clock: Clock;
+  keepAwake: KeepAwake;
+  keyValueStore: KeyValueStore;
+  networkStatus: NetworkStatus;
+  speech: Speech;
+  openSqlConnection(): Promise<SqlConnection>;
+};

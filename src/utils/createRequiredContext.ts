@@ -1,0 +1,18 @@
+import { type Context, createContext, use } from "react";
+
+/** Returns a context and a hook that throws when the context has no provider. */
+export function createRequiredContext<Value>(
+  contextName: string,
+): [Context<Value | null>, () => Value] {
+  const context = createContext<Value | null>(null);
+
+  function useRequiredValue(): Value {
+    const value = use(context);
+    if (value === null) {
+      throw new Error(`${contextName} has no provider above this component`);
+    }
+    return value;
+  }
+
+  return [context, useRequiredValue];
+}
