@@ -1,0 +1,2 @@
+class AlignmentError(Exception):
+    """The transcript cannot be aligned with the audio. The message states the reason."""
