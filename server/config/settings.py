@@ -1,0 +1,135 @@
+"""Settings for every process, read from the environment. See docs/operations.md."""
+
+from pathlib import Path
+from typing import Any
+
+import environ
+from django.core.management.utils import get_random_secret_key
+from sqlalchemy import make_url
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+DEFAULT_DATABASE_URL = "postgres://127.0.0.1:5432/earshot"
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+MEDIA_CACHE_CONTROL = "public, max-age=31536000, immutable"
+
+DEBUG = env.bool("DJANGO_DEBUG", default=False)
+# Commands and workers sign nothing. The API process requires a key: see api_settings.py.
+SECRET_KEY = env.str("DJANGO_SECRET_KEY", default=get_random_secret_key())
+ALLOWED_HOSTS = env.list("DJANGO_ALLOWED_HOSTS", default=["127.0.0.1", "localhost"])
+
+INSTALLED_APPS = [
+    "django.contrib.postgres",
+    "corsheaders",
+    "rest_framework",
+    "drf_spectacular",
+    "django_celery_results",
+    "channels",
+    "earshot.clips",
+    "earshot.lexicon",
+    "earshot.lessons",
+    "earshot.guides",
+    "earshot.ingest",
+    "earshot.websocket",
+]
+
+MIDDLEWARE = [
+    "corsheaders.middleware.CorsMiddleware",
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "django.middleware.gzip.GZipMiddleware",
+    "django.middleware.http.ConditionalGetMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+USE_I18N = False
+TIME_ZONE = "UTC"
+
+# Database
+
+DATABASE_URL = env.str("DATABASE_URL", default=DEFAULT_DATABASE_URL)
+DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url_config(DATABASE_URL)}
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault(
+    "connect_timeout", DATABASE_CONNECT_TIMEOUT_SECONDS
+)
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# Media
+
+MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))).resolve()
+MEDIA_URL = "/media/"
+S3_BUCKET = env.str("S3_BUCKET", default="")
+
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "django.core.files.storage.FileSystemStorage",
+        "OPTIONS": {"allow_overwrite": True},
+    }
+}
+if S3_BUCKET:
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": S3_BUCKET,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            "region_name": env.str("S3_REGION", default=None),
+            "access_key": env.str("S3_ACCESS_KEY_ID"),
+            "secret_key": env.str("S3_SECRET_ACCESS_KEY"),
+            "custom_domain": env.str("S3_PUBLIC_DOMAIN", default=None),
+            # Signed URLs expire and differ per response, which defeats every cache.
+            "querystring_auth": False,
+            "object_parameters": {"CacheControl": MEDIA_CACHE_CONTROL},
+        },
+    }
+
+# API
+
+CORS_ALLOW_ALL_ORIGINS = True
+CORS_ALLOW_METHODS = ["GET", "HEAD", "OPTIONS"]
+# The API has no cookies and no unsafe methods, so there is no request to forge.
+SILENCED_SYSTEM_CHECKS = ["security.W003"]
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [],
+    "DEFAULT_PERMISSION_CLASSES": [],
+    "DEFAULT_PARSER_CLASSES": [],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "earshot.api.schema.ErrorAwareAutoSchema",
+    "EXCEPTION_HANDLER": "earshot.api.errors.handle_exception",
+    "UNAUTHENTICATED_USER": None,
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Earshot API",
+    "DESCRIPTION": "Read-only content: clips, pronunciations, stories, audiobooks and guides.",
+    "VERSION": "1.0.0",
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_SUFFIX": "",
+}
+
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+
+# Workers
+
+CELERY_BROKER_URL = "sqla+" + (
+    make_url(DATABASE_URL)
+    .set(drivername="postgresql+psycopg")
+    .render_as_string(hide_password=False)
+)
+CELERY_BROKER_TRANSPORT_OPTIONS = {"pool_pre_ping": True}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_RESULT_BACKEND = "django-db"
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# The SQLAlchemy transport has no broadcast, which remote control needs.
+CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+}

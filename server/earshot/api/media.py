@@ -1,0 +1,34 @@
+"""Media files by URL."""
+
+from django.conf import settings
+from django.core.files.storage import default_storage
+from rest_framework.request import Request
+from starlette.middleware.cors import CORSMiddleware
+from starlette.responses import Response
+from starlette.staticfiles import StaticFiles
+from starlette.types import ASGIApp, Scope
+
+
+def build_media_url(request: Request, storage_name: str) -> str:
+    """Return the absolute URL of a file in the default storage, on disk or on S3."""
+    return request.build_absolute_uri(default_storage.url(storage_name))
+
+
+class ImmutableFiles(StaticFiles):
+    """Files whose names change with their content, so that clients may cache them forever."""
+
+    async def get_response(self, path: str, scope: Scope) -> Response:
+        response = await super().get_response(path, scope)
+        response.headers["Cache-Control"] = settings.MEDIA_CACHE_CONTROL
+        return response
+
+
+def create_media_application() -> ASGIApp:
+    """Serve MEDIA_ROOT with Range support, which iOS requires and Django's static view lacks."""
+    settings.MEDIA_ROOT.mkdir(parents=True, exist_ok=True)
+    return CORSMiddleware(
+        ImmutableFiles(directory=settings.MEDIA_ROOT),
+        allow_origins=["*"],
+        allow_headers=["Range"],
+        expose_headers=["Content-Length", "Content-Range"],
+    )
