@@ -1,0 +1,1 @@
+"""Phonemes, their articulation, grapheme-to-phoneme rules and syllables. No Django."""

@@ -1,0 +1,61 @@
+"""Rule-based grapheme-to-phoneme conversion with the system's espeak-ng library."""
+
+import re
+import threading
+import unicodedata
+from collections.abc import Iterable
+from functools import cache
+
+from phonemizer.backend.espeak.wrapper import EspeakWrapper
+
+from earshot.phonetics.corrections import correct_phonemes
+from earshot.phonetics.ipa import Phonemes, decode_phonemes, encode_phonemes, parse_variety_ipa
+from earshot.phonetics.symbols import Variety, get_variety
+from earshot.text import Accent, Language
+
+MAX_WORD_LENGTH = 80
+
+ESPEAK_VOICES = {
+    Variety.ENGLISH_US: "en-us",
+    Variety.ENGLISH_UK: "en-gb-x-rp",
+    Variety.SPANISH: "es",
+    Variety.FRENCH: "fr-fr",
+    Variety.GERMAN: "de",
+}
+
+# espeak-ng spells out other scripts and names emoji, which is not a pronunciation.
+_UNSPOKEN_CHARACTERS = re.compile(r"[^0-9A-Za-zÀ-ÖØ-öø-ɏ'.,:/+#&%@$€£°ºª-]+")
+_LANGUAGE_SWITCH = re.compile(r"\([a-z-]+\)")
+
+# espeak-ng keeps its state in C globals, and ctypes releases the GIL during a call.
+_espeak_lock = threading.Lock()
+
+
+@cache
+def _load_espeak(variety: Variety) -> EspeakWrapper:
+    espeak = EspeakWrapper()
+    espeak.set_voice(ESPEAK_VOICES[variety])
+    return espeak
+
+
+def phonemize_word(word: str, variety: Variety) -> Phonemes:
+    """Return the phonemes of `word`, or an empty tuple if it has nothing to pronounce."""
+    composed = unicodedata.normalize("NFC", word[:MAX_WORD_LENGTH]).replace("’", "'")
+    spoken_text = _UNSPOKEN_CHARACTERS.sub(" ", composed).strip()
+    with _espeak_lock:
+        espeak_ipa = _load_espeak(variety).text_to_phonemes(spoken_text)
+    phonemes = parse_variety_ipa(_LANGUAGE_SWITCH.sub("", espeak_ipa), variety, is_strict=False)
+    return decode_phonemes(correct_phonemes(encode_phonemes(phonemes), spoken_text, variety))
+
+
+def phonemize_words(
+    words: Iterable[str], language: Language, accent: Accent = Accent.NONE
+) -> list[Phonemes]:
+    """Return the phonemes of each of `words`, in order. Safe to call from several threads.
+
+    Each word is converted in isolation; digits and symbols are expanded to their spoken form.
+    """
+    variety = get_variety(language, accent)
+    word_list = list(words)
+    phonemes_by_word = {word: phonemize_word(word, variety) for word in set(word_list)}
+    return [phonemes_by_word[word] for word in word_list]
