@@ -2,5 +2,4 @@ import { createRequiredContext } from "@/utils/createRequiredContext";
 
 import type { Services } from "./services";
 
-export const [ServicesContext, useServices] =
-  createRequiredContext<Services>("ServicesContext");
+export const [ServicesContext, useServices] = createRequiredContext<Services>("ServicesContext");

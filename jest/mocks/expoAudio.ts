@@ -1,0 +1,72 @@
+import { useEffect, useMemo } from "react";
+
+import { MockSharedObject } from "./MockSharedObject";
+
+/** Every player that the current test has created, in creation order. */
+export const audioPlayers = [];
+
+beforeEach(() => {
+  audioPlayers.length = 0;
+});
+
+/** Stays unloaded until the test calls `updateStatus({ isLoaded: true })`. */
+class MockAudioPlayer extends MockSharedObject {
+  isLoaded = false;
+  playing = false;
+  currentTime = 0;
+  duration = 0;
+  playbackRate = 1;
+  setActiveForLockScreen = jest.fn();
+  clearLockScreenControls = jest.fn();
+
+  constructor(source) {
+    super();
+    this.source = source;
+  }
+
+  get currentStatus() {
+    const { isLoaded, playing, currentTime, duration, playbackRate } = this;
+    return { isLoaded, playing, currentTime, duration, playbackRate, didJustFinish: false };
+  }
+
+  play() {
+    this.updateStatus({ playing: true });
+  }
+
+  pause() {
+    this.updateStatus({ playing: false });
+  }
+
+  async seekTo(seconds) {
+    this.currentTime = seconds;
+  }
+
+  setPlaybackRate(playbackRate) {
+    this.playbackRate = playbackRate;
+  }
+
+  remove() {
+    this.release();
+  }
+
+  updateStatus(status) {
+    Object.assign(this, status);
+    this.emit("playbackStatusUpdate", { ...this.currentStatus, ...status });
+  }
+}
+
+export function createAudioPlayer(source) {
+  const player = new MockAudioPlayer(source);
+  audioPlayers.push(player);
+  return player;
+}
+
+export function useAudioPlayer(source) {
+  const sourceKey = JSON.stringify(source);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- expo-audio compares sources by value.
+  const player = useMemo(() => createAudioPlayer(source), [sourceKey]);
+  useEffect(() => () => player.release(), [player]);
+  return player;
+}
+
+export const setAudioModeAsync = jest.fn(async () => {});

@@ -1,0 +1,19 @@
+// Mocks of native modules, which do not exist in Node. Everything else runs unmocked.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-audio", () => jest.requireActual("./mocks/expoAudio"));
+jest.mock("expo-video", () => jest.requireActual("./mocks/expoVideo"));
+
+// FlashList renders no rows until it has measured a non-zero layout.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
+}));
