@@ -1,0 +1,8 @@
+import { useServices } from "@/services/ServicesContext";
+
+import { createApiClient, type ApiClient } from "./apiClient";
+
+export function useApiClient(): ApiClient {
+  const { apiUrl } = useServices();
+  return createApiClient(apiUrl);
+}
