@@ -1,5 +1,5 @@
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import type { ZodType } from 'zod';
+import { create, isAxiosError, isCancel, type AxiosRequestConfig } from "axios";
+import type { ZodType } from "zod";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -23,7 +23,7 @@ export class ApiError extends Error {
 
   constructor(message: string, status: number | null, cause: unknown) {
     super(message, { cause });
-    this.name = 'ApiError';
+    this.name = "ApiError";
     this.status = status;
   }
 }
@@ -35,7 +35,7 @@ export function isNotFoundError(error: unknown): boolean {
 /** `adapter` replaces the HTTP transport; axios chooses the platform's by default. */
 export function createApiClient(
   baseUrl: string,
-  adapter?: AxiosRequestConfig['adapter'],
+  adapter?: AxiosRequestConfig["adapter"],
 ): ApiClient {
   const http = create({
     baseURL: baseUrl,
@@ -56,8 +56,8 @@ export function createApiClient(
   }
 
   return {
-    get: (url, schema, options) => sendRequest({ method: 'GET', url, ...options }, schema),
+    get: (url, schema, options) => sendRequest({ method: "GET", url, ...options }, schema),
     post: (url, data, schema, options) =>
-      sendRequest({ method: 'POST', url, data, ...options }, schema),
+      sendRequest({ method: "POST", url, data, ...options }, schema),
   };
 }

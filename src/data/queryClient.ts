@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient } from "@tanstack/react-query";
 
 /** The catalog changes only on an import, which the catalog socket announces. */
 const STALE_TIME_MS = 5 * 60_000;
@@ -10,10 +10,10 @@ export function createQueryClient(): QueryClient {
         staleTime: STALE_TIME_MS,
         retry: false,
         // An offline query must fail and show Retry; the default mode pauses it indefinitely.
-        networkMode: 'always',
+        networkMode: "always",
         refetchOnWindowFocus: false,
       },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: "always" },
     },
   });
 }

@@ -1,4 +1,4 @@
-import type { TimeRange } from './transcript';
+import type { TimeRange } from "./transcript";
 
 /** An occurrence of `term` in a catalog clip; the range is the term's. */
 export type ClipQueueItem = TimeRange & { term: string; clipId: string };
@@ -9,7 +9,7 @@ export type AudioQueueItem = { term: string; audioUrl: string; isSynthetic: bool
 export type QueueItem = ClipQueueItem | AudioQueueItem;
 
 export type DrillOptions = {
-  unit: 'word' | 'sentence';
+  unit: "word" | "sentence";
   repeatCount: number;
   /** Silence after each repetition, as a multiple of the repetition's duration. */
   gapRatio: number;
@@ -17,7 +17,7 @@ export type DrillOptions = {
 };
 
 export const PLAY_ALL_OPTIONS: DrillOptions = {
-  unit: 'sentence',
+  unit: "sentence",
   repeatCount: 1,
   gapRatio: 0,
   isShuffled: false,
@@ -35,7 +35,7 @@ export type QueueStep = {
 const MIN_GAP_MS = 1000;
 
 export function isClipItem(item: QueueItem): item is ClipQueueItem {
-  return 'clipId' in item;
+  return "clipId" in item;
 }
 
 /** `getRandom` returns a number in [0, 1), as `Math.random` does. */

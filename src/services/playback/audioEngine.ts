@@ -1,4 +1,4 @@
-import { createAudioPlayer, type AudioStatus } from 'expo-audio';
+import { createAudioPlayer, type AudioStatus } from "expo-audio";
 
 import {
   MS_PER_SECOND,
@@ -6,7 +6,7 @@ import {
   type MediaEngine,
   type MediaEvents,
   type MediaSource,
-} from './mediaBackend';
+} from "./mediaBackend";
 
 export function createAudioEngine(source: MediaSource, events: MediaEvents): MediaEngine {
   const player = createAudioPlayer(source.url, {
@@ -27,7 +27,7 @@ export function createAudioEngine(source: MediaSource, events: MediaEvents): Med
     events.onProgress();
   }
 
-  const subscription = player.addListener('playbackStatusUpdate', handleStatus);
+  const subscription = player.addListener("playbackStatusUpdate", handleStatus);
   // Android stops background audio after about three minutes unless it owns the lock screen.
   if (source.lockScreen) {
     player.setActiveForLockScreen(true, source.lockScreen, {
@@ -40,7 +40,7 @@ export function createAudioEngine(source: MediaSource, events: MediaEvents): Med
     videoPlayer: null,
     getPositionMs: () => player.currentTime * MS_PER_SECOND,
     play(rate) {
-      player.setPlaybackRate(rate, 'high');
+      player.setPlaybackRate(rate, "high");
       player.play();
     },
     pause: () => player.pause(),

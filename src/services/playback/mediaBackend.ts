@@ -1,10 +1,10 @@
-import type { VideoPlayer } from 'expo-video';
+import type { VideoPlayer } from "expo-video";
 
 export type LockScreenMetadata = { title: string; artist?: string; artworkUrl?: string };
 
 export type MediaSource = {
   /** A `video` source loads only while a `PlayerView` shows it. `audio` also plays a video's sound. */
-  kind: 'video' | 'audio';
+  kind: "video" | "audio";
   url: string;
   startMs?: number;
   playsInBackground?: boolean;

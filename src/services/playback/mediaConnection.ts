@@ -1,6 +1,6 @@
-import type { MediaBackend, MediaEngine, MediaEvents, MediaSource } from './mediaBackend';
-import { PositionReader } from './positionReader';
-import { Timer } from './timer';
+import type { MediaBackend, MediaEngine, MediaEvents, MediaSource } from "./mediaBackend";
+import { PositionReader } from "./positionReader";
+import { Timer } from "./timer";
 
 /** A source that loads or stalls for this long has failed. */
 export const LOAD_TIMEOUT_MS = 15_000;
@@ -17,7 +17,7 @@ export class MediaConnection {
   readonly engine: MediaEngine;
   private readonly positionReader: PositionReader;
   private readonly loadTimer = new Timer();
-  private phase: 'loading' | 'ready' | 'buffering' | 'released' = 'loading';
+  private phase: "loading" | "ready" | "buffering" | "released" = "loading";
   private initialPositionMs: number;
   /** `null` while paused. */
   private requestedRate: number | null = null;
@@ -35,14 +35,14 @@ export class MediaConnection {
       onPlayingChange: (isPlaying) => this.handlePlayingChange(isPlaying),
       onProgress: () => this.isLoaded && events.onProgress(),
       onEnd: () => this.isLoaded && events.onEnd(),
-      onError: () => this.phase !== 'released' && events.onError(),
+      onError: () => this.phase !== "released" && events.onError(),
     });
     this.positionReader = new PositionReader(this.engine);
     this.loadTimer.start(LOAD_TIMEOUT_MS, events.onError);
   }
 
   private get isLoaded(): boolean {
-    return this.phase === 'ready' || this.phase === 'buffering';
+    return this.phase === "ready" || this.phase === "buffering";
   }
 
   getPositionMs(rate: number): number {
@@ -51,13 +51,13 @@ export class MediaConnection {
 
   play(rate: number): void {
     this.requestedRate = rate;
-    if (this.phase === 'buffering') this.loadTimer.start(LOAD_TIMEOUT_MS, this.events.onError);
+    if (this.phase === "buffering") this.loadTimer.start(LOAD_TIMEOUT_MS, this.events.onError);
     this.sendCommand(() => this.engine.play(rate));
   }
 
   pause(): void {
     this.requestedRate = null;
-    if (this.phase === 'buffering') this.loadTimer.cancel();
+    if (this.phase === "buffering") this.loadTimer.cancel();
     this.sendCommand(() => this.engine.pause());
   }
 
@@ -67,7 +67,7 @@ export class MediaConnection {
   }
 
   release(): void {
-    this.phase = 'released';
+    this.phase = "released";
     this.loadTimer.cancel();
     this.engine.release();
   }
@@ -79,9 +79,9 @@ export class MediaConnection {
   }
 
   private handleReady(): void {
-    if (this.phase === 'ready' || this.phase === 'released') return;
-    const isFirstLoad = this.phase === 'loading';
-    this.phase = 'ready';
+    if (this.phase === "ready" || this.phase === "released") return;
+    const isFirstLoad = this.phase === "loading";
+    this.phase = "ready";
     this.loadTimer.cancel();
     if (isFirstLoad) {
       this.seekTo(this.initialPositionMs);
@@ -91,8 +91,8 @@ export class MediaConnection {
   }
 
   private handleBuffering(): void {
-    if (this.phase !== 'ready') return;
-    this.phase = 'buffering';
+    if (this.phase !== "ready") return;
+    this.phase = "buffering";
     if (this.requestedRate !== null) this.loadTimer.start(LOAD_TIMEOUT_MS, this.events.onError);
     this.events.onBuffering();
   }

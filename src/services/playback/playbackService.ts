@@ -1,10 +1,10 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { MediaBackend } from './mediaBackend';
-import { Player } from './player';
+import type { MediaBackend } from "./mediaBackend";
+import { Player } from "./player";
 
 /** The speed carries over between the sources of a group, and not between groups. */
-export type SpeedGroup = 'clip' | 'story' | 'chapter';
+export type SpeedGroup = "clip" | "story" | "chapter";
 
 export type PlaybackService = {
   readonly speedStore: StoreApi<Record<SpeedGroup, number>>;

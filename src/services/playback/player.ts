@@ -1,11 +1,11 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore } from "zustand/vanilla";
 
-import type { TimeRange } from '@/domain/transcript';
+import type { TimeRange } from "@/domain/transcript";
 
-import { POLL_INTERVAL_MS, type MediaBackend, type MediaSource } from './mediaBackend';
-import { MediaConnection } from './mediaConnection';
-import { UNLOADED_STATE, type PlayerState, type RangeResult } from './playerState';
-import { Timer } from './timer';
+import { POLL_INTERVAL_MS, type MediaBackend, type MediaSource } from "./mediaBackend";
+import { MediaConnection } from "./mediaConnection";
+import { UNLOADED_STATE, type PlayerState, type RangeResult } from "./playerState";
+import { Timer } from "./timer";
 
 /** A range ends when less than this remains; a shorter timer would only add its own latency. */
 const BOUNDARY_TOLERANCE_MS = 8;
@@ -32,11 +32,11 @@ export class Player {
 
   /** Replaces the source. The player is paused at `source.startMs` and accepts commands at once. */
   load(source: MediaSource): void {
-    this.disconnect('cancelled');
+    this.disconnect("cancelled");
     this.source = source;
     this.connection = new MediaConnection(this.backend, source, {
-      onReady: () => this.store.setState({ status: 'ready' }),
-      onBuffering: () => this.store.setState({ status: 'buffering' }),
+      onReady: () => this.store.setState({ status: "ready" }),
+      onBuffering: () => this.store.setState({ status: "buffering" }),
       onPlayingChange: (isPlaying) => (isPlaying ? this.play() : this.pause()),
       onProgress: () => this.pollPosition(),
       onEnd: () => this.handleEnd(),
@@ -44,7 +44,7 @@ export class Player {
     });
     this.store.setState({
       ...UNLOADED_STATE,
-      status: 'loading',
+      status: "loading",
       url: source.url,
       positionMs: source.startMs ?? 0,
       videoPlayer: this.connection.engine.videoPlayer,
@@ -53,7 +53,7 @@ export class Player {
 
   /** Releases the native player. `load` may be called again. */
   unload(): void {
-    this.disconnect('cancelled');
+    this.disconnect("cancelled");
     this.source = null;
     this.store.setState(UNLOADED_STATE);
   }
@@ -89,7 +89,7 @@ export class Player {
 
   /** Cancels the current range, and the loop if `positionMs` is outside it. */
   seekTo(positionMs: number): void {
-    this.settleRange('cancelled');
+    this.settleRange("cancelled");
     const { loopRange } = this.state;
     if (loopRange && !isInRange(positionMs, loopRange)) this.store.setState({ loopRange: null });
     this.moveTo(Math.max(0, Math.round(positionMs)));
@@ -102,7 +102,7 @@ export class Player {
 
   /** Plays `range` once and pauses at its end. */
   playRange(range: TimeRange): Promise<RangeResult> {
-    if (!this.connection) return Promise.resolve('failed');
+    if (!this.connection) return Promise.resolve("failed");
     this.seekTo(range.startMs);
     return new Promise((resolve) => {
       this.pendingRange = { ...range, resolve };
@@ -149,7 +149,7 @@ export class Player {
       const { endMs } = this.pendingRange;
       const positionMs = Number.isFinite(endMs) ? endMs - 1 : this.state.positionMs;
       this.store.setState({ isPlaying: false, positionMs });
-      this.settleRange('completed');
+      this.settleRange("completed");
     } else if (loopRange) {
       this.moveTo(loopRange.startMs);
       this.pollTimer.start(POLL_INTERVAL_MS, () => this.pollPosition());
@@ -161,12 +161,12 @@ export class Player {
     if (loopRange && !this.pendingRange) return this.playFrom(loopRange.startMs);
     this.pause();
     this.store.setState({ hasEnded: true });
-    this.settleRange('completed');
+    this.settleRange("completed");
   }
 
   private handleError(): void {
-    this.disconnect('failed');
-    this.store.setState({ status: 'error', isPlaying: false, videoPlayer: null });
+    this.disconnect("failed");
+    this.store.setState({ status: "error", isPlaying: false, videoPlayer: null });
   }
 
   private settleRange(result: RangeResult): void {

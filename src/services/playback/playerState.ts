@@ -1,9 +1,9 @@
-import type { VideoPlayer } from 'expo-video';
+import type { VideoPlayer } from "expo-video";
 
-import type { TimeRange } from '@/domain/transcript';
+import type { TimeRange } from "@/domain/transcript";
 
 export type PlayerState = {
-  status: 'idle' | 'loading' | 'ready' | 'buffering' | 'error';
+  status: "idle" | "loading" | "ready" | "buffering" | "error";
   url: string | null;
   /** Whether playback is requested, so it is also true while loading or buffering. */
   isPlaying: boolean;
@@ -14,11 +14,11 @@ export type PlayerState = {
   videoPlayer: VideoPlayer | null;
 };
 
-export type RangeResult = 'completed' | 'cancelled' | 'failed';
+export type RangeResult = "completed" | "cancelled" | "failed";
 
 /** The state without a source. `rate` is absent because it carries over between sources. */
-export const UNLOADED_STATE: Omit<PlayerState, 'rate'> = {
-  status: 'idle',
+export const UNLOADED_STATE: Omit<PlayerState, "rate"> = {
+  status: "idle",
   url: null,
   isPlaying: false,
   hasEnded: false,

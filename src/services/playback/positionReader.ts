@@ -1,4 +1,4 @@
-import type { MediaEngine } from './mediaBackend';
+import type { MediaEngine } from "./mediaBackend";
 
 const SEEK_TOLERANCE_MS = 50;
 /** After this long the engine's position is used even if the seek did not reach its target. */

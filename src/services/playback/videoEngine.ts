@@ -1,4 +1,4 @@
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer } from "expo-video";
 
 import {
   MS_PER_SECOND,
@@ -6,27 +6,27 @@ import {
   type MediaEngine,
   type MediaEvents,
   type MediaSource,
-} from './mediaBackend';
+} from "./mediaBackend";
 
 export function createVideoEngine(source: MediaSource, events: MediaEvents): MediaEngine {
   const player = createVideoPlayer(source.url);
   // Android's default is false, contrary to the documentation.
   player.preservesPitch = true;
-  player.audioMixingMode = 'doNotMix';
+  player.audioMixingMode = "doNotMix";
   player.staysActiveInBackground = source.playsInBackground ?? false;
   if (source.playsInBackground) player.timeUpdateEventInterval = POLL_INTERVAL_MS / MS_PER_SECOND;
 
   const subscriptions = [
-    player.addListener('statusChange', ({ status }) => {
-      if (status === 'readyToPlay') events.onReady();
-      if (status === 'loading') events.onBuffering();
-      if (status === 'error') events.onError();
+    player.addListener("statusChange", ({ status }) => {
+      if (status === "readyToPlay") events.onReady();
+      if (status === "loading") events.onBuffering();
+      if (status === "error") events.onError();
     }),
-    player.addListener('playingChange', ({ isPlaying }) => {
-      if (isPlaying || player.status !== 'loading') events.onPlayingChange(isPlaying);
+    player.addListener("playingChange", ({ isPlaying }) => {
+      if (isPlaying || player.status !== "loading") events.onPlayingChange(isPlaying);
     }),
-    player.addListener('timeUpdate', events.onProgress),
-    player.addListener('playToEnd', events.onEnd),
+    player.addListener("timeUpdate", events.onProgress),
+    player.addListener("playToEnd", events.onEnd),
   ];
 
   return {

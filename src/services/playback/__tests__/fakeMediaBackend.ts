@@ -1,4 +1,4 @@
-import type { MediaBackend, MediaEngine, MediaEvents, MediaSource } from '../mediaBackend';
+import type { MediaBackend, MediaEngine, MediaEvents, MediaSource } from "../mediaBackend";
 
 /** An engine whose position advances with `Date.now()`, so Jest's fake timers control it. */
 export class FakeMediaEngine implements MediaEngine {
