@@ -32,7 +32,7 @@ _ROWS: Final = (
     ("ʃ", "ʒ", Viseme.SH, Place.POSTALVEOLAR, Manner.FRICATIVE, 0.25, 0.80),
     ("ç", "ʝ", Viseme.EE, Place.PALATAL, Manner.FRICATIVE, 0.10, 1.00),
     ("x", None, Viseme.K, Place.VELAR, Manner.FRICATIVE, 0.85, 0.95),
-    ("χ", "ʁ", Viseme.K, Place.UVULAR, Manner.FRICATIVE, 1.00, 0.70),
+    (None, "ʁ", Viseme.K, Place.UVULAR, Manner.FRICATIVE, 1.00, 0.70),
     ("h", None, Viseme.UH, Place.GLOTTAL, Manner.FRICATIVE, 0.50, 0.45),
     # Spanish [β] and [ɣ] have no friction, although their symbols are those of fricatives.
     (None, "β", Viseme.BETA, Place.BILABIAL, Manner.APPROXIMANT, 0.50, 0.45),
@@ -41,7 +41,7 @@ _ROWS: Final = (
     (None, "j", Viseme.EE, Place.PALATAL, Manner.APPROXIMANT, 0.00, 1.00),
     (None, "ɥ", Viseme.W, Place.PALATAL, Manner.APPROXIMANT, 0.05, 1.00),
     (None, "w", Viseme.W, Place.VELAR, Manner.APPROXIMANT, 1.00, 1.00),
-    ("ɬ", "l", Viseme.L, Place.ALVEOLAR, Manner.LATERAL, 0.55, 0.40),
+    (None, "l", Viseme.L, Place.ALVEOLAR, Manner.LATERAL, 0.55, 0.40),
     (None, "ʎ", Viseme.IH, Place.PALATAL, Manner.LATERAL, 0.15, 1.00),
     (None, "ɾ", Viseme.T, Place.ALVEOLAR, Manner.TAP, 0.50, 0.45),
     (None, "r", Viseme.T, Place.ALVEOLAR, Manner.TRILL, 0.60, 0.45),

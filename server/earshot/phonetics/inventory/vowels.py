@@ -47,10 +47,7 @@ _RHOTIC_POSE: Final = Pose(Viseme.R, Place.POSTALVEOLAR, Manner.VOWEL, 0.55, 0.4
 _SHORT_SYMBOLS: Final = [symbol for symbol in _POSES if symbol != "ɜ"]
 _LONG_SYMBOLS: Final = "iyeøɛaɜɑɔou"
 _NASAL_SYMBOLS: Final = "ɑɛɔœ"
-_DIPHTHONG_SYMBOLS: Final = (
-    *("eɪ", "aɪ", "ɔɪ", "aʊ", "oʊ", "əʊ", "ɪə", "ɛə", "ʊə", "ɔʏ"),
-    *("ai", "au", "ei", "eu", "oi", "ou"),
-)
+_DIPHTHONG_SYMBOLS: Final = ("eɪ", "aɪ", "ɔɪ", "aʊ", "oʊ", "əʊ", "ɪə", "ɛə", "ʊə", "ɔʏ")
 
 
 def _build_vowel(symbol: str, duration_ms: int, *poses: Pose) -> Phoneme:

@@ -1,0 +1,47 @@
+import json
+from pathlib import Path
+
+import pytest
+
+from earshot.phonetics.inventory import PHONEMES, Example, Manner, get_example
+from earshot.phonetics.inventory.export import export_inventory
+from earshot.phonetics.symbols import SYMBOLS, VOWELS
+from earshot.text import Language
+
+FIXTURE_PATH = Path(__file__).parents[4] / "test-fixtures" / "phonemes.json"
+
+
+@pytest.mark.parametrize("language", Language)
+def test_every_symbol_of_a_language_has_an_articulation(language):
+    assert SYMBOLS[language] <= PHONEMES.keys()
+
+
+@pytest.mark.parametrize("language", Language)
+def test_every_symbol_of_a_language_has_an_example(language):
+    assert [symbol for symbol in SYMBOLS[language] if not get_example(symbol, language)] == []
+
+
+def test_example_marks_the_letters_that_spell_the_phoneme():
+    assert get_example("ŋ", Language.ENGLISH) == Example("sing", 2, 4)
+
+
+def test_vowels_agree_with_the_symbol_sets():
+    assert {symbol for symbol, phoneme in PHONEMES.items() if phoneme.is_vowel} == VOWELS
+
+
+@pytest.mark.parametrize("symbol", ["tʃ", "dʒ", "ts", "pf"])
+def test_affricate_moves_from_closure_to_friction(symbol):
+    assert [pose.manner for pose in PHONEMES[symbol].poses] == [Manner.PLOSIVE, Manner.FRICATIVE]
+
+
+def test_diphthong_moves_between_its_two_vowels():
+    assert PHONEMES["ɔɪ"].poses == PHONEMES["ɔ"].poses + PHONEMES["ɪ"].poses
+
+
+def test_voiceless_phonemes_match_the_ipa_chart():
+    voiceless = {symbol for symbol, phoneme in PHONEMES.items() if not phoneme.poses[0].is_voiced}
+    assert voiceless == {*"ptkʔfθsʃçxh", "tʃ", "ts", "pf"}
+
+
+def test_app_fixture_matches_the_inventory():
+    assert json.loads(FIXTURE_PATH.read_text(encoding="utf-8")) == export_inventory()
