@@ -37,7 +37,8 @@ describe("vowels", () => {
   const getMarker = (symbol: string) => getPose(symbol).constriction;
 
   it("puts /i/ further front than every other vowel", () => {
-    const others = VOWELS.filter((symbol) => !symbol.startsWith("i"));
+    // The marker of an r-coloured vowel is at the raised tip, not on the vowel chart.
+    const others = VOWELS.filter((symbol) => !["i", "iː", "ɚ", "ɝ"].includes(symbol));
     expect(getMarker("i")[0]).toBeLessThan(
       Math.min(...others.map((symbol) => getMarker(symbol)[0])),
     );
