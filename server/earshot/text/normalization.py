@@ -8,9 +8,7 @@ APOSTROPHES = "'\u2019\u2018\u02bc\u00b4`"
 # Soft hyphen, zero-width characters and word joiners.
 INVISIBLE_CHARACTERS = "\u00ad\u200b\u200c\u200d\u2060\ufeff"
 
-_SPELLING_TABLE = str.maketrans(
-    APOSTROPHES, "'" * len(APOSTROPHES), INVISIBLE_CHARACTERS
-)
+_SPELLING_TABLE = str.maketrans(APOSTROPHES, "'" * len(APOSTROPHES), INVISIBLE_CHARACTERS)
 # Letters that Unicode does not decompose.
 _LETTER_TABLE = str.maketrans({"œ": "oe", "æ": "ae", "ø": "o", "ł": "l", "đ": "d"})
 _LANGUAGE_NAME_SUFFIX = re.compile(r"(?<=[a-z])(?:\+\+|#)$")

@@ -15,9 +15,7 @@ _ABBREVIATIONS = {
     Language.GERMAN: "hr hrn fr frl dr prof st nr str bzw ca vgl ggf evtl inkl sog bd abs kap "
     "mio mrd z.b d.h u.a",
 }
-_ABBREVIATION_SETS = {
-    language: set(words.split()) for language, words in _ABBREVIATIONS.items()
-}
+_ABBREVIATION_SETS = {language: set(words.split()) for language, words in _ABBREVIATIONS.items()}
 _MAX_ABBREVIATION_LENGTH = 12
 
 # A French closing guillemet follows a space; a German opening one is followed by none.
@@ -29,20 +27,14 @@ _LAST_WORD = re.compile(r"[\w.]*$")
 def find_sentence_starts(text: str, language: Language) -> list[int]:
     """Return the index in `text` at which each sentence starts. The first is 0."""
     return [0] + [
-        match.end()
-        for match in _TERMINATOR.finditer(text)
-        if _is_boundary(match, language)
+        match.end() for match in _TERMINATOR.finditer(text) if _is_boundary(match, language)
     ]
 
 
 def split_sentences(text: str, language: Language) -> list[str]:
     """Split one paragraph into sentences, each with its own punctuation and quotation marks."""
     indexes = [*find_sentence_starts(text, language), len(text)]
-    return [
-        sentence
-        for start, end in pairwise(indexes)
-        if (sentence := text[start:end].strip())
-    ]
+    return [sentence for start, end in pairwise(indexes) if (sentence := text[start:end].strip())]
 
 
 def _is_boundary(terminator: re.Match[str], language: Language) -> bool:
@@ -59,9 +51,7 @@ def _is_boundary(terminator: re.Match[str], language: Language) -> bool:
 
 def _is_abbreviation(word: str, language: Language) -> bool:
     is_initial = len(word) == 1 and word.isupper() and word != "I"
-    is_german_ordinal = (
-        language is Language.GERMAN and word.isdecimal() and len(word) <= 2
-    )
+    is_german_ordinal = language is Language.GERMAN and word.isdecimal() and len(word) <= 2
     is_german_letter = language is Language.GERMAN and len(word) == 1
     return (
         is_initial

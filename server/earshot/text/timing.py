@@ -19,9 +19,7 @@ def _shift_token(token: Token, offset_ms: int) -> Token:
         start_ms=token.start_ms + offset_ms,
         end_ms=token.end_ms + offset_ms,
         phonemes=tuple(
-            TimedPhoneme(
-                phoneme.symbol, phoneme.start_ms + offset_ms, phoneme.end_ms + offset_ms
-            )
+            TimedPhoneme(phoneme.symbol, phoneme.start_ms + offset_ms, phoneme.end_ms + offset_ms)
             for phoneme in token.phonemes
         ),
     )
