@@ -50,9 +50,12 @@ TIME_ZONE = "UTC"
 
 DATABASE_URL = env.str("DATABASE_URL", default=DEFAULT_DATABASE_URL)
 DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url_config(DATABASE_URL)}
-DATABASES["default"].setdefault("OPTIONS", {}).setdefault(
-    "connect_timeout", DATABASE_CONNECT_TIMEOUT_SECONDS
-)
+DATABASES["default"]["OPTIONS"] = {
+    "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+    # Affects only earshot.api.database, because the ORM binds parameters on the client.
+    "prepare_threshold": 0,
+    **DATABASES["default"].get("OPTIONS", {}),
+}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Media
@@ -86,15 +89,15 @@ if S3_BUCKET:
 # API
 
 CORS_ALLOW_ALL_ORIGINS = True
-CORS_ALLOW_METHODS = ["GET", "HEAD", "OPTIONS"]
-# The API has no cookies and no unsafe methods, so there is no request to forge.
+CORS_ALLOW_METHODS = ["GET", "HEAD", "OPTIONS", "POST"]
+# The API has no cookies and changes nothing, so there is no request to forge.
 SILENCED_SYSTEM_CHECKS = ["security.W003"]
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": [],
     "DEFAULT_PERMISSION_CLASSES": [],
     "DEFAULT_PARSER_CLASSES": [],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["earshot.api.renderers.OrjsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "earshot.api.schema.ErrorAwareAutoSchema",
     "EXCEPTION_HANDLER": "earshot.api.errors.handle_exception",
     "UNAUTHENTICATED_USER": None,
@@ -108,6 +111,10 @@ SPECTACULAR_SETTINGS = {
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
+    "ENUM_NAME_OVERRIDES": {
+        "Language": "earshot.api.fields.LANGUAGE_CHOICES",
+        "Accent": "earshot.api.fields.ACCENT_CHOICES",
+    },
 }
 
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}

@@ -27,7 +27,10 @@ class ErrorAwareAutoSchema(AutoSchema):
         if operation is None:
             return None
         responses = operation["responses"]
-        if operation.get("parameters"):
+        if "requestBody" in operation:
+            responses["400"] = describe_response("Invalid body.", {"type": "object"})
+            responses["415"] = describe_response("The body is not JSON.", DETAIL_SCHEMA)
+        elif "parameters" in operation:
             responses["400"] = describe_response("Invalid parameters.", PARAMETER_ERRORS_SCHEMA)
             responses["404"] = describe_response("Not found.", DETAIL_SCHEMA)
         responses["503"] = describe_response("The database is unavailable.", DETAIL_SCHEMA)
