@@ -76,6 +76,7 @@ module.exports = defineConfig([
     "server",
     "android",
     "ios",
+    "dev/dist",
     "dev/android",
     "dev/ios",
     "**/.expo",

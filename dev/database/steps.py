@@ -1,0 +1,20 @@
+"""The content that `npm run dev` and the end-to-end tests load, in order."""
+
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True)
+class LoadStep:
+    """A management command that runs again when a file under `input_directory` changes."""
+
+    name: str
+    command: str
+    input_directory: str
+    """Relative to the repository root. Its manifest.json, if any, is the command's argument."""
+    is_background: bool = False
+
+
+LOAD_STEPS = [
+    LoadStep("sample clips", "import_clips", "dev/samples/clips"),
+    LoadStep("lexicon", "load_lexicon", "server/earshot/lexicon/migrations", is_background=True),
+]

@@ -1,0 +1,80 @@
+// `npm test [NAME...]`: runs every check, or the named ones, and lists those that failed.
+
+import concurrently, { type CloseEvent } from "concurrently";
+import { availableParallelism } from "node:os";
+
+import { REPOSITORY_ROOT, SERVER_DIRECTORY } from "./lib/environment";
+import { getServerEnvironment } from "./lib/python";
+import { runScript, ScriptError } from "./lib/runScript";
+
+type Check = { name: string; command: string; cwd?: string };
+
+function createServerCheck(name: string, command: string): Check {
+  return { name, command, cwd: SERVER_DIRECTORY };
+}
+
+/** Longest first, so that no core is idle at the end. */
+const PARALLEL_CHECKS: Check[] = [
+  { name: "e2e-setup", command: "tsx dev/scripts/prepareEndToEnd.ts" },
+  createServerCheck("pytest", "pytest --quiet"),
+  { name: "jest", command: "jest --runInBand" },
+  { name: "bundles", command: "tsx dev/scripts/checkBundles.ts" },
+  { name: "eslint", command: "npm run --silent lint" },
+  createServerCheck("mypy", "mypy && mypy ../dev/database"),
+  { name: "tsc", command: "npm run --silent typecheck" },
+  { name: "prettier", command: "prettier --check ." },
+  { name: "generated-api", command: "tsx dev/scripts/checkGeneratedApi.ts" },
+  createServerCheck("migrations", "python manage.py makemigrations --check --dry-run"),
+  createServerCheck("import-linter", "lint-imports"),
+  { name: "ruff", command: "ruff format --check server dev && ruff check server dev" },
+];
+
+/** These assert on playback timing, so nothing else runs beside them. */
+const EXCLUSIVE_CHECKS: Check[] = [{ name: "e2e", command: "playwright test" }];
+
+function selectChecks(checks: Check[], names: string[]): Check[] {
+  return checks.filter(({ name }) => names.length === 0 || names.includes(name));
+}
+
+async function runChecks(checks: Check[], env: Record<string, string>): Promise<CloseEvent[]> {
+  if (checks.length === 0) {
+    return [];
+  }
+  const { result } = concurrently(
+    checks.map((check) => ({ cwd: REPOSITORY_ROOT, env, ...check })),
+    { maxProcesses: availableParallelism(), group: true, prefix: "none" },
+  );
+  // A failure rejects with the same list of events.
+  return result.catch((closeEvents: CloseEvent[]) => closeEvents);
+}
+
+function printSummary(closeEvents: CloseEvent[]): void {
+  console.log();
+  for (const { command, exitCode, timings } of closeEvents) {
+    const status = exitCode === 0 ? "ok" : "FAILED";
+    console.log(
+      `${status.padEnd(7)}${command.name.padEnd(15)}${timings.durationSeconds.toFixed()} s`,
+    );
+  }
+}
+
+runScript(async () => {
+  const names = process.argv.slice(2);
+  const knownNames = [...PARALLEL_CHECKS, ...EXCLUSIVE_CHECKS].map(({ name }) => name);
+  const unknownName = names.find((name) => !knownNames.includes(name));
+  if (unknownName) {
+    throw new ScriptError(`Unknown check "${unknownName}". Choose from: ${knownNames.join(", ")}`);
+  }
+
+  const env = await getServerEnvironment();
+  // concurrently handles Ctrl-C itself and reports the interrupted commands as successful.
+  process.on("SIGINT", () => process.exit(130));
+  const closeEvents = [
+    ...(await runChecks(selectChecks(PARALLEL_CHECKS, names), env)),
+    ...(await runChecks(selectChecks(EXCLUSIVE_CHECKS, names), env)),
+  ];
+  printSummary(closeEvents);
+  if (closeEvents.some(({ exitCode }) => exitCode !== 0)) {
+    throw new ScriptError("To run one check again: npm test -- NAME");
+  }
+});
