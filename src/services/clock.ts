@@ -1,3 +1,5 @@
+import { formatLocalDate } from "@/domain/localDate";
+
 export type Clock = {
   /** Milliseconds since the Unix epoch. */
   getNowMs(): number;
@@ -9,3 +11,8 @@ export const systemClock: Clock = {
   getNowMs: () => Date.now(),
   getUtcOffsetMinutes: () => -new Date().getTimezoneOffset(),
 };
+
+/** Returns today's date on the phone, as YYYY-MM-DD. */
+export function getLocalDate(clock: Clock): string {
+  return formatLocalDate(clock.getNowMs(), clock.getUtcOffsetMinutes());
+}

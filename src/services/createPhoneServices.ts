@@ -4,6 +4,8 @@ import { unavailableBilling } from "./billing";
 import { systemClock } from "./clock";
 import { phoneKeepAwake } from "./keepAwake";
 import { phoneNetworkStatus } from "./networkStatus";
+import { expoMediaBackend } from "./playback/expoMediaBackend";
+import { createPlaybackService } from "./playback/playbackService";
 import type { Services } from "./services";
 import { phoneSpeech } from "./speech";
 import { openPhoneSqlConnection } from "./sqlConnection";
@@ -16,6 +18,7 @@ export function createPhoneServices(apiUrl: string): Services {
     keepAwake: phoneKeepAwake,
     keyValueStore: AsyncStorage,
     networkStatus: phoneNetworkStatus,
+    playback: createPlaybackService(expoMediaBackend),
     speech: phoneSpeech,
     openSqlConnection: openPhoneSqlConnection,
   };

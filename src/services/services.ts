@@ -3,6 +3,7 @@ import type { Clock } from "./clock";
 import type { KeepAwake } from "./keepAwake";
 import type { KeyValueStore } from "./keyValueStore";
 import type { NetworkStatus } from "./networkStatus";
+import type { PlaybackService } from "./playback/playbackService";
 import type { Speech } from "./speech";
 import type { SqlConnection } from "./sqlConnection";
 
@@ -15,6 +16,7 @@ export type Services = {
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   networkStatus: NetworkStatus;
+  playback: PlaybackService;
   speech: Speech;
   openSqlConnection(): Promise<SqlConnection>;
 };

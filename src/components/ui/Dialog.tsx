@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
+
+import { useDirection } from "@/i18n/useDirection";
+import { SCREEN_GUTTER } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+import { Button } from "./Button";
+import { Card } from "./Card";
+import { Text } from "./Text";
+
+type Props = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+};
+
+/** A question with two answers, open for as long as it is mounted. */
+export function Dialog({
+  title,
+  message,
+  confirmLabel,
+  isDestructive = false,
+  isBusy,
+  onConfirm,
+  onCancel,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  // A Modal is a separate native root, so it does not inherit the direction.
+  const direction = useDirection();
+
+  return (
+    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { direction, backgroundColor: colors.scrim }]}
+      >
+        <Card style={styles.dialog}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {message !== undefined && <Text color="textSecondary">{message}</Text>}
+          {children}
+          <View style={styles.actions}>
+            <Button variant="tonal" label={t("common.cancel")} onPress={onCancel} style={styles.action} />
+            <Button
+              variant={isDestructive ? "danger" : "filled"}
+              label={confirmLabel}
+              isBusy={isBusy}
+              onPress={onConfirm}
+              style={styles.action}
+            />
+          </View>
+        </Card>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: SCREEN_GUTTER },
+  dialog: { width: "100%", maxWidth: 350, gap: 12, padding: 20, borderRadius: 24 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 10, marginTop: 6 },
+  action: { flexGrow: 1 },
+});

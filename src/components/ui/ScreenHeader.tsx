@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+type Props = {
+  title?: string;
+  /** `close` is for a task that is left, rather than a level that is gone up. */
+  dismissal?: "back" | "close";
+  isTargetLanguage?: boolean;
+  /** Controls at the header's end. */
+  children?: ReactNode;
+};
+
+export function ScreenHeader({ title, dismissal = "back", isTargetLanguage, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={dismissal === "back" ? "chevron-back" : "close"}
+        label={t(`common.${dismissal}`)}
+        size={48}
+        onPress={() => navigation.goBack()}
+      />
+      {title !== undefined && (
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          isTargetLanguage={isTargetLanguage}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", minHeight: 56, paddingStart: 4, paddingEnd: 8 },
+  title: { flexShrink: 1 },
+  actions: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingStart: 8,
+  },
+});

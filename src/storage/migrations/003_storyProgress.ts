@@ -1,0 +1,8 @@
+export const CREATE_STORY_PROGRESS = `
+CREATE TABLE story_progress (
+  story_id TEXT PRIMARY KEY,
+  completed INTEGER NOT NULL DEFAULT 0,
+  quiz_score INTEGER,
+  vocab_known INTEGER NOT NULL DEFAULT 0
+);
+`;
