@@ -1,0 +1,17 @@
+import { FirstRunScreen } from "@/components/first-run/FirstRunScreen";
+import { useEntitlementRefresh } from "@/hooks/useEntitlement";
+import { useSetting } from "@/hooks/useSettings";
+import { AppNavigationContainer } from "@/navigation/AppNavigationContainer";
+import { LINKING } from "@/navigation/linking";
+import { RootStack } from "@/navigation/RootStack";
+
+export function AppContent() {
+  const isFirstRunDone = useSetting("isFirstRunDone");
+  useEntitlementRefresh();
+
+  return (
+    <AppNavigationContainer linking={LINKING}>
+      {isFirstRunDone ? <RootStack /> : <FirstRunScreen />}
+    </AppNavigationContainer>
+  );
+}

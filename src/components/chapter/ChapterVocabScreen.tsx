@@ -1,0 +1,3 @@
+export function ChapterVocabScreen() {
+  return null;
+}

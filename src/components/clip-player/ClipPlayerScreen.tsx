@@ -1,0 +1,3 @@
+export function ClipPlayerScreen() {
+  return null;
+}

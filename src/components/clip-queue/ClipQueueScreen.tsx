@@ -1,0 +1,3 @@
+export function ClipQueueScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GuideEntryScreen() {
+  return null;
+}

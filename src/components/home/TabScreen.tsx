@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { Text } from "@/components/ui/Text";
+import { useSetting } from "@/hooks/useSettings";
+import { useAppNavigation } from "@/navigation/routes";
+import { SCREEN_GUTTER } from "@/theme/metrics";
+
+import { TargetLanguageSheet } from "./TargetLanguageSheet";
+
+type Props = { title: string; hasLanguagePicker?: boolean; children: ReactNode };
+
+const MAX_TITLE_FONT_SCALE = 1.3;
+
+/** The frame of a home tab: its title, the target-language picker and Settings. */
+export function TabScreen({ title, hasLanguagePicker = true, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const languageName = t(`common.languages.${useSetting("targetLang")}`);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <Screen hasBottomInset={false}>
+      <View style={styles.header}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          {title}
+        </Text>
+        <View style={styles.actions}>
+          {hasLanguagePicker && (
+            <Button
+              variant="tonal"
+              size="small"
+              label={languageName}
+              accessibilityLabel={`${t("settings.targetLanguage")}: ${languageName}`}
+              trailingIcon="chevron-down"
+              onPress={() => setIsPickerOpen(true)}
+            />
+          )}
+          <IconButton
+            variant="surface"
+            icon="settings-outline"
+            label={t("settings.title")}
+            onPress={() => navigation.navigate("Settings")}
+          />
+        </View>
+      </View>
+      {children}
+      {isPickerOpen && <TargetLanguageSheet onClose={() => setIsPickerOpen(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A title too long for one row puts the actions above it.
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    alignItems: "center",
+    columnGap: 8,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: 10,
+  },
+  actions: { flexGrow: 1, flexDirection: "row", justifyContent: "flex-end", gap: 8 },
+});

@@ -1,0 +1,3 @@
+export function LabScreen() {
+  return null;
+}

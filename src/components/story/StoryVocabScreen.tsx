@@ -1,0 +1,3 @@
+export function StoryVocabScreen() {
+  return null;
+}

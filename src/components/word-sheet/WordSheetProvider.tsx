@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function WordSheetProvider({ children }: { children: ReactNode }) {
+  return children;
+}

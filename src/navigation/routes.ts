@@ -1,0 +1,52 @@
+import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { Accent, TargetLanguage } from "@/domain/languages";
+import type { DrillOptions, QueueItem } from "@/domain/queuePlan";
+import type { PaywallReason } from "@/domain/quota";
+
+export type TabParamList = {
+  /** `q` comes from a deep link. */
+  Search: { q?: string } | undefined;
+  Stories: undefined;
+  Library: undefined;
+  Guides: undefined;
+  Saved: undefined;
+};
+
+export type RootStackParamList = {
+  Home: NavigatorScreenParams<TabParamList> | undefined;
+  /** Opening it is free: a metered search is counted before it navigates here. */
+  ClipPlayer: { term: string; lang: TargetLanguage; accent?: Accent; clipId?: string };
+  ClipQueue: {
+    title: string;
+    lang: TargetLanguage;
+    items: QueueItem[];
+    startIndex?: number;
+    isLooping?: boolean;
+    drill?: DrillOptions;
+  };
+  Lab: { word: string; lang: TargetLanguage; accent?: Accent; context?: string };
+  Dictionary: undefined;
+  Story: { storyId: string };
+  StoryQuiz: { storyId: string };
+  StoryVocab: { storyId: string };
+  Book: { bookId: string };
+  Chapter: { chapterId: string };
+  ChapterQuiz: { chapterId: string };
+  ChapterVocab: { chapterId: string };
+  Guide: { guideId: string };
+  GuideEntry: { guideId: string; term: string };
+  Playlist: { playlistId: string };
+  BookmarkReview: { lang: TargetLanguage };
+  Settings: undefined;
+  Credits: undefined;
+  Privacy: undefined;
+  Paywall: { reason: PaywallReason };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+
+export function useAppNavigation(): NativeStackNavigationProp<RootStackParamList> {
+  return useNavigation();
+}
