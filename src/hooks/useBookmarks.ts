@@ -2,7 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import type { TargetLanguage } from "@/domain/languages";
 import { useServices } from "@/services/ServicesContext";
-import { addBookmark, type Bookmark, findBookmark, removeBookmark } from "@/storage/bookmarkRepository";
+import {
+  addBookmark,
+  type Bookmark,
+  findBookmark,
+  removeBookmark,
+} from "@/storage/bookmarkRepository";
 import { createId } from "@/storage/createId";
 import { playSelectionHaptic } from "@/utils/haptics";
 
@@ -13,11 +18,16 @@ export const BOOKMARKS_QUERY_KEY = ["bookmarks"];
 
 type BookmarkToggle = { isBookmarked: boolean; toggleBookmark: () => void };
 
-export function useBookmarkToggle(word: string, lang: TargetLanguage, ipa: string | null): BookmarkToggle {
+export function useBookmarkToggle(
+  word: string,
+  lang: TargetLanguage,
+  ipa: string | null,
+): BookmarkToggle {
   const { clock } = useServices();
   const write = useLocalWrite(BOOKMARKS_QUERY_KEY);
-  const { data: bookmark } = useLocalQuery([...BOOKMARKS_QUERY_KEY, "word", lang, word], (database) =>
-    findBookmark(database, word, lang),
+  const { data: bookmark } = useLocalQuery(
+    [...BOOKMARKS_QUERY_KEY, "word", lang, word],
+    (database) => findBookmark(database, word, lang),
   );
 
   function toggleBookmark() {

@@ -1,4 +1,9 @@
-import { type QueryKey, useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import {
+  type QueryKey,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { useAppStores } from "@/storage/appStores";
 import type { Database } from "@/storage/database";

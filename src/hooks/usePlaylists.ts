@@ -38,7 +38,9 @@ export function usePlaylists(): UseQueryResult<Playlist[]> {
 }
 
 export function usePlaylistItems(playlistId: string): UseQueryResult<PlaylistItem[]> {
-  return useLocalQuery(getItemsQueryKey(playlistId), (database) => listPlaylistItems(database, playlistId));
+  return useLocalQuery(getItemsQueryKey(playlistId), (database) =>
+    listPlaylistItems(database, playlistId),
+  );
 }
 
 /** Each action resolves to whether it was saved. */
@@ -64,21 +66,30 @@ export function usePlaylistActions(): PlaylistActions {
   function moveCachedRow(queryKey: string[], rowId: string, toIndex: number) {
     queryClient.setQueryData<{ id: string }[]>(
       createLocalQueryKey(queryKey),
-      (rows) => rows && moveItem(rows, rows.findIndex((row) => row.id === rowId), toIndex),
+      (rows) =>
+        rows &&
+        moveItem(
+          rows,
+          rows.findIndex((row) => row.id === rowId),
+          toIndex,
+        ),
     );
   }
 
   return {
     createPlaylist: (playlist) =>
       write((database) => createPlaylist(database, { ...playlist, createdAtMs: clock.getNowMs() })),
-    renamePlaylist: (playlistId, name) => write((database) => renamePlaylist(database, playlistId, name)),
-    setLooping: (playlistId, isLooping) => write((database) => setPlaylistLooping(database, playlistId, isLooping)),
+    renamePlaylist: (playlistId, name) =>
+      write((database) => renamePlaylist(database, playlistId, name)),
+    setLooping: (playlistId, isLooping) =>
+      write((database) => setPlaylistLooping(database, playlistId, isLooping)),
     movePlaylist(playlist, toIndex) {
       moveCachedRow(LIST_QUERY_KEY, playlist.id, toIndex);
       return write((database) => movePlaylist(database, playlist.id, toIndex));
     },
     deletePlaylist: (playlistId) => write((database) => deletePlaylist(database, playlistId)),
-    addClips: (playlistId, clips) => write((database) => addPlaylistItems(database, playlistId, clips)),
+    addClips: (playlistId, clips) =>
+      write((database) => addPlaylistItems(database, playlistId, clips)),
     moveItem(item, toIndex) {
       moveCachedRow(getItemsQueryKey(item.playlistId), item.id, toIndex);
       return write((database) => movePlaylistItem(database, item, toIndex));

@@ -1,6 +1,12 @@
 import { useStore } from "zustand";
 
-import { decideProTool, decideStory, EMPTY_USAGE_DAY, getSearchesLeft, type ProTool } from "@/domain/quota";
+import {
+  decideProTool,
+  decideStory,
+  EMPTY_USAGE_DAY,
+  getSearchesLeft,
+  type ProTool,
+} from "@/domain/quota";
 import { useAppStores } from "@/storage/appStores";
 
 import { useToday } from "./useClock";
@@ -16,7 +22,10 @@ type Quota = {
 export function useQuota(): Quota {
   const { isPro } = useEntitlement();
   const today = useToday();
-  const usage = useStore(useAppStores().usage, (state) => state.usageByDate[today] ?? EMPTY_USAGE_DAY);
+  const usage = useStore(
+    useAppStores().usage,
+    (state) => state.usageByDate[today] ?? EMPTY_USAGE_DAY,
+  );
 
   return {
     searchesLeft: getSearchesLeft(isPro, usage),

@@ -51,13 +51,16 @@ export function useQuotaGate(): QuotaGate {
       case "paywall":
         return openPaywall(decision.reason, action);
       case "exhausted":
-        return showToast({ message: t("paywall.proLimitReached", { limit: PRO_DAILY_SEARCH_LIMIT }) });
+        return showToast({
+          message: t("paywall.proLimitReached", { limit: PRO_DAILY_SEARCH_LIMIT }),
+        });
     }
   }
 
   return {
     requireSearch: (action) => applyDecision(decideSearch(hasPro(), getTodayUsage()), action),
-    requireStory: (storyId, action) => applyDecision(decideStory(hasPro(), getTodayUsage(), storyId), action),
+    requireStory: (storyId, action) =>
+      applyDecision(decideStory(hasPro(), getTodayUsage(), storyId), action),
     requirePlaylistSlot: (playlistCount, action) =>
       applyDecision(decidePlaylistCreation(hasPro(), playlistCount), action),
     requireProTool: (tool, action) => applyDecision(decideProTool(hasPro(), tool), action),

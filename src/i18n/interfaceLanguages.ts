@@ -23,9 +23,7 @@ export const INTERFACE_LANGUAGE_NAMES = {
 
 export type InterfaceLanguage = keyof typeof INTERFACE_LANGUAGE_NAMES;
 
-export const INTERFACE_LANGUAGES = Object.keys(
-  INTERFACE_LANGUAGE_NAMES,
-) as InterfaceLanguage[];
+export const INTERFACE_LANGUAGES = Object.keys(INTERFACE_LANGUAGE_NAMES) as InterfaceLanguage[];
 
 const RIGHT_TO_LEFT_LANGUAGES = ["ar", "fa", "ur"];
 const SYSTEM_FONT_LANGUAGES = [...RIGHT_TO_LEFT_LANGUAGES, "hi", "ja", "ko", "zh-Hans"];
@@ -46,9 +44,7 @@ function getPrimarySubtag(languageTag: string): string | undefined {
 }
 
 /** Returns the first of the device's languages that the app has, else English. */
-export function matchInterfaceLanguage(
-  deviceLanguageTags: string[],
-): InterfaceLanguage {
+export function matchInterfaceLanguage(deviceLanguageTags: string[]): InterfaceLanguage {
   const matches = deviceLanguageTags.flatMap((deviceTag) =>
     INTERFACE_LANGUAGES.filter(
       (language) => getPrimarySubtag(language) === getPrimarySubtag(deviceTag),

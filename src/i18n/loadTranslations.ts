@@ -4,7 +4,5 @@ import type { ResourceKey } from "i18next";
 import type { InterfaceLanguage } from "./interfaceLanguages";
 
 export function loadTranslations(language: InterfaceLanguage): ResourceKey {
-  return language === "ar"
-    ? require("./locales/ar").default
-    : require("./locales/en").default;
+  return language === "ar" ? require("./locales/ar").default : require("./locales/en").default;
 }

@@ -13,12 +13,15 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function HomeTabs() {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>
-<Tabs.Screen name="Search" component={SearchScreen} />
-<Tabs.Screen name="Stories" component={StoriesScreen} />
-<Tabs.Screen name="Library" component={LibraryScreen} />
-<Tabs.Screen name="Guides" component={GuidesScreen} />
-<Tabs.Screen name="Saved" component={SavedScreen} />
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+    >
+      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Stories" component={StoriesScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Guides" component={GuidesScreen} />
+      <Tabs.Screen name="Saved" component={SavedScreen} />
     </Tabs.Navigator>
   );
 }

@@ -29,23 +29,23 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
-<Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
-<Stack.Screen name="ClipQueue" component={ClipQueueScreen} />
-<Stack.Screen name="Lab" component={LabScreen} />
-<Stack.Screen name="Dictionary" component={DictionaryScreen} />
-<Stack.Screen name="Story" component={StoryScreen} />
-<Stack.Screen name="StoryQuiz" component={StoryQuizScreen} />
-<Stack.Screen name="StoryVocab" component={StoryVocabScreen} />
-<Stack.Screen name="Book" component={BookScreen} />
-<Stack.Screen name="ChapterQuiz" component={ChapterQuizScreen} />
-<Stack.Screen name="ChapterVocab" component={ChapterVocabScreen} />
-<Stack.Screen name="Guide" component={GuideScreen} />
-<Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
-<Stack.Screen name="Playlist" component={PlaylistScreen} />
-<Stack.Screen name="BookmarkReview" component={BookmarkReviewScreen} />
-<Stack.Screen name="Settings" component={SettingsScreen} />
-<Stack.Screen name="Credits" component={CreditsScreen} />
-<Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
+      <Stack.Screen name="ClipQueue" component={ClipQueueScreen} />
+      <Stack.Screen name="Lab" component={LabScreen} />
+      <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+      <Stack.Screen name="Story" component={StoryScreen} />
+      <Stack.Screen name="StoryQuiz" component={StoryQuizScreen} />
+      <Stack.Screen name="StoryVocab" component={StoryVocabScreen} />
+      <Stack.Screen name="Book" component={BookScreen} />
+      <Stack.Screen name="ChapterQuiz" component={ChapterQuizScreen} />
+      <Stack.Screen name="ChapterVocab" component={ChapterVocabScreen} />
+      <Stack.Screen name="Guide" component={GuideScreen} />
+      <Stack.Screen name="GuideEntry" component={GuideEntryScreen} />
+      <Stack.Screen name="Playlist" component={PlaylistScreen} />
+      <Stack.Screen name="BookmarkReview" component={BookmarkReviewScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       {/* Not native modals, which would cover the app's sheets and toasts on iOS. */}
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
         <Stack.Screen name="Chapter" component={ChapterScreen} />

@@ -32,7 +32,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         role="tablist"
         style={[
           styles.bar,
-          { backgroundColor: colors.surface, borderColor: colors.border, paddingBottom: insets.bottom },
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            paddingBottom: insets.bottom,
+          },
         ]}
       >
         {state.routes.map((route, index) => {
@@ -70,6 +74,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1, paddingHorizontal: 2 },
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: 56, minHeight: 58, alignItems: "center", justifyContent: "center", paddingTop: 4 },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    minHeight: 58,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingTop: 4,
+  },
   label: { fontSize: 11 },
 });

@@ -1,5 +1,8 @@
 import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
-import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
 
 import type { Accent, TargetLanguage } from "@/domain/languages";
 import type { DrillOptions, QueueItem } from "@/domain/queuePlan";
@@ -16,8 +19,14 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Home: NavigatorScreenParams<TabParamList> | undefined;
-  /** Opening it is free: a metered search is counted before it navigates here. */
-  ClipPlayer: { term: string; lang: TargetLanguage; accent?: Accent; clipId?: string };
+  /** `isMetered` makes the screen count one search when its first results arrive. */
+  ClipPlayer: {
+    term: string;
+    lang: TargetLanguage;
+    accent?: Accent;
+    clipId?: string;
+    isMetered?: boolean;
+  };
   ClipQueue: {
     title: string;
     lang: TargetLanguage;
@@ -45,7 +54,10 @@ export type RootStackParamList = {
   Paywall: { reason: PaywallReason };
 };
 
-export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 
 export function useAppNavigation(): NativeStackNavigationProp<RootStackParamList> {
   return useNavigation();

@@ -40,4 +40,5 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
   };
 }
 
-export const [AppStoresContext, useAppStores] = createRequiredContext<AppStores>("AppStoresContext");
+export const [AppStoresContext, useAppStores] =
+  createRequiredContext<AppStores>("AppStoresContext");

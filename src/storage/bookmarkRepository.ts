@@ -34,7 +34,11 @@ export async function countBookmarks(database: Database, lang: TargetLanguage): 
   return row?.rowCount ?? 0;
 }
 
-export function findBookmark(database: Database, word: string, lang: TargetLanguage): Promise<Bookmark | null> {
+export function findBookmark(
+  database: Database,
+  word: string,
+  lang: TargetLanguage,
+): Promise<Bookmark | null> {
   return database.readFirstRow(`${SELECT_BOOKMARKS} WHERE lang = ? AND word_key = ?`, [
     lang,
     createTermKey(word),

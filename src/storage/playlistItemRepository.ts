@@ -58,18 +58,30 @@ export async function appendPlaylistItems(
   }
 }
 
-export function addPlaylistItems(database: Database, playlistId: string, clips: PlaylistClip[]): Promise<void> {
-  return database.runTransaction((transaction) => appendPlaylistItems(transaction, playlistId, clips));
+export function addPlaylistItems(
+  database: Database,
+  playlistId: string,
+  clips: PlaylistClip[],
+): Promise<void> {
+  return database.runTransaction((transaction) =>
+    appendPlaylistItems(transaction, playlistId, clips),
+  );
 }
 
-export function movePlaylistItem(database: Database, item: PlaylistItem, toIndex: number): Promise<void> {
+export function movePlaylistItem(
+  database: Database,
+  item: PlaylistItem,
+  toIndex: number,
+): Promise<void> {
   return database.runTransaction((transaction) =>
     moveRow(transaction, getItemList(item.playlistId), item.id, toIndex),
   );
 }
 
 export function removePlaylistItem(database: Database, item: PlaylistItem): Promise<void> {
-  return database.runTransaction((transaction) => deleteRow(transaction, getItemList(item.playlistId), item.id));
+  return database.runTransaction((transaction) =>
+    deleteRow(transaction, getItemList(item.playlistId), item.id),
+  );
 }
 
 /** Puts a removed item back at the position that it had. */

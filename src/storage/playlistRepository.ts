@@ -41,22 +41,36 @@ export function createPlaylist(database: Database, playlist: NewPlaylist): Promi
   });
 }
 
-export function renamePlaylist(database: Database, playlistId: string, name: string): Promise<void> {
+export function renamePlaylist(
+  database: Database,
+  playlistId: string,
+  name: string,
+): Promise<void> {
   return database.runStatement("UPDATE playlists SET name = ? WHERE id = ?", [
     normalizePlaylistName(name),
     playlistId,
   ]);
 }
 
-export function setPlaylistLooping(database: Database, playlistId: string, isLooping: boolean): Promise<void> {
+export function setPlaylistLooping(
+  database: Database,
+  playlistId: string,
+  isLooping: boolean,
+): Promise<void> {
   return database.runStatement("UPDATE playlists SET is_looping = ? WHERE id = ?", [
     Number(isLooping),
     playlistId,
   ]);
 }
 
-export function movePlaylist(database: Database, playlistId: string, toIndex: number): Promise<void> {
-  return database.runTransaction((transaction) => moveRow(transaction, PLAYLISTS, playlistId, toIndex));
+export function movePlaylist(
+  database: Database,
+  playlistId: string,
+  toIndex: number,
+): Promise<void> {
+  return database.runTransaction((transaction) =>
+    moveRow(transaction, PLAYLISTS, playlistId, toIndex),
+  );
 }
 
 export function deletePlaylist(database: Database, playlistId: string): Promise<void> {

@@ -44,9 +44,16 @@ export async function moveRow(
   );
 }
 
-export async function deleteRow(transaction: SqlConnection, list: OrderedList, rowId: string): Promise<void> {
+export async function deleteRow(
+  transaction: SqlConnection,
+  list: OrderedList,
+  rowId: string,
+): Promise<void> {
   const [filter, parameters] = buildFilter(list);
   // Moving the row to the end first closes the gap that it would leave.
   await moveRow(transaction, list, rowId, Infinity);
-  await transaction.runAsync(`DELETE FROM ${list.table} WHERE id = ? AND ${filter}`, [rowId, ...parameters]);
+  await transaction.runAsync(`DELETE FROM ${list.table} WHERE id = ? AND ${filter}`, [
+    rowId,
+    ...parameters,
+  ]);
 }

@@ -7,14 +7,20 @@ export const MAX_RECENT_SEARCH_COUNT = 8;
 
 export type RecentSearch = { term: string; lang: TargetLanguage; accent: AccentFilter };
 
-export function listRecentSearches(database: Database, lang: TargetLanguage): Promise<RecentSearch[]> {
+export function listRecentSearches(
+  database: Database,
+  lang: TargetLanguage,
+): Promise<RecentSearch[]> {
   return database.readRows(
     "SELECT term, lang, accent FROM recent_searches WHERE lang = ? ORDER BY id DESC",
     [lang],
   );
 }
 
-export function addRecentSearch(database: Database, { term, lang, accent }: RecentSearch): Promise<void> {
+export function addRecentSearch(
+  database: Database,
+  { term, lang, accent }: RecentSearch,
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.runAsync(
       "INSERT OR REPLACE INTO recent_searches (term, term_key, lang, accent) VALUES (?, ?, ?, ?)",

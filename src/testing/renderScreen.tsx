@@ -56,7 +56,11 @@ export async function renderScreen(ScreenComponent: ComponentType<any>, options:
           }}
         >
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="UnderTest" component={ScreenComponent} initialParams={options.params} />
+            <Stack.Screen
+              name="UnderTest"
+              component={ScreenComponent}
+              initialParams={options.params}
+            />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </Stack.Navigator>
         </AppNavigationContainer>
@@ -65,5 +69,11 @@ export async function renderScreen(ScreenComponent: ComponentType<any>, options:
   );
   await act(async () => undefined);
 
-  return { services, stores, queryClient, navigations, getCurrentRoute: () => navigationRef.getCurrentRoute() };
+  return {
+    services,
+    stores,
+    queryClient,
+    navigations,
+    getCurrentRoute: () => navigationRef.getCurrentRoute(),
+  };
 }

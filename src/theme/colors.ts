@@ -96,9 +96,7 @@ const TINTS = {
   },
 };
 
-export type Colors = typeof SHARED_COLORS &
-  typeof NEUTRAL_COLORS.light &
-  PrimaryColors;
+export type Colors = typeof SHARED_COLORS & typeof NEUTRAL_COLORS.light & PrimaryColors;
 export type ColorName = keyof Colors;
 export type TintName = keyof typeof TINTS.light;
 

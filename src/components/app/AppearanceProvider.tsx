@@ -5,7 +5,11 @@ import { I18nextProvider } from "react-i18next";
 import { StyleSheet, useColorScheme, View } from "react-native";
 
 import { createI18n } from "@/i18n/createI18n";
-import { getDirection, type InterfaceLanguage, matchInterfaceLanguage } from "@/i18n/interfaceLanguages";
+import {
+  getDirection,
+  type InterfaceLanguage,
+  matchInterfaceLanguage,
+} from "@/i18n/interfaceLanguages";
 import type { Settings } from "@/storage/settingsRepository";
 import { createTheme } from "@/theme/colors";
 import { ThemeContext } from "@/theme/ThemeContext";
@@ -24,7 +28,10 @@ export function AppearanceProvider({ settings, onLanguageChange, children }: Pro
   const scheme = settings.theme === "system" ? deviceScheme : settings.theme;
   // A new context value re-renders every screen.
   const i18n = useMemo(() => createI18n(language), [language]);
-  const theme = useMemo(() => createTheme(scheme, settings.targetLang), [scheme, settings.targetLang]);
+  const theme = useMemo(
+    () => createTheme(scheme, settings.targetLang),
+    [scheme, settings.targetLang],
+  );
 
   useEffect(() => {
     onLanguageChange?.(language);
@@ -34,7 +41,12 @@ export function AppearanceProvider({ settings, onLanguageChange, children }: Pro
     <I18nextProvider i18n={i18n}>
       <ThemeContext value={theme}>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-        <View style={[styles.root, { direction: getDirection(language), backgroundColor: theme.colors.background }]}>
+        <View
+          style={[
+            styles.root,
+            { direction: getDirection(language), backgroundColor: theme.colors.background },
+          ]}
+        >
           {children}
         </View>
       </ThemeContext>

@@ -13,7 +13,11 @@ export function StorageErrorScreen({ onRetry }: Props) {
   return (
     <Screen>
       <ScrollBody>
-        <StateView icon="file-tray-full-outline" title={t("common.storageErrorTitle")} message={t("common.storageErrorMessage")}>
+        <StateView
+          icon="file-tray-full-outline"
+          title={t("common.storageErrorTitle")}
+          message={t("common.storageErrorMessage")}
+        >
           <Button label={t("common.retry")} icon="refresh" onPress={onRetry} />
         </StateView>
       </ScrollBody>

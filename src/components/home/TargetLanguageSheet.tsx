@@ -14,7 +14,10 @@ export function TargetLanguageSheet({ onClose }: Props) {
   return (
     <OptionSheet
       label={t("settings.targetLanguage")}
-      options={TARGET_LANGUAGES.map((lang) => ({ value: lang, label: t(`common.languages.${lang}`) }))}
+      options={TARGET_LANGUAGES.map((lang) => ({
+        value: lang,
+        label: t(`common.languages.${lang}`),
+      }))}
       value={targetLang}
       onChange={(lang) => updateSettings({ targetLang: lang })}
       onClose={onClose}

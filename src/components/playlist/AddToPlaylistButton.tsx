@@ -41,7 +41,11 @@ export function AddToPlaylistButton({ clip }: Props) {
 
   return (
     <>
-      <IconButton icon="list" label={t("saved.addToPlaylist")} onPress={() => setOverlay("sheet")} />
+      <IconButton
+        icon="list"
+        label={t("saved.addToPlaylist")}
+        onPress={() => setOverlay("sheet")}
+      />
       {overlay === "sheet" && playlists && (
         <Sheet title={t("saved.addToPlaylist")} onClose={() => setOverlay(null)}>
           {playlists.length === 0 && <Text color="textSecondary">{t("saved.playlistsHint")}</Text>}
@@ -57,10 +61,17 @@ export function AddToPlaylistButton({ clip }: Props) {
               />
             ))}
           </View>
-          <Button variant="tonal" icon="add" label={t("saved.newPlaylist")} onPress={() => startNewPlaylist(playlists.length)} />
+          <Button
+            variant="tonal"
+            icon="add"
+            label={t("saved.newPlaylist")}
+            onPress={() => startNewPlaylist(playlists.length)}
+          />
         </Sheet>
       )}
-      {overlay === "dialog" && <NewPlaylistDialog clips={[clip]} onClose={() => setOverlay(null)} />}
+      {overlay === "dialog" && (
+        <NewPlaylistDialog clips={[clip]} onClose={() => setOverlay(null)} />
+      )}
     </>
   );
 }

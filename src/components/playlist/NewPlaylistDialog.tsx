@@ -26,6 +26,11 @@ export function NewPlaylistDialog({ clips = [], onClose }: Props) {
   }
 
   return (
-    <PlaylistNameDialog title={t("saved.newPlaylist")} confirmLabel={t("saved.create")} onSubmit={savePlaylist} onClose={onClose} />
+    <PlaylistNameDialog
+      title={t("saved.newPlaylist")}
+      confirmLabel={t("saved.create")}
+      onSubmit={savePlaylist}
+      onClose={onClose}
+    />
   );
 }

@@ -14,7 +14,13 @@ type Props = {
   onClose: () => void;
 };
 
-export function PlaylistNameDialog({ title, confirmLabel, initialName = "", onSubmit, onClose }: Props) {
+export function PlaylistNameDialog({
+  title,
+  confirmLabel,
+  initialName = "",
+  onSubmit,
+  onClose,
+}: Props) {
   const { t } = useTranslation();
   const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);

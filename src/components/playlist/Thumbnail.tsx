@@ -13,11 +13,20 @@ export function Thumbnail({ url }: Props) {
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.primaryContainer }]}>
       <Icon name="film-outline" size={20} color="onPrimaryContainer" />
-      {url !== null && <Image alt="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />}
+      {url !== null && (
+        <Image alt="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: 68, height: 44, alignItems: "center", justifyContent: "center", borderRadius: 10, overflow: "hidden" },
+  frame: {
+    width: 68,
+    height: 44,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 10,
+    overflow: "hidden",
+  },
 });

@@ -20,7 +20,11 @@ export function BottomBar({ isRaised = false, style, ...viewProps }: Props) {
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, 12) },
-        isRaised && { backgroundColor: colors.surface, borderColor: colors.border, borderTopWidth: 1 },
+        isRaised && {
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+          borderTopWidth: 1,
+        },
         style,
       ]}
     />

@@ -29,7 +29,10 @@ export function ChipGroup<Value extends string | number>({
             style={styles.touchArea}
           >
             <View
-              style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
+              style={[
+                styles.chip,
+                { backgroundColor: isSelected ? colors.primary : colors.surface },
+              ]}
             >
               <Text variant="label" color={isSelected ? "onPrimary" : "text"}>
                 {option.label}

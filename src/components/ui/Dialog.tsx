@@ -38,7 +38,13 @@ export function Dialog({
   const direction = useDirection();
 
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onCancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { direction, backgroundColor: colors.scrim }]}
@@ -50,7 +56,12 @@ export function Dialog({
           {message !== undefined && <Text color="textSecondary">{message}</Text>}
           {children}
           <View style={styles.actions}>
-            <Button variant="tonal" label={t("common.cancel")} onPress={onCancel} style={styles.action} />
+            <Button
+              variant="tonal"
+              label={t("common.cancel")}
+              onPress={onCancel}
+              style={styles.action}
+            />
             <Button
               variant={isDestructive ? "danger" : "filled"}
               label={confirmLabel}
@@ -66,7 +77,12 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: SCREEN_GUTTER },
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SCREEN_GUTTER,
+  },
   dialog: { width: "100%", maxWidth: 350, gap: 12, padding: 20, borderRadius: 24 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: 10, marginTop: 6 },
   action: { flexGrow: 1 },

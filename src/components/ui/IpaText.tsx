@@ -30,10 +30,7 @@ export function IpaText({
       isTargetLanguage
       color={color}
       numberOfLines={numberOfLines}
-      style={[
-        { fontFamily: SERIF_FONT_FAMILY, fontSize: size, lineHeight: size * 1.45 },
-        style,
-      ]}
+      style={[{ fontFamily: SERIF_FONT_FAMILY, fontSize: size, lineHeight: size * 1.45 }, style]}
     >
       {`${LEFT_TO_RIGHT_MARK}/`}
       {children}

@@ -54,6 +54,13 @@ export function OptionSheet<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 52, paddingHorizontal: 16, borderRadius: 14 },
+  option: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    borderRadius: 14,
+  },
   label: { flex: 1 },
 });

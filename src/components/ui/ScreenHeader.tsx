@@ -44,7 +44,13 @@ export function ScreenHeader({ title, dismissal = "back", isTargetLanguage, chil
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", minHeight: 56, paddingStart: 4, paddingEnd: 8 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 56,
+    paddingStart: 4,
+    paddingEnd: 8,
+  },
   title: { flexShrink: 1 },
   actions: {
     flexGrow: 1,

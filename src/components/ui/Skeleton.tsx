@@ -1,5 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type DimensionValue,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 
 import { CORNER_RADIUS } from "@/theme/metrics";

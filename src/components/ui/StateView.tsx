@@ -40,9 +40,21 @@ export function StateView({ icon, title, message, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 6, padding: SCREEN_GUTTER },
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    padding: SCREEN_GUTTER,
+  },
   outerRing: { marginBottom: 12, padding: 9, borderWidth: 2, borderRadius: PILL_RADIUS },
-  iconDisc: { width: 76, height: 76, alignItems: "center", justifyContent: "center", borderRadius: PILL_RADIUS },
+  iconDisc: {
+    width: 76,
+    height: 76,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: PILL_RADIUS,
+  },
   text: { maxWidth: 320 },
   actions: { minWidth: 180, maxWidth: "100%", gap: 8, marginTop: 14 },
 });

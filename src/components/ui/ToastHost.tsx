@@ -63,8 +63,22 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  host: { position: "absolute", start: SCREEN_GUTTER, end: SCREEN_GUTTER, alignItems: "center", pointerEvents: "box-none" },
-  toast: { flexDirection: "row", alignItems: "center", gap: 16, width: "100%", maxWidth: 440, paddingHorizontal: 16, borderRadius: CORNER_RADIUS },
+  host: {
+    position: "absolute",
+    start: SCREEN_GUTTER,
+    end: SCREEN_GUTTER,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 16,
+    width: "100%",
+    maxWidth: 440,
+    paddingHorizontal: 16,
+    borderRadius: CORNER_RADIUS,
+  },
   message: { flex: 1, paddingVertical: 14 },
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
 });

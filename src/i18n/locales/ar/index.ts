@@ -15,4 +15,21 @@ import guides from "./guides.json";
 import library from "./library.json";
 import practice from "./practice.json";
 
-export default { common, settings, saved, paywall, flashcards, search, player, transcript, lab, wordSheet, dictionary, stories, quiz, guides, library, practice };
+export default {
+  common,
+  settings,
+  saved,
+  paywall,
+  flashcards,
+  search,
+  player,
+  transcript,
+  lab,
+  wordSheet,
+  dictionary,
+  stories,
+  quiz,
+  guides,
+  library,
+  practice,
+};
