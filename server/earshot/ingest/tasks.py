@@ -1,0 +1,68 @@
+"""Celery's part of the queue.
+
+The PostgreSQL transport delivers about one message a second to a process, and loses the message
+of a worker that is killed. So a message names no job: it tells one process to take jobs from the
+job table, and every worker sends more messages while it has idle processes and jobs are left.
+"""
+
+import logging
+import threading
+import time
+from typing import Any
+
+from celery import shared_task
+from celery.signals import worker_ready
+from celery.worker import state as worker_state
+from django.db import connection
+
+from earshot.ingest.jobs.queue import claim_next_job, list_available_jobs, run_queued_job
+
+# A task returns after this long, so that a worker can shut down between jobs.
+TASK_TIME_SLICE_SECONDS = 30
+QUEUE_POLL_INTERVAL_SECONDS = 2
+
+logger = logging.getLogger(__name__)
+
+
+@shared_task  # type: ignore[untyped-decorator]
+def run_queued_jobs() -> int:
+    """Run jobs until none is left or the time slice ends, and return how many ran."""
+    deadline = time.monotonic() + TASK_TIME_SLICE_SECONDS
+    job_count = 0
+    while job := claim_next_job():
+        run_queued_job(job)
+        job_count += 1
+        if time.monotonic() > deadline:
+            run_queued_jobs.delay()
+            break
+    return job_count
+
+
+def request_workers(idle_process_count: int) -> None:
+    """Send one message for each idle process that can have a job."""
+    for _ in range(list_available_jobs()[:idle_process_count].count()):
+        run_queued_jobs.delay()
+
+
+def purge_consumed_messages() -> None:
+    """The transport marks a message as consumed, but never deletes it."""
+    with connection.cursor() as cursor:
+        cursor.execute("DELETE FROM kombu_message WHERE NOT visible")
+
+
+@worker_ready.connect  # type: ignore[untyped-decorator]
+def start_queue_monitor(sender: Any, **_: Any) -> None:
+    process_count = sender.controller.concurrency
+    threading.Thread(target=_monitor_queue, args=[process_count], daemon=True).start()
+
+
+def _monitor_queue(process_count: int) -> None:
+    while True:
+        try:
+            request_workers(max(process_count - len(worker_state.reserved_requests), 0))
+            purge_consumed_messages()
+        except Exception as error:
+            # The thread must outlive a database restart.
+            logger.warning("Cannot check the import queue: %s", error)
+            connection.close()
+        time.sleep(QUEUE_POLL_INTERVAL_SECONDS)

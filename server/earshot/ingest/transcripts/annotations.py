@@ -1,0 +1,80 @@
+"""Removes text that nobody speaks: sound descriptions, lyrics and speaker labels."""
+
+import re
+from collections import Counter
+from dataclasses import replace
+
+from earshot.text import Cue, Language
+
+BRACKETED_PATTERN = re.compile(r"\[[^\[\]]{0,300}\]|[♪♫][^♪♫\n]*[♪♫]?")
+# Parentheses and asterisks enclose spoken asides and emphasis as well as sound descriptions.
+ENCLOSED_PATTERN = re.compile(r"\(([^()]{1,300})\)|\*+([^*\n]{1,300})\*+")
+SOUND_PATTERN = re.compile(
+    r"\b(?:musi[ck]|música|musique|applau\w+|aplausos?|beifall|laugh\w*|chuckl\w+|risas?|rires?"
+    r"|lach(?:t|en)|gelächter|sighs?|suspir\w+|soupirs?|seufzt|cough\w*|hustet|cheer(?:s|ing)"
+    r"|gasps?|inaudible|unintelligible|indistinct|unverständlich|crosstalk|silence|pause|noise)\b",
+    re.IGNORECASE,
+)
+MAX_SOUND_DESCRIPTION_WORDS = 4
+
+SPEAKER_CHANGE_PATTERN = re.compile(r">{2,}|^\s*[-–](?!\d)", re.MULTILINE)
+CAPITALIZED_WORD = r"[A-ZÀ-Þ][\w'’-]*"
+LABEL_PATTERN = re.compile(
+    r"(?:^|(?<=[.!?…”\"] ))[^\S\n]*"
+    rf"(?P<label>(?:(?:Dr|Mrs?|Ms|DR|MRS?|MS)\. )?{CAPITALIZED_WORD}(?: {CAPITALIZED_WORD}){{0,2}}"
+    r"(?: #?\d{1,2})?)(?: \([^()]*\))? ?:(?=\s|$)",
+    re.MULTILINE,
+)
+ROLE_PATTERN = re.compile(
+    r"(?:narrat(?:or|eur|rice)|narradora?|speaker|host|interviewer|reporter|announcer|man|woman"
+    r"|voice-?over|(?:sprecher|erzähler|moderator)(?:in)?|locut(?:eur|ora?))(?: #?\d+)?",
+    re.IGNORECASE,
+)
+# Words that speakers say before a colon.
+SPOKEN_LEAD_PATTERN = re.compile(
+    r"(?:chapter|part|book|step|note|tip|remember|warning|first|second|third|example|question"
+    r"|the|der|die|das|eine?|zum|im|also|aber|denn|und|doch|kapitel|chapitre|capítulo)\b",
+    re.IGNORECASE,
+)
+
+
+def remove_annotations(cues: list[Cue], language: Language) -> list[Cue]:
+    """Return the cues with only their spoken text, each on one line."""
+    texts = [_remove_sound_descriptions(cue) for cue in cues]
+    label_counts = Counter(m["label"] for text in texts for m in LABEL_PATTERN.finditer(text))
+    speaker_labels = {
+        label for label, count in label_counts.items() if _is_speaker_label(label, count, language)
+    }
+    spoken_cues = []
+    for cue, text in zip(cues, texts, strict=True):
+        text = LABEL_PATTERN.sub(lambda m: " " if m["label"] in speaker_labels else m[0], text)
+        if any(character.isalnum() for character in text):
+            spoken_cues.append(replace(cue, text=" ".join(text.split())))
+    return spoken_cues
+
+
+def _remove_sound_descriptions(cue: Cue) -> str:
+    text = SPEAKER_CHANGE_PATTERN.sub("", BRACKETED_PATTERN.sub("", cue.text))
+    subtitle_lines = {line.strip() for line in text.split("\n")} if cue.end_ms is not None else {}
+
+    def replace_enclosed_text(match: re.Match[str]) -> str:
+        content = match[1] or match[2]
+        is_short = len(content.split()) <= MAX_SOUND_DESCRIPTION_WORDS
+        if match[0] in subtitle_lines or (is_short and SOUND_PATTERN.search(content)):
+            return ""
+        return match[0] if match[1] else content
+
+    return ENCLOSED_PATTERN.sub(replace_enclosed_text, text)
+
+
+def _is_speaker_label(label: str, occurrence_count: int, language: Language) -> bool:
+    if SPOKEN_LEAD_PATTERN.match(label):
+        return False
+    # German capitalizes every noun, so two capitalized words do not indicate a name.
+    is_full_name = " " in label and language != Language.GERMAN
+    return (
+        label.isupper()
+        or is_full_name
+        or occurrence_count > 1
+        or ROLE_PATTERN.fullmatch(label) is not None
+    )
