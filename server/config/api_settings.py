@@ -1,9 +1,11 @@
 """What the API process adds to the common settings. Imports and workers use none of it."""
 
 from config.settings import *  # noqa: F403
-from config.settings import DATABASES, env
+from config.settings import DATABASES, LOGGING, env
 
 POOL_TIMEOUT_SECONDS = 3
+# The pool doubles its delay between attempts until this timeout, then starts again on demand.
+POOL_RECONNECT_TIMEOUT_SECONDS = 1
 
 SECRET_KEY = env.str("DJANGO_SECRET_KEY")
 
@@ -16,5 +18,16 @@ DATABASES["default"]["OPTIONS"] |= {
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=4),
         "timeout": POOL_TIMEOUT_SECONDS,
+        "reconnect_timeout": POOL_RECONNECT_TIMEOUT_SECONDS,
     },
+}
+
+LOGGING["formatters"]["plain"]["class"] = "earshot.api.logs.RedactingFormatter"
+LOGGING["filters"] = {
+    "request_path": {"()": "earshot.api.logs.RequestPathFilter"},
+    "client_address": {"()": "earshot.api.logs.ClientAddressFilter"},
+}
+LOGGING["loggers"] = {
+    "django.request": {"filters": ["request_path"], "level": "ERROR"},
+    "uvicorn.error": {"filters": ["client_address"]},
 }

@@ -7,11 +7,11 @@ import environ
 from django.core.management.utils import get_random_secret_key
 from sqlalchemy import make_url
 
+from config.database import get_database_url
+
 env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
-DEFAULT_DATABASE_URL = "postgres://127.0.0.1:5432/earshot"
-DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 MEDIA_CACHE_CONTROL = "public, max-age=31536000, immutable"
 
 DEBUG = env.bool("DJANGO_DEBUG", default=False)
@@ -38,8 +38,7 @@ MIDDLEWARE = [
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    "django.middleware.gzip.GZipMiddleware",
-    "django.middleware.http.ConditionalGetMiddleware",
+    "earshot.api.middleware.RevalidationMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -48,10 +47,16 @@ TIME_ZONE = "UTC"
 
 # Database
 
-DATABASE_URL = env.str("DATABASE_URL", default=DEFAULT_DATABASE_URL)
+DATABASE_URL = get_database_url()
+# In seconds. Keepalives detect a server that vanished without closing its connections.
+DATABASE_CONNECTION_OPTIONS = {
+    "connect_timeout": 5,
+    "keepalives_idle": 30,
+    "keepalives_interval": 5,
+}
 DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url_config(DATABASE_URL)}
 DATABASES["default"]["OPTIONS"] = {
-    "connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+    **DATABASE_CONNECTION_OPTIONS,
     # Affects only earshot.api.database, because the ORM binds parameters on the client.
     "prepare_threshold": 0,
     **DATABASES["default"].get("OPTIONS", {}),

@@ -4,6 +4,7 @@ from django.conf import settings
 from django.core.files.storage import default_storage
 from rest_framework.request import Request
 from starlette.middleware.cors import CORSMiddleware
+from starlette.middleware.exceptions import ExceptionMiddleware
 from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp, Scope
@@ -27,7 +28,7 @@ def create_media_application() -> ASGIApp:
     """Serve MEDIA_ROOT with Range support, which iOS requires and Django's static view lacks."""
     settings.MEDIA_ROOT.mkdir(parents=True, exist_ok=True)
     return CORSMiddleware(
-        ImmutableFiles(directory=settings.MEDIA_ROOT),
+        ExceptionMiddleware(ImmutableFiles(directory=settings.MEDIA_ROOT)),
         allow_origins=["*"],
         allow_headers=["Range"],
         expose_headers=["Content-Length", "Content-Range"],

@@ -23,7 +23,10 @@ SELECT_CLIPS = f"""
 
 
 def build_clip_detail(columns: Sequence[Any]) -> ClipDetail:
-    values = [*columns[:-SOURCE_COLUMN_COUNT], ClipSource(*columns[-SOURCE_COLUMN_COUNT:])]
+    values: list[Any] = [
+        *columns[:-SOURCE_COLUMN_COUNT],
+        ClipSource(*columns[-SOURCE_COLUMN_COUNT:]),
+    ]
     return ClipDetail(*values)
 
 
