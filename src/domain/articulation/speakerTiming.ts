@@ -1,6 +1,7 @@
 import { diffArrays } from "diff";
 
-import { distributeRange, type Phoneme, type TimeRange } from "./timeline";
+import type { TimeRange } from "../transcript";
+import { distributeRange, type Phoneme } from "./timeline";
 
 export type SpokenPhoneme = TimeRange & { symbol: string };
 

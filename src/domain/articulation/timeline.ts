@@ -1,9 +1,9 @@
+import type { TimeRange } from "../transcript";
 import { createMouthPose } from "./createMouthPose";
 import type { Keyframe, Track } from "./keyframes";
 import type { Articulation, MouthPose } from "./types";
 
 export type Phoneme = { symbol: string; durMs: number; poses: readonly Articulation[] };
-export type TimeRange = { startMs: number; endMs: number };
 
 /** The part of a pose's time, at each end, that is spent moving to or from its neighbours. */
 const TRANSITION_FRACTION = 0.35;
