@@ -91,6 +91,10 @@ if S3_BUCKET:
         },
     }
 
+# Lexicon
+
+THESAURUS_DIRECTORY = Path(env.str("THESAURUS_DIRECTORY", default="/usr/share/mythes"))
+
 # API
 
 CORS_ALLOW_ALL_ORIGINS = True

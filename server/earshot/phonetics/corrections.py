@@ -4,6 +4,7 @@ Each rule is a regular expression over the storage form of `ipa.encode_phonemes`
 """
 
 import re
+from collections.abc import Iterable
 from typing import NamedTuple
 
 from earshot.phonetics.symbols import VARIETY_VOWELS, Variety
@@ -15,7 +16,7 @@ class Correction(NamedTuple):
     spelling_pattern: re.Pattern[str] | None
 
 
-def _compile_rule(pattern: str, replacement: str, spelling: str | None = None) -> Correction:
+def compile_rule(pattern: str, replacement: str, spelling: str | None = None) -> Correction:
     return Correction(re.compile(pattern), replacement, re.compile(spelling) if spelling else None)
 
 
@@ -26,19 +27,23 @@ def _build_vowel_pattern(variety: Variety) -> str:
 _FRENCH_VOWEL = _build_vowel_pattern(Variety.FRENCH)
 _GERMAN_VOWEL = _build_vowel_pattern(Variety.GERMAN)
 
-_CORRECTIONS: dict[Variety, tuple[Correction, ...]] = {
-    Variety.ENGLISH_US: (_compile_rule(r"([ɚɝɹ]) ɹ", r"\1"),),
-    Variety.ENGLISH_UK: (_compile_rule(r"(?<= )ɪ(?=$| [ˈˌ]?[əɪeaæɒɔɑɛ])", "i"),),
-    Variety.SPANISH: (_compile_rule(r"^j", "ʝ"),),
-    Variety.FRENCH: (_compile_rule(rf"(?<![ˈˌ])y(?= {_FRENCH_VOWEL})", "ɥ"),),
-    Variety.GERMAN: (_compile_rule(rf"(?<=ː )ʁ(?! {_GERMAN_VOWEL})", "ɐ̯"),),
+CORRECTIONS: dict[Variety, tuple[Correction, ...]] = {
+    Variety.ENGLISH_US: (compile_rule(r"([ɚɝɹ]) ɹ", r"\1"),),
+    Variety.ENGLISH_UK: (compile_rule(r"(?<= )ɪ(?=$| [ˈˌ]?[əɪeaæɒɔɑɛ])", "i"),),
+    Variety.SPANISH: (compile_rule(r"^j", "ʝ"),),
+    Variety.FRENCH: (
+        compile_rule(rf"(?<![ˈˌ])y(?= {_FRENCH_VOWEL})", "ɥ"),
+        # espeak-ng reads an elided word that stands alone as the name of its letter.
+        compile_rule(r"^(?:ˈɛ )?(\S+)(?: ˈ[ei])?$", r"\1", spelling=r"^[cdjlmnst]'$"),
+    ),
+    Variety.GERMAN: (compile_rule(rf"(?<=ː )ʁ(?! {_GERMAN_VOWEL})", "ɐ̯"),),
 }
 
 
-def correct_phonemes(encoded: str, word: str, variety: Variety) -> str:
-    """Apply the rules of `variety` to `encoded`, espeak-ng's phonemes for the spelling `word`."""
+def apply_rules(rules: Iterable[Correction], encoded: str, word: str = "") -> str:
+    """Rewrite `encoded`, the phonemes of the spelling `word`, with each of `rules` in turn."""
     spelling = word.lower()
-    for pattern, replacement, spelling_pattern in _CORRECTIONS[variety]:
+    for pattern, replacement, spelling_pattern in rules:
         if spelling_pattern is None or spelling_pattern.search(spelling):
             encoded = pattern.sub(replacement, encoded)
     return encoded

@@ -8,7 +8,7 @@ from functools import cache
 
 from phonemizer.backend.espeak.wrapper import EspeakWrapper
 
-from earshot.phonetics.corrections import correct_phonemes
+from earshot.phonetics.corrections import CORRECTIONS, apply_rules
 from earshot.phonetics.ipa import Phonemes, decode_phonemes, encode_phonemes, parse_variety_ipa
 from earshot.phonetics.symbols import Variety, get_variety
 from earshot.text import Accent, Language
@@ -38,14 +38,32 @@ def _load_espeak(variety: Variety) -> EspeakWrapper:
     return espeak
 
 
+def _run_espeak(text: str, variety: Variety) -> str:
+    with _espeak_lock:
+        return _LANGUAGE_SWITCH.sub("", _load_espeak(variety).text_to_phonemes(text))
+
+
+def _clean_word(word: str) -> str:
+    composed = unicodedata.normalize("NFC", word[:MAX_WORD_LENGTH]).replace("’", "'")
+    return _UNSPOKEN_CHARACTERS.sub(" ", composed).strip()
+
+
+def _parse_espeak_ipa(espeak_ipa: str, word: str, variety: Variety) -> Phonemes:
+    encoded = encode_phonemes(parse_variety_ipa(espeak_ipa, variety, is_strict=False))
+    return decode_phonemes(apply_rules(CORRECTIONS[variety], encoded, word))
+
+
 def phonemize_word(word: str, variety: Variety) -> Phonemes:
     """Return the phonemes of `word`, or an empty tuple if it has nothing to pronounce."""
-    composed = unicodedata.normalize("NFC", word[:MAX_WORD_LENGTH]).replace("’", "'")
-    spoken_text = _UNSPOKEN_CHARACTERS.sub(" ", composed).strip()
-    with _espeak_lock:
-        espeak_ipa = _load_espeak(variety).text_to_phonemes(spoken_text)
-    phonemes = parse_variety_ipa(_LANGUAGE_SWITCH.sub("", espeak_ipa), variety, is_strict=False)
-    return decode_phonemes(correct_phonemes(encode_phonemes(phonemes), spoken_text, variety))
+    cleaned = _clean_word(word)
+    return _parse_espeak_ipa(_run_espeak(cleaned, variety), cleaned, variety)
+
+
+def phonemize_in_phrase(previous_word: str, word: str, variety: Variety) -> Phonemes:
+    """Return the phonemes of `word` after `previous_word`, which selects a heteronym's reading."""
+    cleaned = _clean_word(word)
+    espeak_ipa = _run_espeak(f"{previous_word} {cleaned}", variety)
+    return _parse_espeak_ipa(espeak_ipa.partition(" ")[2], cleaned, variety)
 
 
 def phonemize_words(

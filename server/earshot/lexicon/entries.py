@@ -1,0 +1,105 @@
+"""Fetch the entries that a batch of terms needs, and choose among their spellings."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable
+
+from earshot.lexicon.models import Entry
+from earshot.lexicon.records import EntryRecord, EntrySource, Sense
+from earshot.text import Language, normalize_spelling, normalize_word
+
+_SOURCE_PRECEDENCE = (EntrySource.FUNCTION_WORDS, EntrySource.WIKTEXTRACT, EntrySource.PACKAGES)
+# Only WordNet orders its senses by frequency, so in English it stays ahead of Wiktionary.
+_ENGLISH_SOURCE_PRECEDENCE = (
+    EntrySource.FUNCTION_WORDS,
+    EntrySource.PACKAGES,
+    EntrySource.WIKTEXTRACT,
+)
+_UNRANKED = float("inf")
+
+
+class EntrySet:
+    """Entries of one language by norm. Every method but `fetch` works in memory."""
+
+    def __init__(self, language: Language, records: Iterable[EntryRecord] = ()) -> None:
+        self.language = language
+        self._records_by_norm: defaultdict[str, list[EntryRecord]] = defaultdict(list)
+        for record in records:
+            self._records_by_norm[normalize_word(record.spelling)].append(record)
+
+    def fetch(self, spellings: Collection[str]) -> None:
+        """Load the entries of `spellings` and of their lemmas, in at most two queries."""
+        records = self._fetch_missing(spellings)
+        self._fetch_missing([lemma for record in records for lemma in record.lemmas])
+
+    def get_exact(self, spelling: str) -> list[EntryRecord]:
+        """Return the entries with exactly this `spelling`, in order of source precedence."""
+        return [record for record in self._get_by_norm(spelling) if record.spelling == spelling]
+
+    def find(self, spelling: str, *, is_case_reliable: bool = False) -> list[EntryRecord]:
+        """Return the entries of `spelling` in any case, the likeliest first.
+
+        A spelling that has none (`ecole`) resolves to the commonest with its norm (`école`).
+        With `is_case_reliable`, the entries in the same case as `spelling` come first.
+        """
+        candidates = self._get_by_norm(spelling)
+        lower_spelling = normalize_spelling(spelling)
+        if not any(record.spelling.lower() == lower_spelling for record in candidates):
+            lower_spelling = self._resolve_spelling(lower_spelling, candidates)
+        matches = [record for record in candidates if record.spelling.lower() == lower_spelling]
+        usual_spellings = {record.spelling for record in matches if record.frequency_rank}
+        is_capitalized = not spelling.islower()
+        return sorted(
+            matches,
+            key=lambda record: (
+                is_case_reliable and record.is_capitalized != is_capitalized,
+                record.spelling not in usual_spellings,
+                record.is_capitalized,
+            ),
+        )
+
+    @staticmethod
+    def _resolve_spelling(lower_spelling: str, candidates: list[EntryRecord]) -> str:
+        # Norms omit spaces, but `a part` is not `apart`.
+        word_count = len(lower_spelling.replace("-", " ").split())
+        usual_record = min(
+            (
+                record
+                for record in candidates
+                if len(record.spelling.replace("-", " ").split()) == word_count
+            ),
+            key=lambda record: record.frequency_rank or _UNRANKED,
+            default=None,
+        )
+        return usual_record.spelling.lower() if usual_record else lower_spelling
+
+    def _get_by_norm(self, spelling: str) -> list[EntryRecord]:
+        return self._records_by_norm.get(normalize_word(spelling), [])
+
+    def _fetch_missing(self, spellings: Collection[str]) -> list[EntryRecord]:
+        norms = {normalize_word(spelling) for spelling in spellings} - self._records_by_norm.keys()
+        if not norms:
+            return []
+        self._records_by_norm.update({norm: [] for norm in norms})
+        is_english = self.language == Language.ENGLISH
+        precedence = _ENGLISH_SOURCE_PRECEDENCE if is_english else _SOURCE_PRECEDENCE
+        rows = Entry.objects.filter(language=self.language, norm__in=norms).values()
+        records = []
+        for row in sorted(rows, key=lambda row: (precedence.index(row["source"]), row["id"])):
+            record = EntryRecord(
+                spelling=row["spelling"],
+                source=row["source"],
+                frequency_rank=row["frequency_rank"],
+                cefr_level=row["cefr_level"],
+                pronunciations=row["pronunciations"],
+                uk_pronunciations=row["uk_pronunciations"],
+                lemmas=row["lemmas"],
+                senses=[Sense(*sense) for sense in row["senses"] or ()],
+                synonyms=row["synonyms"],
+            )
+            self._records_by_norm[row["norm"]].append(record)
+            records.append(record)
+        return records
+
+
+def get_frequency_rank(records: Iterable[EntryRecord]) -> int | None:
+    return next((record.frequency_rank for record in records if record.frequency_rank), None)
