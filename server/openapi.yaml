@@ -109,6 +109,64 @@ paths:
                     type: string
                 required:
                 - detail
+  /common-words:
+    get:
+      operationId: getCommonWords
+      description: The everyday words and the guide terms, so that a phone can spot
+        hard words itself.
+      parameters:
+      - in: query
+        name: lang
+        schema:
+          enum:
+          - en
+          - es
+          - fr
+          - de
+          type: string
+          default: en
+          minLength: 1
+      tags:
+      - common-words
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CommonWords'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
   /completions:
     get:
       operationId: getCompletions
@@ -279,6 +337,139 @@ paths:
                     type: string
                 required:
                 - detail
+  /pronunciation/{lang}/{word}:
+    get:
+      operationId: getPronunciation
+      description: Any word, name or phrase. One that no dictionary has gets an estimate.
+      parameters:
+      - in: query
+        name: accent
+        schema:
+          enum:
+          - US
+          - UK
+          - AU
+          type: string
+          minLength: 1
+        description: Applies to English only. The default is US.
+      - in: query
+        name: context
+        schema:
+          type: string
+          default: ''
+          maxLength: 1000
+        description: The sentence that holds the word. It orders definitions and variants.
+      - in: path
+        name: lang
+        schema:
+          type: string
+          enum:
+          - de
+          - en
+          - es
+          - fr
+        required: true
+      - in: query
+        name: preferGuide
+        schema:
+          type: boolean
+          default: false
+        description: Use a guide's name even if it is spelled like an everyday word
+          (Nice).
+      - in: path
+        name: word
+        schema:
+          type: string
+        required: true
+      tags:
+      - pronunciation
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pronunciation'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+  /pronunciations:
+    post:
+      operationId: lookUpTerms
+      description: The IPA, first definition and best hit of many terms. It changes
+        nothing.
+      tags:
+      - pronunciations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TermBatch'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TermSummaries'
+          description: ''
+        '400':
+          description: Invalid body.
+          content:
+            application/json:
+              schema:
+                type: object
+        '415':
+          description: The body is not JSON.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
   /search:
     get:
       operationId: searchClips
@@ -329,6 +520,155 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SearchPage'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+  /suggestions:
+    get:
+      operationId: getSuggestions
+      description: 'For a search with no results: nearby terms that have clips in
+        the accent.'
+      parameters:
+      - in: query
+        name: accent
+        schema:
+          enum:
+          - US
+          - UK
+          - AU
+          type: string
+          minLength: 1
+        description: Applies to English only.
+      - in: query
+        name: lang
+        schema:
+          enum:
+          - en
+          - es
+          - fr
+          - de
+          type: string
+          default: en
+          minLength: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 80
+          minLength: 1
+        description: A word, name or phrase.
+        required: true
+      tags:
+      - suggestions
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Suggestions'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+  /word-of-the-day:
+    get:
+      operationId: getWordOfTheDay
+      parameters:
+      - in: query
+        name: accent
+        schema:
+          enum:
+          - US
+          - UK
+          - AU
+          type: string
+          minLength: 1
+        description: Selects the IPA, not the word.
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: The phone's local date.
+        required: true
+      - in: query
+        name: lang
+        schema:
+          enum:
+          - en
+          - es
+          - fr
+          - de
+          type: string
+          default: en
+          minLength: 1
+      tags:
+      - word-of-the-day
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WordOfTheDay'
           description: ''
         '400':
           description: Invalid parameters.
@@ -465,6 +805,22 @@ components:
       - speaker
       - title
       - url
+    CommonWords:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        words:
+          type: array
+          items:
+            type: string
+          description: Everyday words, most frequent first.
+        guideTerms:
+          type: array
+          items:
+            type: string
+      required:
+      - guideTerms
+      - words
     Completions:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -475,6 +831,27 @@ components:
             $ref: '#/components/schemas/WordCount'
       required:
       - results
+    Definition:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        text:
+          type: string
+        partOfSpeech:
+          allOf:
+          - $ref: '#/components/schemas/PartOfSpeech'
+          nullable: true
+        example:
+          type: string
+          nullable: true
+        lemma:
+          type: string
+          description: 'The headword that is defined: go for went.'
+      required:
+      - example
+      - lemma
+      - partOfSpeech
+      - text
     DictionaryPage:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -504,6 +881,28 @@ components:
       - next
       - previous
       - results
+    FeaturedWord:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        word:
+          type: string
+        ipa:
+          type: string
+        definition:
+          allOf:
+          - $ref: '#/components/schemas/Definition'
+          nullable: true
+        clipCount:
+          type: integer
+        bestHit:
+          $ref: '#/components/schemas/Hit'
+      required:
+      - bestHit
+      - clipCount
+      - definition
+      - ipa
+      - word
     Health:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -565,6 +964,219 @@ components:
       required:
       - letter
       - wordCount
+    Manner:
+      enum:
+      - plosive
+      - nasal
+      - fricative
+      - approximant
+      - lateral
+      - tap
+      - trill
+      - vowel
+      type: string
+    PartOfSpeech:
+      enum:
+      - noun
+      - verb
+      - adjective
+      - adverb
+      - pronoun
+      - determiner
+      - preposition
+      - conjunction
+      - interjection
+      - name
+      type: string
+    Phoneme:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        symbol:
+          type: string
+        visemeId:
+          $ref: '#/components/schemas/VisemeId'
+        tongueX:
+          type: number
+          format: double
+        tongueY:
+          type: number
+          format: double
+        durMs:
+          type: integer
+        syllableIndex:
+          type: integer
+        example:
+          allOf:
+          - $ref: '#/components/schemas/PhonemeExample'
+          nullable: true
+        poses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pose'
+          description: Two for a diphthong or an affricate, else one.
+      required:
+      - durMs
+      - example
+      - poses
+      - syllableIndex
+      - symbol
+      - tongueX
+      - tongueY
+      - visemeId
+    PhonemeExample:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        word:
+          type: string
+        start:
+          type: integer
+          description: word[start:end] spells the phoneme.
+        end:
+          type: integer
+      required:
+      - end
+      - start
+      - word
+    Place:
+      enum:
+      - bilabial
+      - labiodental
+      - dental
+      - alveolar
+      - postalveolar
+      - palatal
+      - velar
+      - uvular
+      - glottal
+      - front
+      - central
+      - back
+      type: string
+    Pose:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        visemeId:
+          $ref: '#/components/schemas/VisemeId'
+        place:
+          $ref: '#/components/schemas/Place'
+        manner:
+          $ref: '#/components/schemas/Manner'
+        isVoiced:
+          type: boolean
+        isNasal:
+          type: boolean
+        tongueX:
+          type: number
+          format: double
+          description: 0 is front, 1 is back.
+        tongueY:
+          type: number
+          format: double
+          description: 0 is low, 1 is high.
+        jawOpening:
+          type: number
+          format: double
+        lipOpening:
+          type: number
+          format: double
+        lipRounding:
+          type: number
+          format: double
+        lipSpreading:
+          type: number
+          format: double
+      required:
+      - isNasal
+      - isVoiced
+      - jawOpening
+      - lipOpening
+      - lipRounding
+      - lipSpreading
+      - manner
+      - place
+      - tongueX
+      - tongueY
+      - visemeId
+    Pronunciation:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        ipa:
+          type: string
+          description: Without slashes.
+        syllables:
+          type: array
+          items:
+            $ref: '#/components/schemas/Syllable'
+        phonemes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Phoneme'
+        isEstimated:
+          type: boolean
+          description: From rules, not a guide or dictionary.
+        audioUrl:
+          type: string
+          format: uri
+          nullable: true
+          description: A guide's synthetic audio.
+        word:
+          type: string
+        lang:
+          $ref: '#/components/schemas/Language'
+        accent:
+          allOf:
+          - $ref: '#/components/schemas/Accent'
+          description: 'The accent that is shown: UK when AU was requested.'
+        variants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Variant'
+          description: One to three. The first is the main form.
+        definitions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Definition'
+          description: The best for the context first.
+        synonyms:
+          type: array
+          items:
+            type: string
+        rhymes:
+          type: array
+          items:
+            type: string
+        soundAlikes:
+          type: array
+          items:
+            type: string
+        clipCount:
+          type: integer
+          description: In all accents.
+        bestHit:
+          allOf:
+          - $ref: '#/components/schemas/Hit'
+          nullable: true
+          description: In the requested accent if it has a clip, else in another.
+      required:
+      - accent
+      - audioUrl
+      - bestHit
+      - clipCount
+      - definitions
+      - ipa
+      - isEstimated
+      - lang
+      - phonemes
+      - rhymes
+      - soundAlikes
+      - syllables
+      - synonyms
+      - variants
+      - word
     SearchPage:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -620,6 +1232,127 @@ components:
       - startsParagraph
       - text
       - tokens
+    Stress:
+      enum:
+      - none
+      - primary
+      - secondary
+      type: string
+    Suggestion:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        word:
+          type: string
+        clipCount:
+          type: integer
+        suggestionKind:
+          $ref: '#/components/schemas/SuggestionKind'
+      required:
+      - clipCount
+      - suggestionKind
+      - word
+    SuggestionKind:
+      enum:
+      - spelling
+      - soundAlike
+      - phraseWord
+      type: string
+    Suggestions:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Suggestion'
+      required:
+      - results
+    Syllable:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        text:
+          type: string
+          description: Its letters, or its IPA if it has none (1984).
+        ipa:
+          type: string
+        stress:
+          $ref: '#/components/schemas/Stress'
+        wordIndex:
+          type: integer
+          description: The word of a phrase that it belongs to.
+      required:
+      - ipa
+      - stress
+      - text
+      - wordIndex
+    TermBatch:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        lang:
+          $ref: '#/components/schemas/Language'
+        accent:
+          $ref: '#/components/schemas/TermBatchAccent'
+        terms:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 200
+      required:
+      - lang
+      - terms
+    TermBatchAccent:
+      enum:
+      - US
+      - UK
+      - AU
+      type: string
+    TermSummaries:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TermSummary'
+          description: One per distinct term, in order.
+      required:
+      - results
+    TermSummary:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        term:
+          type: string
+          description: Exactly as requested.
+        ipa:
+          type: string
+          nullable: true
+          description: Null if it has nothing to pronounce.
+        isEstimated:
+          type: boolean
+        audioUrl:
+          type: string
+          format: uri
+          nullable: true
+        definition:
+          allOf:
+          - $ref: '#/components/schemas/Definition'
+          nullable: true
+        bestHit:
+          allOf:
+          - $ref: '#/components/schemas/Hit'
+          nullable: true
+      required:
+      - audioUrl
+      - bestHit
+      - definition
+      - ipa
+      - isEstimated
+      - term
     TimedPhoneme:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -651,6 +1384,73 @@ components:
       - norm
       - startMs
       - text
+    Usage:
+      enum:
+      - latinAmerica
+      - pastTense
+      type: string
+    Variant:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        ipa:
+          type: string
+          description: Without slashes.
+        syllables:
+          type: array
+          items:
+            $ref: '#/components/schemas/Syllable'
+        phonemes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Phoneme'
+        isEstimated:
+          type: boolean
+          description: From rules, not a guide or dictionary.
+        audioUrl:
+          type: string
+          format: uri
+          nullable: true
+          description: A guide's synthetic audio.
+        partOfSpeech:
+          allOf:
+          - $ref: '#/components/schemas/PartOfSpeech'
+          nullable: true
+        usage:
+          allOf:
+          - $ref: '#/components/schemas/Usage'
+          nullable: true
+      required:
+      - audioUrl
+      - ipa
+      - isEstimated
+      - partOfSpeech
+      - phonemes
+      - syllables
+      - usage
+    VisemeId:
+      enum:
+      - p
+      - beta
+      - f
+      - th
+      - t
+      - l
+      - s
+      - sh
+      - r
+      - k
+      - w
+      - ee
+      - ih
+      - eh
+      - ae
+      - ah
+      - uh
+      - aw
+      - oh
+      - oo
+      type: string
     WordCount:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -662,3 +1462,14 @@ components:
       required:
       - clipCount
       - word
+    WordOfTheDay:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        result:
+          allOf:
+          - $ref: '#/components/schemas/FeaturedWord'
+          nullable: true
+          description: Null if no word has a clip.
+      required:
+      - result
