@@ -49,7 +49,7 @@ TIME_ZONE = "UTC"
 
 DATABASE_URL = get_database_url()
 # In seconds. Keepalives detect a server that vanished without closing its connections.
-DATABASE_CONNECTION_OPTIONS = {
+DATABASE_CONNECTION_OPTIONS: dict[str, Any] = {
     "connect_timeout": 5,
     "keepalives_idle": 30,
     "keepalives_interval": 5,

@@ -18,7 +18,6 @@ class RecordingDraft:
     source_url: str
     is_synthetic: bool
     duration_ms: int
-    checksum: str
     extra_file_names: Sequence[str] = ()
 
 

@@ -19,7 +19,6 @@ class Recording(models.Model):
     source_url = models.TextField(blank=True)
     is_synthetic = models.BooleanField()
     duration_ms = models.PositiveIntegerField()
-    checksum = models.TextField(blank=True, help_text="Identifies the input that was imported.")
     extra_file_names = ArrayField(
         models.TextField(), default=list, help_text="Files it owns besides those of its clips."
     )

@@ -66,7 +66,6 @@ def store_clips(
         source_url=item.source_url,
         is_synthetic=item.synthetic,
         duration_ms=prepared.recording_duration_ms,
-        checksum="",
         extra_file_names=extra_file_names,
     )
     drafts = [

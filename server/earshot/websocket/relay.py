@@ -16,7 +16,7 @@ from earshot.api.database import discard_pooled_connections
 from earshot.websocket.consumers import CATALOG_CHANGED_EVENT, CATALOG_GROUP
 from earshot.websocket.notifications import NOTIFICATION_CHANNEL
 
-RECONNECT_DELAY_SECONDS = 1
+RECONNECT_DELAY_SECONDS = 0.5
 # An import commits many times a second, and every event makes every client fetch again.
 MIN_EVENT_INTERVAL_SECONDS = 2
 
@@ -32,6 +32,7 @@ async def listen_for_changes(has_changed: asyncio.Event) -> None:
             ) as connection:
                 await connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
                 if was_disconnected:
+                    discard_pooled_connections()
                     # Notifications are not queued for a listener that is away.
                     has_changed.set()
                     was_disconnected = False
@@ -40,7 +41,6 @@ async def listen_for_changes(has_changed: asyncio.Event) -> None:
         except psycopg.Error as error:
             if not was_disconnected:
                 logger.warning("Catalog listener is disconnected and will retry: %s", error)
-                discard_pooled_connections()
             was_disconnected = True
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 

@@ -60,7 +60,6 @@ def build_recording_draft(**overrides):
         "source_url": "https://example.org/recording",
         "is_synthetic": False,
         "duration_ms": 60_000,
-        "checksum": "checksum",
     }
     return RecordingDraft(**defaults | overrides)
 
