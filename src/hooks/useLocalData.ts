@@ -2,7 +2,7 @@ import {
   type QueryKey,
   useQuery,
   useQueryClient,
-  type UseQueryResult,
+  type UseQueryOptions, type UseQueryResult,
 } from "@tanstack/react-query";
 
 import { useAppStores } from "@/storage/appStores";
@@ -18,6 +18,7 @@ export function createLocalQueryKey(key: QueryKey): QueryKey {
 export function useLocalQuery<Data>(
   key: QueryKey,
   read: (database: Database) => Promise<Data>,
+  options?: Pick<UseQueryOptions<Data>, "placeholderData">,
 ): UseQueryResult<Data> {
   const { database } = useAppStores();
   return useQuery({
@@ -25,6 +26,7 @@ export function useLocalQuery<Data>(
     queryFn: () => read(database),
     networkMode: "always",
     staleTime: Infinity,
+    ...options,
   });
 }
 

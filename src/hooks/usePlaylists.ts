@@ -1,7 +1,7 @@
 import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { reorderItems } from "react-native-reorderable-list";
 
-import { moveItem } from "@/domain/moveItem";
 import { useServices } from "@/services/ServicesContext";
 import {
   addPlaylistItems,
@@ -68,7 +68,7 @@ export function usePlaylistActions(): PlaylistActions {
       createLocalQueryKey(queryKey),
       (rows) =>
         rows &&
-        moveItem(
+        reorderItems(
           rows,
           rows.findIndex((row) => row.id === rowId),
           toIndex,

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { usePlaylistActions } from "@/hooks/usePlaylists";
+import type { PlaylistItem } from "@/storage/playlistItemRepository";
+import type { Playlist } from "@/storage/playlistRepository";
+
+import { usePlayPlaylist } from "./usePlayPlaylist";
+
+type Props = { playlist: Playlist; items: PlaylistItem[] };
+
+export function PlaylistControls({ playlist, items }: Props) {
+  const { t } = useTranslation();
+  const { setLooping } = usePlaylistActions();
+  const playFrom = usePlayPlaylist(playlist, items);
+
+  return (
+    <View style={styles.controls}>
+      <Button icon="play" label={t("saved.playAll")} onPress={() => playFrom(0)} style={styles.playAll} />
+      <IconButton
+        icon="repeat"
+        size={52}
+        label={t("saved.loop")}
+        variant={playlist.isLooping ? "filled" : "tonal"}
+        isChecked={playlist.isLooping}
+        onPress={() => setLooping(playlist.id, !playlist.isLooping)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: "row", alignItems: "center", gap: 10 },
+  playAll: { flex: 1 },
+});

@@ -1,0 +1,21 @@
+import { useAppNavigation } from "@/navigation/routes";
+import type { PlaylistItem } from "@/storage/playlistItemRepository";
+import type { Playlist } from "@/storage/playlistRepository";
+
+/** Returns a function that plays the playlist hands-free from the item at `startIndex`. */
+export function usePlayPlaylist(playlist: Playlist, items: PlaylistItem[]): (startIndex: number) => void {
+  const navigation = useAppNavigation();
+
+  return (startIndex) => {
+    const startItem = items[startIndex];
+    if (startItem) {
+      navigation.navigate("ClipQueue", {
+        title: playlist.name,
+        lang: startItem.lang,
+        items,
+        startIndex,
+        isLooping: playlist.isLooping,
+      });
+    }
+  };
+}

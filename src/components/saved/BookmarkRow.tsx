@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { IpaText } from "@/components/ui/IpaText";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { useRemoveBookmark } from "@/hooks/useBookmarks";
+import { useAppNavigation } from "@/navigation/routes";
+import type { Bookmark } from "@/storage/bookmarkRepository";
+
+type Props = { bookmark: Bookmark };
+
+export function BookmarkRow({ bookmark }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const removeBookmark = useRemoveBookmark();
+  const { word, lang, ipa } = bookmark;
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={t("saved.openClips", { term: word })}
+        onPress={() => navigation.navigate("ClipPlayer", { term: word, lang })}
+        style={styles.summary}
+      >
+        <Text isTargetLanguage variant="bodyStrong">
+          {word}
+        </Text>
+        {ipa !== null && <IpaText size={16}>{ipa}</IpaText>}
+      </Touchable>
+      <IconButton
+        icon="flask-outline"
+        color="textSecondary"
+        label={t("saved.openLab", { term: word })}
+        onPress={() => navigation.navigate("Lab", { word, lang })}
+      />
+      <IconButton icon="bookmark" color="primary" label={t("saved.remove", { term: word })} onPress={() => removeBookmark(bookmark)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", paddingEnd: 6 },
+  summary: { flex: 1, minHeight: 66, justifyContent: "center", paddingStart: 16, paddingVertical: 10 },
+});

@@ -1,0 +1,3 @@
+export function CacheSection() {
+  return null;
+}
