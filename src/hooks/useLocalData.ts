@@ -2,7 +2,8 @@ import {
   type QueryKey,
   useQuery,
   useQueryClient,
-  type UseQueryOptions, type UseQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
 } from "@tanstack/react-query";
 
 import { useAppStores } from "@/storage/appStores";

@@ -44,9 +44,13 @@ export function usePurchaseFlow(onNotice: (notice: PurchaseNotice) => void): Pur
     purchase: (plan) =>
       void runRequest("purchase", async () => {
         const result = await billing.purchase(plan);
-        return result.outcome === "purchased" ? recordStatus(result.status, "pending") : result.outcome;
+        return result.outcome === "purchased"
+          ? recordStatus(result.status, "pending")
+          : result.outcome;
       }),
     restore: () =>
-      void runRequest("restore", async () => recordStatus(await billing.restore(), "nothingToRestore")),
+      void runRequest("restore", async () =>
+        recordStatus(await billing.restore(), "nothingToRestore"),
+      ),
   };
 }

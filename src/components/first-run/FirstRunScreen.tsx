@@ -34,12 +34,20 @@ export function FirstRunScreen() {
         <Text variant="heading">{t("settings.firstRun.question")}</Text>
         <View role="radiogroup" aria-label={t("settings.firstRun.question")} style={styles.tiles}>
           {TARGET_LANGUAGES.map((lang) => (
-            <LanguageTile key={lang} lang={lang} isSelected={lang === targetLang} onSelect={() => updateSettings({ targetLang: lang })} />
+            <LanguageTile
+              key={lang}
+              lang={lang}
+              isSelected={lang === targetLang}
+              onSelect={() => updateSettings({ targetLang: lang })}
+            />
           ))}
         </View>
       </ScrollBody>
       <BottomBar>
-        <Button label={t("settings.firstRun.start")} onPress={() => updateSettings({ isFirstRunDone: true })} />
+        <Button
+          label={t("settings.firstRun.start")}
+          onPress={() => updateSettings({ isFirstRunDone: true })}
+        />
         <Text isCentered variant="caption" color="textSecondary">
           {t("settings.firstRun.hint")}
         </Text>

@@ -21,7 +21,10 @@ const GREETINGS = {
 
 export function LanguageTile({ lang, isSelected, onSelect }: Props) {
   const { t } = useTranslation();
-  const { primary, primaryContainer, onPrimaryContainer } = createTheme(useTheme().scheme, lang).colors;
+  const { primary, primaryContainer, onPrimaryContainer } = createTheme(
+    useTheme().scheme,
+    lang,
+  ).colors;
   const name = t(`common.languages.${lang}`);
   const textStyle = { color: onPrimaryContainer };
 
@@ -31,7 +34,10 @@ export function LanguageTile({ lang, isSelected, onSelect }: Props) {
       aria-label={name}
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.tile, { backgroundColor: primaryContainer, borderColor: isSelected ? primary : primaryContainer }]}
+      style={[
+        styles.tile,
+        { backgroundColor: primaryContainer, borderColor: isSelected ? primary : primaryContainer },
+      ]}
     >
       <View style={styles.header}>
         <Text variant="eyebrow" style={[styles.name, textStyle]}>
@@ -50,7 +56,15 @@ export function LanguageTile({ lang, isSelected, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: "40%", minHeight: 140, justifyContent: "space-between", padding: 12, borderWidth: 2, borderRadius: CORNER_RADIUS },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "40%",
+    minHeight: 140,
+    justifyContent: "space-between",
+    padding: 12,
+    borderWidth: 2,
+    borderRadius: CORNER_RADIUS,
+  },
   header: { flexDirection: "row", alignItems: "center", gap: 4 },
   name: { flex: 1 },
 });

@@ -29,7 +29,9 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
   const { activeRequest, purchase, restore } = usePurchaseFlow(setNotice);
   useContinueWhenPro();
 
-  const offers = PLAN_ORDER.flatMap((plan) => offersQuery.data?.find((offer) => offer.plan === plan) ?? []);
+  const offers = PLAN_ORDER.flatMap(
+    (plan) => offersQuery.data?.find((offer) => offer.plan === plan) ?? [],
+  );
   const selectedOffer = offers.find((offer) => offer.plan === selectedPlan) ?? offers[0];
 
   function renderAction() {

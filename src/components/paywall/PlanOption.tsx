@@ -25,14 +25,27 @@ export function PlanOption({ offer, isSelected, onSelect }: Props) {
       aria-label={`${name}, ${terms}`}
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.option, { backgroundColor: colors.surface, borderColor: isSelected ? colors.primary : colors.surface }]}
+      style={[
+        styles.option,
+        {
+          backgroundColor: colors.surface,
+          borderColor: isSelected ? colors.primary : colors.surface,
+        },
+      ]}
     >
-      <Icon name={isSelected ? "checkmark-circle" : "ellipse-outline"} size={26} color={isSelected ? "primary" : "textSecondary"} />
+      <Icon
+        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
+        size={26}
+        color={isSelected ? "primary" : "textSecondary"}
+      />
       <View style={styles.texts}>
         <View style={styles.nameRow}>
           <Text variant="bodyStrong">{name}</Text>
           {hasTrial && (
-            <Badge label={t("paywall.freeTrial")} tint={{ background: colors.highlight, foreground: colors.onHighlight }} />
+            <Badge
+              label={t("paywall.freeTrial")}
+              tint={{ background: colors.highlight, foreground: colors.onHighlight }}
+            />
           )}
         </View>
         <Text variant="caption" color="textSecondary">
@@ -44,7 +57,21 @@ export function PlanOption({ offer, isSelected, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: 14, paddingVertical: 11, borderWidth: 2, borderRadius: CORNER_RADIUS },
+  option: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    borderWidth: 2,
+    borderRadius: CORNER_RADIUS,
+  },
   texts: { flex: 1 },
-  nameRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", columnGap: 8 },
+  nameRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: 8,
+  },
 });

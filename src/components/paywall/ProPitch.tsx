@@ -4,7 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { MouthIllustration } from "@/components/lab/mouth/MouthIllustration";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { FREE_DAILY_SEARCH_LIMIT, type PaywallReason, PRO_DAILY_SEARCH_LIMIT } from "@/domain/quota";
+import {
+  FREE_DAILY_SEARCH_LIMIT,
+  type PaywallReason,
+  PRO_DAILY_SEARCH_LIMIT,
+} from "@/domain/quota";
 
 type Props = { reason: PaywallReason };
 

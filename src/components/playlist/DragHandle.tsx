@@ -43,5 +43,10 @@ export function DragHandle({ name, index, rowCount, onMove }: Props) {
 }
 
 const styles = StyleSheet.create({
-  handle: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: "center", justifyContent: "center" },
+  handle: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -18,7 +18,12 @@ export function PlaylistControls({ playlist, items }: Props) {
 
   return (
     <View style={styles.controls}>
-      <Button icon="play" label={t("saved.playAll")} onPress={() => playFrom(0)} style={styles.playAll} />
+      <Button
+        icon="play"
+        label={t("saved.playAll")}
+        onPress={() => playFrom(0)}
+        style={styles.playAll}
+      />
       <IconButton
         icon="repeat"
         size={52}

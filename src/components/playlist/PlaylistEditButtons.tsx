@@ -26,8 +26,16 @@ export function PlaylistEditButtons({ playlist }: Props) {
 
   return (
     <>
-      <IconButton icon="create-outline" label={t("saved.renamePlaylist")} onPress={() => setOpenDialog("rename")} />
-      <IconButton icon="trash-outline" label={t("saved.deletePlaylist")} onPress={() => setOpenDialog("delete")} />
+      <IconButton
+        icon="create-outline"
+        label={t("saved.renamePlaylist")}
+        onPress={() => setOpenDialog("rename")}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t("saved.deletePlaylist")}
+        onPress={() => setOpenDialog("delete")}
+      />
       {openDialog === "rename" && (
         <PlaylistNameDialog
           title={t("saved.renamePlaylist")}

@@ -39,7 +39,12 @@ export function PlaylistItemList({ playlist, items }: Props) {
               label={t("saved.remove", { term: item.term })}
               onPress={() => removeItem(item)}
             />
-            <DragHandle name={item.term} index={index} rowCount={items.length} onMove={(toIndex) => moveItem(item, toIndex)} />
+            <DragHandle
+              name={item.term}
+              index={index}
+              rowCount={items.length}
+              onMove={(toIndex) => moveItem(item, toIndex)}
+            />
           </PlaylistItemRow>
         </ListCell>
       )}

@@ -17,7 +17,10 @@ type Props = {
 
 export function PlaylistItemRow({ item, onPress, children }: Props) {
   const { t } = useTranslation();
-  const voice = item.accent === "none" ? t(`common.languages.${item.lang}`) : t(`common.accentNames.${item.accent}`);
+  const voice =
+    item.accent === "none"
+      ? t(`common.languages.${item.lang}`)
+      : t(`common.accentNames.${item.accent}`);
 
   return (
     <View style={styles.row}>
@@ -39,6 +42,13 @@ export function PlaylistItemRow({ item, onPress, children }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingEnd: 4 },
-  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 12, paddingStart: 16, paddingVertical: 10 },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingStart: 16,
+    paddingVertical: 10,
+  },
   texts: { flex: 1 },
 });

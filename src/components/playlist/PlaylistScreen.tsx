@@ -27,7 +27,11 @@ export function PlaylistScreen({ route }: ScreenProps<"Playlist">) {
     if (items.length === 0) {
       return (
         <ScrollBody>
-          <StateView icon="film-outline" title={t("saved.emptyPlaylistTitle")} message={t("saved.emptyPlaylistMessage")}>
+          <StateView
+            icon="film-outline"
+            title={t("saved.emptyPlaylistTitle")}
+            message={t("saved.emptyPlaylistMessage")}
+          >
             <FindWordButton />
           </StateView>
         </ScrollBody>
@@ -45,7 +49,9 @@ export function PlaylistScreen({ route }: ScreenProps<"Playlist">) {
 
   return (
     <Screen hasBottomInset={false}>
-      <ScreenHeader title={playlist?.name}>{playlist && <PlaylistEditButtons playlist={playlist} />}</ScreenHeader>
+      <ScreenHeader title={playlist?.name}>
+        {playlist && <PlaylistEditButtons playlist={playlist} />}
+      </ScreenHeader>
       {renderBody()}
     </Screen>
   );

@@ -3,7 +3,10 @@ import type { PlaylistItem } from "@/storage/playlistItemRepository";
 import type { Playlist } from "@/storage/playlistRepository";
 
 /** Returns a function that plays the playlist hands-free from the item at `startIndex`. */
-export function usePlayPlaylist(playlist: Playlist, items: PlaylistItem[]): (startIndex: number) => void {
+export function usePlayPlaylist(
+  playlist: Playlist,
+  items: PlaylistItem[],
+): (startIndex: number) => void {
   const navigation = useAppNavigation();
 
   return (startIndex) => {

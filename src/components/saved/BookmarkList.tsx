@@ -29,7 +29,11 @@ export function BookmarkList({ lang }: Props) {
   if (totalCount === 0) {
     return (
       <ScrollBody>
-        <StateView icon="bookmark-outline" title={t("saved.noBookmarks")} message={t("saved.emptyMessage")}>
+        <StateView
+          icon="bookmark-outline"
+          title={t("saved.noBookmarks")}
+          message={t("saved.emptyMessage")}
+        >
           <FindWordButton />
         </StateView>
       </ScrollBody>
@@ -42,7 +46,12 @@ export function BookmarkList({ lang }: Props) {
         <Text variant="eyebrow" color="textSecondary" style={styles.count}>
           {t("common.wordCount", { count: totalCount })}
         </Text>
-        <Button size="small" icon="albums-outline" label={t("saved.review")} onPress={() => navigation.navigate("BookmarkReview", { lang })} />
+        <Button
+          size="small"
+          icon="albums-outline"
+          label={t("saved.review")}
+          onPress={() => navigation.navigate("BookmarkReview", { lang })}
+        />
       </View>
       <FlashList
         data={bookmarks}
@@ -63,7 +72,15 @@ export function BookmarkList({ lang }: Props) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8, paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: 12 },
+  toolbar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingTop: 4,
+    paddingBottom: 12,
+  },
   count: { flexGrow: 1 },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: 24 },
 });

@@ -35,12 +35,23 @@ export function BookmarkRow({ bookmark }: Props) {
         label={t("saved.openLab", { term: word })}
         onPress={() => navigation.navigate("Lab", { word, lang })}
       />
-      <IconButton icon="bookmark" color="primary" label={t("saved.remove", { term: word })} onPress={() => removeBookmark(bookmark)} />
+      <IconButton
+        icon="bookmark"
+        color="primary"
+        label={t("saved.remove", { term: word })}
+        onPress={() => removeBookmark(bookmark)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingEnd: 6 },
-  summary: { flex: 1, minHeight: 66, justifyContent: "center", paddingStart: 16, paddingVertical: 10 },
+  summary: {
+    flex: 1,
+    minHeight: 66,
+    justifyContent: "center",
+    paddingStart: 16,
+    paddingVertical: 10,
+  },
 });

@@ -11,6 +11,11 @@ export function FindWordButton({ variant }: Props) {
   const navigation = useAppNavigation();
 
   return (
-    <Button variant={variant} icon="search" label={t("saved.findWord")} onPress={() => navigation.popTo("Home", { screen: "Search" })} />
+    <Button
+      variant={variant}
+      icon="search"
+      label={t("saved.findWord")}
+      onPress={() => navigation.popTo("Home", { screen: "Search" })}
+    />
   );
 }

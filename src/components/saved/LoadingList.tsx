@@ -8,7 +8,11 @@ type Props = { isError: boolean; onRetry: () => void };
 export function LoadingList({ isError, onRetry }: Props) {
   return (
     <ScrollBody>
-      {isError ? <StorageErrorState onRetry={onRetry} /> : <SkeletonList rowCount={5} rowHeight={64} />}
+      {isError ? (
+        <StorageErrorState onRetry={onRetry} />
+      ) : (
+        <SkeletonList rowCount={5} rowHeight={64} />
+      )}
     </ScrollBody>
   );
 }

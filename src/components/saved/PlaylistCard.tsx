@@ -59,7 +59,14 @@ export function PlaylistCard({ playlist, dragHandle }: Props) {
 const styles = StyleSheet.create({
   card: { marginBottom: 12, padding: 0, paddingVertical: 6 },
   header: { flexDirection: "row", alignItems: "center", paddingEnd: 4 },
-  summary: { flex: 1, flexDirection: "row", alignItems: "center", paddingStart: 16, paddingEnd: 12, paddingVertical: 8 },
+  summary: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingStart: 16,
+    paddingEnd: 12,
+    paddingVertical: 8,
+  },
   titles: { flex: 1 },
   controls: { paddingHorizontal: 16, paddingVertical: 6 },
 });

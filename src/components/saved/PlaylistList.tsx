@@ -39,7 +39,11 @@ export function PlaylistList() {
     <>
       {playlists.length === 0 ? (
         <ScrollBody>
-          <StateView icon="list-outline" title={t("saved.noPlaylists")} message={t("saved.emptyMessage")}>
+          <StateView
+            icon="list-outline"
+            title={t("saved.noPlaylists")}
+            message={t("saved.emptyMessage")}
+          >
             {newPlaylistButton}
           </StateView>
         </ScrollBody>
@@ -56,7 +60,12 @@ export function PlaylistList() {
               playlist={playlist}
               dragHandle={
                 playlists.length > 1 && (
-                  <DragHandle name={playlist.name} index={index} rowCount={playlists.length} onMove={(toIndex) => movePlaylist(playlist, toIndex)} />
+                  <DragHandle
+                    name={playlist.name}
+                    index={index}
+                    rowCount={playlists.length}
+                    onMove={(toIndex) => movePlaylist(playlist, toIndex)}
+                  />
                 )
               }
             />

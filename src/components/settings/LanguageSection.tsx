@@ -9,7 +9,11 @@ import { OptionSheet } from "@/components/ui/OptionSheet";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { ACCENT_FILTERS } from "@/domain/languages";
 import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
-import { INTERFACE_LANGUAGE_NAMES, INTERFACE_LANGUAGES, type InterfaceLanguage } from "@/i18n/interfaceLanguages";
+import {
+  INTERFACE_LANGUAGE_NAMES,
+  INTERFACE_LANGUAGES,
+  type InterfaceLanguage,
+} from "@/i18n/interfaceLanguages";
 
 export function LanguageSection() {
   const { t } = useTranslation();
@@ -61,7 +65,10 @@ export function LanguageSection() {
       {openSheet === "accent" && (
         <OptionSheet
           label={t("settings.defaultAccent")}
-          options={ACCENT_FILTERS.map((value) => ({ value, label: t(`common.accentNames.${value}`) }))}
+          options={ACCENT_FILTERS.map((value) => ({
+            value,
+            label: t(`common.accentNames.${value}`),
+          }))}
           value={accent}
           onChange={(value) => updateSettings({ accent: value })}
           onClose={closeSheet}

@@ -40,7 +40,10 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           <SectionHeader title={t("settings.theme")} />
           <SegmentedControl
             label={t("settings.theme")}
-            options={THEME_PREFERENCES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+            options={THEME_PREFERENCES.map((value) => ({
+              value,
+              label: t(`settings.themes.${value}`),
+            }))}
             value={theme}
             onChange={(value) => updateSettings({ theme: value })}
           />
@@ -60,8 +63,16 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
               trailing={activeRequest && <ActivityIndicator aria-hidden color={colors.primary} />}
               onPress={restore}
             />
-            <ListRow icon="shield-checkmark-outline" title={t("settings.privacy.title")} onPress={() => navigation.navigate("Privacy")} />
-            <ListRow icon="information-circle-outline" title={t("settings.credits.title")} onPress={() => navigation.navigate("Credits")} />
+            <ListRow
+              icon="shield-checkmark-outline"
+              title={t("settings.privacy.title")}
+              onPress={() => navigation.navigate("Privacy")}
+            />
+            <ListRow
+              icon="information-circle-outline"
+              title={t("settings.credits.title")}
+              onPress={() => navigation.navigate("Credits")}
+            />
           </ListGroup>
         </View>
         <Text isCentered variant="caption" color="textSecondary" style={styles.version}>

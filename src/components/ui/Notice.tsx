@@ -18,7 +18,10 @@ export function Notice({ message, isError = false }: Props) {
       accessible
       role="alert"
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: isError ? colors.dangerContainer : colors.primaryContainer }]}
+      style={[
+        styles.notice,
+        { backgroundColor: isError ? colors.dangerContainer : colors.primaryContainer },
+      ]}
     >
       <Icon name={isError ? "alert-circle" : "information-circle"} size={20} color={color} />
       <Text variant="label" weight="500" color={color} style={styles.message}>

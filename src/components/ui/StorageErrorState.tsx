@@ -10,7 +10,11 @@ export function StorageErrorState({ onRetry }: Props) {
   const { t } = useTranslation();
 
   return (
-    <StateView icon="file-tray-full-outline" title={t("common.storageErrorTitle")} message={t("common.storageErrorMessage")}>
+    <StateView
+      icon="file-tray-full-outline"
+      title={t("common.storageErrorTitle")}
+      message={t("common.storageErrorMessage")}
+    >
       <Button label={t("common.retry")} icon="refresh" onPress={onRetry} />
     </StateView>
   );
