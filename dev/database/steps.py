@@ -16,5 +16,5 @@ class LoadStep:
 
 LOAD_STEPS = [
     LoadStep("sample clips", "import_clips", "dev/samples/clips"),
-    LoadStep("lexicon", "load_lexicon", "server/earshot/lexicon/migrations", is_background=True),
+    LoadStep("lexicon", "load_lexicon", "server/earshot/lexicon/sources", is_background=True),
 ]
