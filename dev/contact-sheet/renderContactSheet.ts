@@ -7,10 +7,9 @@ import { createElement } from "react";
 import { renderToStaticMarkup } from "react-dom/server";
 
 import {
-  FRONT_VIEW,
+  DRAWINGS,
   getLayerAttributes,
   getLayerShape,
-  SIDE_VIEW,
   type Drawing,
 } from "@/components/lab/mouth/layers";
 import { createMouthPose } from "@/domain/articulation/createMouthPose";
@@ -36,7 +35,7 @@ function renderView({ viewBox, layers }: Drawing, articulation: Articulation): s
 }
 
 function renderFigure(symbol: string, articulation: Articulation): string {
-  const views = [FRONT_VIEW, SIDE_VIEW].map((view) => renderView(view, articulation));
+  const views = Object.values(DRAWINGS).map((view) => renderView(view, articulation));
   const caption = `/${symbol}/ ${articulation.place} ${articulation.manner}`;
   return `<figure>${views.join("")}<figcaption>${caption}</figcaption></figure>`;
 }

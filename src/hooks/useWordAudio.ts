@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { listAudioSources, type SpokenTerm, type WordAudioSource } from "@/domain/wordAudio";
@@ -37,13 +37,15 @@ export function useWordAudio(term: SpokenTerm): WordAudio {
   // Identifies the latest request, so that a superseded one starts no fallback.
   const requestIdRef = useRef(0);
 
-  useEffect(() => (isSpeaking ? () => speech.stop() : undefined), [isSpeaking, speech]);
-
   function stopWord() {
     requestIdRef.current += 1;
     player.pause();
+    if (isSpeaking) speech.stop();
     setIsSpeaking(false);
   }
+
+  const stopOnUnmount = useEffectEvent(stopWord);
+  useEffect(() => () => stopOnUnmount(), []);
 
   /** Resolves to false if `source` failed. */
   async function playSource(source: WordAudioSource, rate: number): Promise<boolean> {
@@ -66,7 +68,7 @@ export function useWordAudio(term: SpokenTerm): WordAudio {
   }
 
   async function playWord({ rate = 1, onStart }: PlayOptions = {}) {
-    requestIdRef.current += 1;
+    stopWord();
     const requestId = requestIdRef.current;
     for (const source of listAudioSources(term)) {
       setIsSpeaking(source.kind === "speech");

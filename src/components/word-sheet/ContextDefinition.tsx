@@ -19,7 +19,14 @@ type Props = {
   onRetry?: () => void;
 };
 
-export function ContextDefinition({ word, gloss, definitions, hasContext, isLoading, onRetry }: Props) {
+export function ContextDefinition({
+  word,
+  gloss,
+  definitions,
+  hasContext,
+  isLoading,
+  onRetry,
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const allDefinitions = gloss

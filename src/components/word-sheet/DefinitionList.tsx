@@ -25,14 +25,16 @@ export function DefinitionList({ word, definitions, collapsedCount, hasContext }
   }
   return (
     <View style={styles.list}>
-      {(isExpanded ? definitions : definitions.slice(0, collapsedCount)).map((definition, index) => (
-        <DefinitionItem
-          key={index}
-          word={word}
-          definition={definition}
-          isForContext={hasContext && index === 0}
-        />
-      ))}
+      {(isExpanded ? definitions : definitions.slice(0, collapsedCount)).map(
+        (definition, index) => (
+          <DefinitionItem
+            key={index}
+            word={word}
+            definition={definition}
+            isForContext={hasContext && index === 0}
+          />
+        ),
+      )}
       {definitions.length > collapsedCount && (
         <Button
           label={t(isExpanded ? "wordSheet.fewerMeanings" : "wordSheet.moreMeanings")}

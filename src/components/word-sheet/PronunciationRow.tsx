@@ -40,7 +40,13 @@ export function PronunciationRow({ term, lang, accent, onPlayWord }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12, paddingHorizontal: 12, paddingVertical: 8 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+  },
   texts: { flex: 1 },
   ipaSkeleton: { marginVertical: 4 },
 });

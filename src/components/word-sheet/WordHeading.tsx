@@ -45,7 +45,9 @@ export function WordHeading({ word, ipa, isLoading, isEstimated, isSynthetic, ch
       {(isEstimated || hasSyntheticBadge) && (
         <View style={styles.badges}>
           {isEstimated && <Badge label={t("wordSheet.estimated")} tint={tints.amber} />}
-          {hasSyntheticBadge && <Badge label={t("common.synthetic")} icon="hardware-chip-outline" />}
+          {hasSyntheticBadge && (
+            <Badge label={t("common.synthetic")} icon="hardware-chip-outline" />
+          )}
         </View>
       )}
     </View>

@@ -60,8 +60,20 @@ export function WordOfTheDayCard({ lang, accent }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: CARD_HEIGHT, paddingHorizontal: 20 },
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: CARD_HEIGHT,
+    paddingHorizontal: 20,
+  },
   texts: { flex: 1 },
   details: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 10 },
-  playDisc: { width: 56, height: 56, alignItems: "center", justifyContent: "center", borderRadius: PILL_RADIUS },
+  playDisc: {
+    width: 56,
+    height: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: PILL_RADIUS,
+  },
 });

@@ -31,8 +31,13 @@ export function WordSheet({ request, onDismiss, onNavigate }: Props) {
   const navigation = useAppNavigation();
   const submitSearch = useSubmitSearch();
   const { searchesLeft } = useQuota();
-  const { data: pronunciation, isPending, isFetching, isError, refetch } =
-    usePronunciation(pronunciationRequest);
+  const {
+    data: pronunciation,
+    isPending,
+    isFetching,
+    isError,
+    refetch,
+  } = usePronunciation(pronunciationRequest);
   const audio = useWordAudio({ ...pronunciation, word, lang, accent });
   const ipa = pronunciation?.ipa ?? cachedSummary?.ipa;
   const cachedDefinitions = cachedSummary?.definition ? [cachedSummary.definition] : [];

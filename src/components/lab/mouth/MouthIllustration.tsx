@@ -2,16 +2,16 @@ import Svg, { Path } from "react-native-svg";
 
 import { SAMPLE_POSE } from "@/domain/articulation/createMouthPose";
 
-import { FRONT_VIEW, getLayerAttributes, getLayerShape, SIDE_VIEW } from "./layers";
+import { DRAWINGS, getLayerAttributes, getLayerShape, type ViewName } from "./layers";
 
 type Props = {
-  view: "front" | "side";
-  size: number;
+  view: ViewName;
+  size: number | "100%";
 };
 
 /** A still, decorative drawing of the mouth. */
 export function MouthIllustration({ view, size }: Props) {
-  const { viewBox, layers } = view === "front" ? FRONT_VIEW : SIDE_VIEW;
+  const { viewBox, layers } = DRAWINGS[view];
   return (
     <Svg width={size} height={size} viewBox={viewBox} aria-hidden>
       {layers.map((layer) => (

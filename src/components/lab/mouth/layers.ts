@@ -110,5 +110,10 @@ const SIDE_VIEW_LAYERS: readonly Layer[] = [
   { name: "constrictionDot", path: side.buildConstrictionDot, stroke: "accent", strokeWidth: 2 },
 ];
 
-export const FRONT_VIEW: Drawing = { viewBox: front.VIEW_BOX, layers: FRONT_VIEW_LAYERS };
-export const SIDE_VIEW: Drawing = { viewBox: side.VIEW_BOX, layers: SIDE_VIEW_LAYERS };
+export const VIEW_NAMES = ["front", "side"] as const;
+export type ViewName = (typeof VIEW_NAMES)[number];
+
+export const DRAWINGS: Record<ViewName, Drawing> = {
+  front: { viewBox: front.VIEW_BOX, layers: FRONT_VIEW_LAYERS },
+  side: { viewBox: side.VIEW_BOX, layers: SIDE_VIEW_LAYERS },
+};

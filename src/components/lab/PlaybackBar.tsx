@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { BottomBar } from "@/components/ui/BottomBar";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+
+import type { LabPlayback } from "./useLabPlayback";
+
+type Props = { playback: LabPlayback };
+
+export function PlaybackBar({ playback }: Props) {
+  const { t } = useTranslation();
+  const { hit, hasAudio, isSynthetic, isLocked, isPlaying } = playback;
+  const isSlow = playback.isSlow && !isLocked;
+  const credit = hit && [hit.clip.source.speaker || hit.clip.source.title, hit.clip.source.license];
+
+  function getVoiceLabel(): string {
+    if (!hasAudio) return t("lab.silentVariant");
+    return isSynthetic ? t("common.synthetic") : t("wordSheet.nativeSpeaker");
+  }
+
+  function getTimingLabel(): string {
+    if (isSlow) return t("lab.slowMotion");
+    return t(hit?.phonemes.length ? "lab.speakerTiming" : "lab.typicalTiming");
+  }
+
+  return (
+    <BottomBar isRaised style={styles.bar}>
+      <View accessible style={styles.texts}>
+        <Text variant="label">{getVoiceLabel()}</Text>
+        {!isLocked && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {getTimingLabel()}
+          </Text>
+        )}
+        {credit && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {credit.filter(Boolean).join(" · ")}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon={isSlow ? "speedometer" : "speedometer-outline"}
+        label={t("lab.slowMotion")}
+        variant={isSlow ? "filled" : "tonal"}
+        isChecked={isSlow}
+        onPress={playback.toggleSlowMotion}
+      />
+      <IconButton
+        icon={isPlaying ? "stop" : "play"}
+        label={t(isPlaying ? "lab.stop" : "lab.play")}
+        variant="filled"
+        size={56}
+        onPress={isPlaying ? playback.stopPlayback : playback.playWord}
+      />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", alignItems: "center", gap: 10, paddingTop: 8 },
+  texts: { flex: 1 },
+});
