@@ -37,7 +37,10 @@ export function InstructionCard({ phoneme: { symbol, poses, example } }: Props) 
     <Card accessible style={styles.card}>
       <Text variant="bodyStrong">
         {example ? (
-          <Trans i18nKey="lab.example" components={{ example: <ExampleWord example={example} /> }} />
+          <Trans
+            i18nKey="lab.example"
+            components={{ example: <ExampleWord example={example} /> }}
+          />
         ) : (
           t("lab.howToSay")
         )}

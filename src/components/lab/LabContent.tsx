@@ -63,7 +63,11 @@ export function LabContent({ pronunciation, hasContext, isAustralian, onOpenWord
             onSelect={playback.selectVariant}
           />
         )}
-        <WordDetails pronunciation={pronunciation} hasContext={hasContext} onOpenWord={onOpenWord} />
+        <WordDetails
+          pronunciation={pronunciation}
+          hasContext={hasContext}
+          onOpenWord={onOpenWord}
+        />
       </ScrollBody>
       <PlaybackBar playback={playback} />
     </>

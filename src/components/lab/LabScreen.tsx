@@ -26,7 +26,8 @@ export function LabScreen({ navigation, route: { params } }: ScreenProps<"Lab">)
   const [chosenAccent, setChosenAccent] = useState<Accent>();
   // Without a requested accent, a British or Australian best speaker selects the UK form.
   const speakerAccent = usePronunciation(params).data?.bestHit?.clip.accent;
-  const defaultAccent = speakerAccent === "UK" || speakerAccent === "AU" ? speakerAccent : undefined;
+  const defaultAccent =
+    speakerAccent === "UK" || speakerAccent === "AU" ? speakerAccent : undefined;
   const accent = chosenAccent ?? params.accent ?? defaultAccent;
   const query = useSwitchablePronunciation({ ...params, accent });
 

@@ -37,7 +37,12 @@ export function LockedPreview() {
         <Text variant="caption" color="textSecondary">
           {t("lab.lockedMessage")}
         </Text>
-        <Button label={t("lab.unlock")} size="small" onPress={() => openPaywall("lab")} style={styles.button} />
+        <Button
+          label={t("lab.unlock")}
+          size="small"
+          onPress={() => openPaywall("lab")}
+          style={styles.button}
+        />
       </View>
     </Card>
   );

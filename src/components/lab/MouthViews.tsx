@@ -50,6 +50,13 @@ const styles = StyleSheet.create({
   view: { flex: 1 },
   card: { flexGrow: 1, padding: 0 },
   drawing: { width: "100%", aspectRatio: 1 },
-  caption: { flexDirection: "row", flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 5, padding: 7 },
+  caption: {
+    flexDirection: "row",
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 5,
+    padding: 7,
+  },
   label: { flexShrink: 1 },
 });

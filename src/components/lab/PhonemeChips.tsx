@@ -37,7 +37,9 @@ export function PhonemeChips({ phonemes, activeIndex, onSelect }: Props) {
             onPress={() => onSelect(index)}
             style={[styles.touchArea, { width: `${widthPercent}%` }]}
           >
-            <View style={[styles.chip, { backgroundColor: isActive ? colors.primary : colors.surface }]}>
+            <View
+              style={[styles.chip, { backgroundColor: isActive ? colors.primary : colors.surface }]}
+            >
               <Text isTargetLanguage color={isActive ? "onPrimary" : "text"} style={styles.symbol}>
                 {symbol}
               </Text>

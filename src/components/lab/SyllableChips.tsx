@@ -41,7 +41,11 @@ export function SyllableChips({ syllables }: Props) {
               endsWord && styles.lastOfWord,
             ]}
           >
-            <Text isTargetLanguage weight="500" color={isPrimary ? "onPrimary" : "onPrimaryContainer"}>
+            <Text
+              isTargetLanguage
+              weight="500"
+              color={isPrimary ? "onPrimary" : "onPrimaryContainer"}
+            >
               {formatSyllable(syllable)}
             </Text>
           </View>
@@ -54,5 +58,5 @@ export function SyllableChips({ syllables }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexShrink: 1, flexWrap: "wrap", gap: 5 },
   chip: { paddingHorizontal: 10, paddingVertical: 5, borderWidth: 1.5, borderRadius: 10 },
-  lastOfWord: { marginRight: 8 },
+  lastOfWord: { marginEnd: 8 },
 });

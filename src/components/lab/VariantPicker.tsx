@@ -37,10 +37,15 @@ export function VariantPicker({ variants, selectedIndex, onSelect }: Props) {
               onPress={() => onSelect(index)}
               style={[
                 styles.option,
-                { backgroundColor: colors.surface, borderColor: isSelected ? colors.primary : colors.surface },
+                {
+                  backgroundColor: colors.surface,
+                  borderColor: isSelected ? colors.primary : colors.surface,
+                },
               ]}
             >
-              <IpaText color="text" style={styles.ipa}>{variant.ipa}</IpaText>
+              <IpaText color="text" style={styles.ipa}>
+                {variant.ipa}
+              </IpaText>
               {label !== null && (
                 <Text variant="caption" color="textSecondary">
                   {label}

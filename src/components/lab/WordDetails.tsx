@@ -73,5 +73,12 @@ export function WordDetails({ pronunciation, hasContext, onOpenWord }: Props) {
 
 const styles = StyleSheet.create({
   words: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
-  word: { flexShrink: 1, justifyContent: "center", minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 14, borderRadius: 12 },
+  word: {
+    flexShrink: 1,
+    justifyContent: "center",
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: 12,
+  },
 });

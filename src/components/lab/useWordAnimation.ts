@@ -48,10 +48,10 @@ export function useWordAnimation(phonemes: readonly Phoneme[]) {
   }
 
   function playTypicalTiming(rate: number) {
-    const startedAtMs = performance.now();
+    const startedAtMs = Date.now();
     startTimeline({
       ranges: distributeRange(phonemes, { startMs: 0, endMs: getTypicalDurationMs(phonemes) }),
-      getTimeMs: () => (performance.now() - startedAtMs) * rate - LEAD_IN_MS,
+      getTimeMs: () => (Date.now() - startedAtMs) * rate - LEAD_IN_MS,
     });
   }
 
