@@ -7,7 +7,7 @@ from earshot.lexicon.word_lists import get_function_words
 from earshot.text import Language, Word, normalize_phrase, normalize_spelling, tokenize_text
 
 _SENTENCE_OPENERS = frozenset('.!?¿¡:"“„«»…')
-_NOMINAL = (PartOfSpeech.NOUN, PartOfSpeech.ADJECTIVE)
+NOMINAL = (PartOfSpeech.NOUN, PartOfSpeech.ADJECTIVE)
 _VERBAL = (PartOfSpeech.VERB,)
 _GRADABLE = (PartOfSpeech.ADJECTIVE, PartOfSpeech.ADVERB)
 
@@ -24,7 +24,7 @@ def _index_cues(cues: dict[tuple[PartOfSpeech, ...], str]) -> dict[str, tuple[Pa
 _CUES = {
     Language.ENGLISH: _index_cues(
         {
-            _NOMINAL: "the a an my your his its our their this these those every each another "
+            NOMINAL: "the a an my your his its our their this these those every each another "
             "some any no of in on at for with from by into new old good big little",
             _VERBAL: "to i you we they he she who will would can could shall should may might "
             "must do does did don't doesn't didn't won't can't cannot couldn't wouldn't shouldn't "
@@ -36,7 +36,7 @@ _CUES = {
     ),
     Language.SPANISH: _index_cues(
         {
-            _NOMINAL: "el la los las un una unos unas del al mi mis tu tus su sus este esta estos "
+            NOMINAL: "el la los las un una unos unas del al mi mis tu tus su sus este esta estos "
             "estas ese esa nuestro nuestra cada de en con sin por",
             _VERBAL: "yo tú él ella usted nosotros ellos ellas no nos le les que quien he has ha "
             "hemos han había",
@@ -45,7 +45,7 @@ _CUES = {
     ),
     Language.FRENCH: _index_cues(
         {
-            _NOMINAL: "le la les l' un une des du au aux mon ma mes ton ta tes son sa ses notre "
+            NOMINAL: "le la les l' un une des du au aux mon ma mes ton ta tes son sa ses notre "
             "votre leur ce cet cette ces chaque quel quelle",
             _VERBAL: "je j' tu il elle on nous vous ils elles qui s' m' t' y ai as a avons avez "
             "ont avait",
@@ -64,7 +64,7 @@ _ENGLISH_OBJECT_OPENERS = "the a an my your his her our their this that me him u
 class TermContext:
     """`is_case_reliable` is false at the start of a sentence, where every word is capitalized."""
 
-    expected_parts_of_speech: tuple[PartOfSpeech, ...] = ()
+    expected_parts_of_speech: tuple[str, ...] = ()
     is_case_reliable: bool = False
     is_past_tense: bool = False
     other_norms: frozenset[str] = frozenset()

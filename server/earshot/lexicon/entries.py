@@ -3,11 +3,15 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable
 
-from earshot.lexicon.models import Entry
+from earshot.api.database import fetch_rows
 from earshot.lexicon.records import EntryRecord, EntrySource, Sense
 from earshot.text import Language, normalize_spelling, normalize_word
 
-_SOURCE_PRECEDENCE = (EntrySource.FUNCTION_WORDS, EntrySource.WIKTEXTRACT, EntrySource.PACKAGES)
+_SOURCE_PRECEDENCE: tuple[str, ...] = (
+    EntrySource.FUNCTION_WORDS,
+    EntrySource.WIKTEXTRACT,
+    EntrySource.PACKAGES,
+)
 # Only WordNet orders its senses by frequency, so in English it stays ahead of Wiktionary.
 _ENGLISH_SOURCE_PRECEDENCE = (
     EntrySource.FUNCTION_WORDS,
@@ -16,15 +20,24 @@ _ENGLISH_SOURCE_PRECEDENCE = (
 )
 _UNRANKED = float("inf")
 
+# The columns after `senses` are in the order of the fields of EntryRecord.
+_SELECT_ENTRIES = """
+    SELECT
+        norm, senses,
+        spelling, source, frequency_rank, cefr_level, pronunciations, uk_pronunciations, lemmas,
+        synonyms
+    FROM lexicon_entry
+    WHERE language = %(language)s AND norm = ANY(%(norms)s::text[])
+    ORDER BY id
+"""
+
 
 class EntrySet:
     """Entries of one language by norm. Every method but `fetch` works in memory."""
 
-    def __init__(self, language: Language, records: Iterable[EntryRecord] = ()) -> None:
+    def __init__(self, language: Language) -> None:
         self.language = language
         self._records_by_norm: defaultdict[str, list[EntryRecord]] = defaultdict(list)
-        for record in records:
-            self._records_by_norm[normalize_word(record.spelling)].append(record)
 
     def fetch(self, spellings: Collection[str]) -> None:
         """Load the entries of `spellings` and of their lemmas, in at most two queries."""
@@ -43,7 +56,11 @@ class EntrySet:
         """
         candidates = self._get_by_norm(spelling)
         lower_spelling = normalize_spelling(spelling)
-        if not any(record.spelling.lower() == lower_spelling for record in candidates):
+        if not any(
+            record.spelling.lower() == lower_spelling
+            and (record.has_meaning or record.pronunciations)
+            for record in candidates
+        ):
             lower_spelling = self._resolve_spelling(lower_spelling, candidates)
         matches = [record for record in candidates if record.spelling.lower() == lower_spelling]
         usual_spellings = {record.spelling for record in matches if record.frequency_rank}
@@ -82,22 +99,15 @@ class EntrySet:
         self._records_by_norm.update({norm: [] for norm in norms})
         is_english = self.language == Language.ENGLISH
         precedence = _ENGLISH_SOURCE_PRECEDENCE if is_english else _SOURCE_PRECEDENCE
-        rows = Entry.objects.filter(language=self.language, norm__in=norms).values()
+        rows = fetch_rows(_SELECT_ENTRIES, {"language": str(self.language), "norms": list(norms)})
         records = []
-        for row in sorted(rows, key=lambda row: (precedence.index(row["source"]), row["id"])):
-            record = EntryRecord(
-                spelling=row["spelling"],
-                source=row["source"],
-                frequency_rank=row["frequency_rank"],
-                cefr_level=row["cefr_level"],
-                pronunciations=row["pronunciations"],
-                uk_pronunciations=row["uk_pronunciations"],
-                lemmas=row["lemmas"],
-                senses=[Sense(*sense) for sense in row["senses"] or ()],
-                synonyms=row["synonyms"],
-            )
-            self._records_by_norm[row["norm"]].append(record)
+        for norm, senses, *columns in rows:
+            record = EntryRecord(*columns)
+            record.senses = [Sense(*sense) for sense in senses or ()]
+            self._records_by_norm[norm].append(record)
             records.append(record)
+        for norm in norms:
+            self._records_by_norm[norm].sort(key=lambda record: precedence.index(record.source))
         return records
 
 

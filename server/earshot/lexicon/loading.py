@@ -139,7 +139,8 @@ def _compute_fingerprint(language: Language) -> str:
         *sorted(_LEXICON_DIRECTORY.glob("sources/*.py")),
         *sorted(Path(phonetics.__file__).parent.glob("*.py")),
         _LEXICON_DIRECTORY / "building.py",
-        _LEXICON_DIRECTORY / "variants.py",
+        *sorted(_LEXICON_DIRECTORY.glob("*variants.py")),
+        _LEXICON_DIRECTORY / "word_sounds.py",
     ):
         digest.update(path.read_bytes())
     return digest.hexdigest()

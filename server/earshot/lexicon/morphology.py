@@ -68,6 +68,9 @@ _AFFIX_RULES = {
     Language.GERMAN: (
         _compile_rule(rf"^({_GERMAN_PARTICLES})zu(?=.+n$)", r"\1", _VERB),
         _compile_rule(r"(?<=..[elr]n)d(?:e[mnrs]?)?$", "", _VERB),
+        _compile_rule(rf"^({_GERMAN_PARTICLES})?ge(..+?)e?t(?:e[mnrs]?)?$", r"\1\2en|\1\2n", _VERB),
+        _compile_rule(r"(?<=....)e?t$", "en|n", _VERB),
+        _compile_rule(r"(?<=...)e?ste[mnrs]?$", "", _ADJECTIVE),
         _compile_rule(r"(?<=...)in(?:nen)?$", "", _NOUN),
         _compile_rule(r"(?<=....)(?:e[mnrs]?|n|'?s)$", ""),
     ),

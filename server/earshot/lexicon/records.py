@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from earshot.phonetics.ipa import Phonemes
 from earshot.phonetics.syllables import Syllable, format_ipa
+from earshot.text import Accent, Language
 
 
 class PartOfSpeech(StrEnum):
@@ -66,12 +67,16 @@ class EntryRecord:
     pronunciations: list[str] = field(default_factory=list)
     uk_pronunciations: list[str] = field(default_factory=list)
     lemmas: list[str] = field(default_factory=list)
-    senses: list[Sense] = field(default_factory=list)
     synonyms: list[str] = field(default_factory=list)
+    senses: list[Sense] = field(default_factory=list)
 
     @property
     def is_capitalized(self) -> bool:
         return not self.spelling.islower()
+
+    @property
+    def has_meaning(self) -> bool:
+        return bool(self.senses or self.lemmas)
 
 
 @dataclass(frozen=True, slots=True)
@@ -107,3 +112,14 @@ class Variant:
     @property
     def is_estimated(self) -> bool:
         return self.source == PronunciationSource.RULES
+
+
+@dataclass(frozen=True, slots=True)
+class OverrideDraft:
+    """`audio_name` is a file in the default storage. `Accent.NONE` stands for every accent."""
+
+    term: str
+    language: Language
+    accent: Accent
+    ipa: str
+    audio_name: str = ""

@@ -42,8 +42,8 @@ def represent_pronunciation(
         "variants": variants,
         "definitions": [represent_definition(item) for item in description.definitions],
         "synonyms": description.synonyms,
-        "rhymes": common_words.find_rhymes(description.term, phonemes),
-        "soundAlikes": common_words.find_sound_alikes(description.term, phonemes),
+        "rhymes": common_words.find_rhymes(description.spelling, phonemes),
+        "soundAlikes": common_words.find_sound_alikes(description.spelling, phonemes),
     }
 
 

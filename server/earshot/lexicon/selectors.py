@@ -1,8 +1,7 @@
 """Reads of the lexicon. Each function takes a constant number of queries."""
 
-from collections import defaultdict
-from collections.abc import Collection, Iterable
-from dataclasses import dataclass
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
 
 from earshot.lexicon.context import analyze_context
 from earshot.lexicon.definitions import (
@@ -13,22 +12,26 @@ from earshot.lexicon.definitions import (
 )
 from earshot.lexicon.entries import EntrySet, get_frequency_rank
 from earshot.lexicon.models import PronunciationOverride
+from earshot.lexicon.overrides import apply_override, fetch_overrides, is_shadowed
 from earshot.lexicon.pronunciations import list_variants
 from earshot.lexicon.records import Definition, Variant
 from earshot.lexicon.similar_words import get_common_words
-from earshot.phonetics.symbols import Variety, get_variety
-from earshot.text import Accent, Language, normalize_spelling, normalize_word, tokenize_text
+from earshot.lexicon.terms import Term, parse_term
+from earshot.phonetics.symbols import get_variety
+from earshot.text import Accent, Language
 
 
 @dataclass(frozen=True, slots=True)
 class TermDescription:
     """All that the lexicon knows about a term. `variants` is empty if it has no pronunciation.
 
+    `term` is the text as given, without outer punctuation; `spelling` is the dictionary's.
     `frequency_rank` is 1 for the commonest word and None for a rare one. Only English words
     have a `cefr_level`.
     """
 
     term: str
+    spelling: str
     variants: list[Variant]
     definitions: list[Definition]
     synonyms: list[str]
@@ -63,33 +66,35 @@ def describe_terms(
         prefer_guide: Use a guide's pronunciation even where it is a name that is spelled like
             an everyday word.
     """
-    distinct_terms = list(dict.fromkeys(terms))
+    parsed_terms = {term: parse_term(term, language) for term in terms}
     variety = get_variety(language, accent)
     entries = EntrySet(language)
     entries.fetch(
-        [spelling for term in distinct_terms for spelling in _list_spellings(term, language)]
+        [spelling for term in parsed_terms.values() for spelling in _list_spellings(term, language)]
     )
-    overrides = _fetch_overrides(distinct_terms, language, variety)
+    overrides = fetch_overrides([term.text for term in parsed_terms.values()], language, variety)
     descriptions = {}
-    for term in distinct_terms:
-        headword = _trim_punctuation(term)
-        term_context = analyze_context(headword, context, language)
-        groups = rank_sense_groups(headword, entries, term_context)
-        if not groups and (elided_word := _strip_elision(headword)):
-            groups = rank_sense_groups(elided_word, entries, term_context)
-        records = entries.find(headword)
-        descriptions[term] = TermDescription(
-            term=headword,
-            variants=list_variants(
-                headword,
-                entries,
-                variety,
-                term_context,
-                overrides.get(term),
-                prefer_guide=prefer_guide,
-            ),
-            definitions=build_definitions(groups, term_context, language),
-            synonyms=collect_synonyms(headword, groups, entries),
+    for raw_text, term in parsed_terms.items():
+        term_context = analyze_context(term.text, context, language)
+        groups = rank_sense_groups(term.text, entries, term_context)
+        if not groups and term.elided_word:
+            groups = rank_sense_groups(term.elided_word, entries, term_context)
+        definitions = build_definitions(groups, term_context, language)
+        if definitions and not term_context.expected_parts_of_speech:
+            # Without a cue, the main pronunciation is that of the first definition.
+            expected = (definitions[0].part_of_speech or "",)
+            term_context = replace(term_context, expected_parts_of_speech=expected)
+        variants = list_variants(term, entries, variety, term_context)
+        records = entries.find(term.text)
+        if override := overrides.get(term.text):
+            is_guide_first = prefer_guide or not is_shadowed(override, records)
+            variants = apply_override(override, variants, variety, is_first=is_guide_first)
+        descriptions[raw_text] = TermDescription(
+            term=term.text,
+            spelling=records[0].spelling if records else term.text,
+            variants=variants,
+            definitions=definitions,
+            synonyms=collect_synonyms(term.text, groups, entries),
             frequency_rank=get_frequency_rank(records),
             cefr_level=next((record.cefr_level for record in records if record.cefr_level), None),
         )
@@ -106,55 +111,9 @@ def list_override_terms(language: Language) -> list[str]:
     return list(overrides.order_by("term").values_list("term", flat=True).distinct())
 
 
-def _trim_punctuation(term: str) -> str:
-    words = tokenize_text(term)
-    trimmed = term[words[0].start_index : words[-1].end_index] if words else term
-    return " ".join(trimmed.split())
-
-
-def _strip_elision(term: str) -> str | None:
-    """Return `homme` for `l'homme`, or None if `term` is not one word after an elision."""
-    words = tokenize_text(term)
-    is_elision = len(words) == 2 and words[0].end_index == words[1].start_index
-    return words[1].text if is_elision else None
-
-
-def _list_spellings(term: str, language: Language) -> list[str]:
-    headword = _trim_punctuation(term)
+def _list_spellings(term: Term, language: Language) -> list[str]:
     return [
-        headword,
-        *(word.text for word in tokenize_text(term)),
-        *list_related_spellings(_strip_elision(headword) or headword, language),
+        term.text,
+        *term.words,
+        *list_related_spellings(term.elided_word or term.text, language),
     ]
-
-
-def _fetch_overrides(
-    terms: Collection[str], language: Language, variety: Variety
-) -> dict[str, PronunciationOverride]:
-    norms = {term: normalize_word(term) for term in terms}
-    overrides_by_norm = defaultdict(list)
-    for override in PronunciationOverride.objects.filter(
-        language=language, norm__in=set(norms.values())
-    ):
-        overrides_by_norm[override.norm].append(override)
-    return {
-        term: _choose_override(term, overrides_by_norm[norm], variety)
-        for term, norm in norms.items()
-        if norm in overrides_by_norm
-    }
-
-
-def _choose_override(
-    term: str, overrides: list[PronunciationOverride], variety: Variety
-) -> PronunciationOverride:
-    """Prefer the spelling as typed, then the variety's accent, then a row for every accent."""
-    return min(
-        overrides,
-        key=lambda override: (
-            normalize_spelling(override.term) != normalize_spelling(term),
-            override.accent == Accent.NONE
-            or get_variety(Language(override.language), Accent(override.accent)) != variety,
-            override.accent != Accent.NONE,
-            override.pk,
-        ),
-    )

@@ -1,24 +1,15 @@
 """Writes that other apps make to the lexicon."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
 
 from django.db import transaction
 
 from earshot.lexicon.models import PronunciationOverride
+from earshot.lexicon.records import OverrideDraft
 from earshot.phonetics.ipa import parse_ipa
-from earshot.text import Accent, Language, normalize_word
+from earshot.text import normalize_word
 
-
-@dataclass(frozen=True, slots=True)
-class OverrideDraft:
-    """`audio_name` is a file in the default storage. `Accent.NONE` stands for every accent."""
-
-    term: str
-    language: Language
-    accent: Accent
-    ipa: str
-    audio_name: str = ""
+__all__ = ["OverrideDraft", "replace_overrides"]
 
 
 def replace_overrides(drafts: Iterable[OverrideDraft]) -> None:

@@ -73,6 +73,8 @@ def _align_letters(letters: Sequence[str], phonemes: Phonemes) -> list[int]:
 
 def _score_letters(letters: Sequence[str], phoneme: Phoneme) -> list[int]:
     initials = _AFFRICATE_LETTERS.get(phoneme.symbol) or _INITIAL_LETTERS[phoneme.symbol[0]]
+    if phoneme.symbol == "ə":
+        return [_OTHER_LETTER_SCORE * (letter in initials) for letter in letters]
     return [
         _USUAL_LETTER_SCORE if letter == initials[0] else _OTHER_LETTER_SCORE * (letter in initials)
         for letter in letters
@@ -96,6 +98,8 @@ def _adjust_cut(letters: Sequence[str], cut: int, phoneme: Phoneme, variety: Var
             return cut - 1  # `Zu-cker`
         if after.startswith("tz"):
             return cut + 1  # `Kat-ze`
+    if is_english and before.endswith("r") and after in ("e", "es", "ed"):
+        return cut - 1  # `fi-re`
     # A double consonant and `ng` divide in the middle: `hap-py`, `fin-ger`.
     if starts_with_vowel:
         is_german_ng = variety == Variety.GERMAN and before.endswith("ng")

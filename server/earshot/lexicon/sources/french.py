@@ -1,5 +1,6 @@
 """French: pronunciations from gruut and Lexique, and French Wiktionary's glosses."""
 
+import re
 import sqlite3
 from collections.abc import Iterator
 from contextlib import closing
@@ -16,6 +17,12 @@ _IPA_BY_LEXIQUE_CODE = str.maketrans(
     dict(zip("AEO29°8NRSZGg", "ɑɛɔøœəɥɲʁʃʒŋɡ", strict=True))
     | {"@": "ɑ̃", "5": "ɛ̃", "1": "œ̃", "§": "ɔ̃"}
 )
+_VOWEL_CODE = "[aAeEiIoOuy29°@51§]"
+_CONSONANT_CODE = "[bdfgklmnNpRsStvzZj]"
+# Lexique writes every schwa, but speech drops one between single consonants: `rapidement`.
+_SILENT_SCHWA = re.compile(
+    rf"(?<={_VOWEL_CODE}{_CONSONANT_CODE})°(?={_CONSONANT_CODE}{_VOWEL_CODE})"
+)
 
 
 def read_french_records() -> RecordTable:
@@ -26,14 +33,22 @@ def read_french_records() -> RecordTable:
         if len(pronunciations) < MAX_GRUUT_VARIANT_COUNT and not is_liaison_form:
             pronunciations.append(ipa)
     for spelling, _, code, _ in _read_table("syllables"):
-        ipa = code.translate(_IPA_BY_LEXIQUE_CODE)
-        # Lexique writes the ligature as two letters, even in `cœur`.
-        ligature_spelling = spelling.replace("oe", "œ")
-        record = records[ligature_spelling if ligature_spelling in records else spelling]
-        if ipa not in record.pronunciations:
-            record.pronunciations.append(ipa)
+        ipa = _SILENT_SCHWA.sub("", code).translate(_IPA_BY_LEXIQUE_CODE)
+        if ipa not in records[spelling].pronunciations:
+            records[spelling].pronunciations.append(ipa)
     _add_senses(records)
     return records
+
+
+def merge_ligature_spellings(records: RecordTable) -> None:
+    """Move the data of `coeur` to `cœur`; several sources write the ligature as two letters."""
+    for spelling in [spelling for spelling in records if "œ" in spelling]:
+        record, plain_record = records[spelling], records.pop(spelling.replace("œ", "oe"), None)
+        if plain_record:
+            record.pronunciations = record.pronunciations or plain_record.pronunciations
+            record.lemmas = record.lemmas or plain_record.lemmas
+            record.senses = record.senses or plain_record.senses
+            record.frequency_rank = plain_record.frequency_rank or record.frequency_rank
 
 
 def _read_table(name: str) -> Iterator[list[str]]:
