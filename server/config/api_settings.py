@@ -1,5 +1,9 @@
 """What the API process adds to the common settings. Imports and workers use none of it."""
 
+import os
+
+from django.core.exceptions import ImproperlyConfigured
+
 from config.settings import *  # noqa: F403
 from config.settings import DATABASES, LOGGING, env
 
@@ -7,7 +11,8 @@ POOL_TIMEOUT_SECONDS = 3
 # The pool doubles its delay between attempts until this timeout, then starts again on demand.
 POOL_RECONNECT_TIMEOUT_SECONDS = 1
 
-SECRET_KEY = env.str("DJANGO_SECRET_KEY")
+if not os.environ.get("DJANGO_SECRET_KEY"):
+    raise ImproperlyConfigured("Set the DJANGO_SECRET_KEY environment variable")
 
 STATEMENT_TIMEOUT_MS = env.int("DATABASE_STATEMENT_TIMEOUT_MS", default=5000)
 

@@ -1,5 +1,6 @@
 """Settings for every process, read from the environment. See docs/operations.md."""
 
+import os
 from pathlib import Path
 from typing import Any
 
@@ -16,7 +17,8 @@ MEDIA_CACHE_CONTROL = "public, max-age=31536000, immutable"
 
 DEBUG = env.bool("DJANGO_DEBUG", default=False)
 # Commands and workers sign nothing. The API process requires a key: see api_settings.py.
-SECRET_KEY = env.str("DJANGO_SECRET_KEY", default=get_random_secret_key())
+# Not `env.str`, which takes a value that starts with `$` for the name of another variable.
+SECRET_KEY = os.environ.get("DJANGO_SECRET_KEY") or get_random_secret_key()
 ALLOWED_HOSTS = env.list("DJANGO_ALLOWED_HOSTS", default=["127.0.0.1", "localhost"])
 
 INSTALLED_APPS = [
