@@ -23,6 +23,10 @@ def build_directory_name(source_id: str) -> str:
     return f"{RECORDINGS_DIRECTORY}/{digest[:2]}/{digest[2:]}"
 
 
+def has_stored_files(source_id: str) -> bool:
+    return bool(_list_files(build_directory_name(source_id)))
+
+
 @contextmanager
 def replace_stored_files(source_id: str) -> Iterator[Callable[[Path], str]]:
     """Yield a function that saves a file and returns its storage name.

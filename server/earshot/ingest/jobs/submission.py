@@ -14,7 +14,7 @@ from earshot.ingest.jobs.database import retry_on_disconnect
 from earshot.ingest.jobs.kind import AnyJobKind
 from earshot.ingest.jobs.report import ImportReport
 from earshot.ingest.models import UNFINISHED_STATUSES, ImportJob, JobStatus
-from earshot.ingest.storage import compute_file_digest
+from earshot.ingest.storage import compute_file_digest, has_stored_files
 
 HASHING_THREAD_COUNT = 4
 HASHING_BATCH_SIZE = 256
@@ -59,7 +59,9 @@ def _save_job(kind_name: str, source_id: str, fields: dict[str, Any], force: boo
         kind=kind_name, source_id=source_id, defaults=fields
     )
     is_same_content = job.fingerprint == fields["fingerprint"]
-    if is_same_content and job.status == JobStatus.SUCCEEDED and not force:
+    is_imported = is_same_content and job.status == JobStatus.SUCCEEDED
+    # The database may have outlived its media storage.
+    if is_imported and not force and has_stored_files(source_id):
         return job
     # Another import may be running the same job: its state must stay as it is.
     if not (is_same_content and job.status in UNFINISHED_STATUSES):

@@ -27,10 +27,10 @@ LIMITER_LOOKAHEAD_MS = 5
 UNINDEXED_CONTAINERS = frozenset({"mpeg", "mpegts"})
 UNINDEXED_PREROLL_MS = 10_000
 
-# Square pixels, even dimensions, never enlarged. ffmpeg applies a rotation before this filter.
+# Square pixels, even dimensions, no upscaling. ffmpeg applies a rotation before this filter.
 SCALE_FACTOR = f"min(1,{MAX_LONG_SIDE_PIXELS}/max(iw*sar,ih))"
 SCALE_FILTER = (
-    f"scale=w='2*trunc(iw*sar*{SCALE_FACTOR}/2)':h='2*trunc(ih*{SCALE_FACTOR}/2)':out_range=tv,"
+    f"scale=w='2*round(iw*sar*{SCALE_FACTOR}/2)':h='2*round(ih*{SCALE_FACTOR}/2)':out_range=tv,"
     "setsar=1,format=yuv420p"
 )
 

@@ -17,7 +17,7 @@ SOUND_PATTERN = re.compile(
 )
 MAX_SOUND_DESCRIPTION_WORDS = 4
 
-SPEAKER_CHANGE_PATTERN = re.compile(r">{2,}|^\s*[-–](?!\d)", re.MULTILINE)
+SPEAKER_CHANGE_PATTERN = re.compile(r">{2,}|^\s*[-–]+(?!\d)", re.MULTILINE)
 CAPITALIZED_WORD = r"[A-ZÀ-Þ][\w'’-]*"
 LABEL_PATTERN = re.compile(
     r"(?:^|(?<=[.!?…”\"] ))[^\S\n]*"
