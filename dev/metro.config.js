@@ -9,5 +9,7 @@ config.watchFolders = ["assets", "dev", "node_modules", "src"].map((directory) =
 );
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push("wasm");
+// An export inlines this variable, but Metro does not include it in its cache keys.
+config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? "";
 
 module.exports = config;

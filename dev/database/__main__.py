@@ -1,6 +1,7 @@
 """Creates and migrates the database at DATABASE_URL, and loads the content that has changed."""
 
 import argparse
+import signal
 import sys
 import uuid
 from pathlib import Path
@@ -63,6 +64,8 @@ def parse_arguments() -> argparse.Namespace:
 
 def main() -> None:
     arguments = parse_arguments()
+    # Forked loader processes would catch KeyboardInterrupt and go on to their next task.
+    signal.signal(signal.SIGINT, signal.SIG_DFL)
     django.setup()
     database_url = settings.DATABASE_URL
     try:

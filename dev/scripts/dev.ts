@@ -37,7 +37,7 @@ runScript(async () => {
     await runServers([
       {
         name: "The API",
-        command: `gunicorn --bind ${BIND_HOST}:${DEV_PORTS.apiPort} --workers 2 --log-level warning`,
+        command: `gunicorn --bind ${BIND_HOST}:${DEV_PORTS.apiPort} --workers 2 --log-level error`,
         cwd: SERVER_DIRECTORY,
         env,
       },

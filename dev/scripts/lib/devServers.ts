@@ -1,4 +1,4 @@
-import concurrently, { type ConcurrentlyCommandInput } from "concurrently";
+import concurrently, { type CloseEvent, type ConcurrentlyCommandInput } from "concurrently";
 import { networkInterfaces } from "node:os";
 
 import { DEV_DIRECTORY, EXPO_ENVIRONMENT, getPorts, LOOPBACK_HOST } from "./environment";
@@ -44,7 +44,7 @@ export function printAppAddresses(): void {
     ? "scan the QR code below with a phone on this network"
     : "run `npm run dev:lan` and scan its QR code";
   console.log(`
-Earshot is starting. Ctrl-C stops everything.
+Earshot is starting. The first load bundles the app for about a minute. Ctrl-C stops everything.
 
   Browser  http://localhost:${DEV_PORTS.webPort}
   API      http://${LOOPBACK_HOST}:${DEV_PORTS.apiPort}
@@ -61,7 +61,7 @@ export async function runServers(commandInputs: ConcurrentlyCommandInput[]): Pro
     killTimeout: KILL_TIMEOUT_MS,
     successCondition: "first",
   });
-  await result.catch(([{ command, exitCode }]: Awaited<typeof result> & [unknown]) => {
-    throw new ScriptError(`${command.name} stopped (${exitCode}).`);
+  await result.catch((closeEvents: CloseEvent[]) => {
+    throw new ScriptError(`${closeEvents[0]?.command.name} failed, so all servers were stopped.`);
   });
 }

@@ -20,6 +20,7 @@ const POLL_INTERVAL_MS = 200;
 export const TEST_PORTS = getPorts(8100, 8181);
 export const TEST_API_URL = `http://${LOOPBACK_HOST}:${TEST_PORTS.apiPort}`;
 export const TEST_WEB_URL = `http://${LOOPBACK_HOST}:${TEST_PORTS.webPort}`;
+export const TEST_MEDIA_ROOT = path.join(ARTIFACTS_DIRECTORY, "e2e-media");
 
 function getTestDatabaseUrl(): string {
   const url = new URL(DATABASE_URL);
@@ -45,29 +46,22 @@ export async function prepareTestDatabase(): Promise<Record<string, string>> {
     ...(await getServerEnvironment()),
     DATABASE_URL: getTestDatabaseUrl(),
     DJANGO_ALLOWED_HOSTS: LOOPBACK_HOST,
-    MEDIA_ROOT: path.join(ARTIFACTS_DIRECTORY, "e2e-media"),
+    MEDIA_ROOT: TEST_MEDIA_ROOT,
     S3_BUCKET: "",
   };
   await prepareDatabase(env, ["--disposable"]);
   return env;
 }
 
-/** Starts gunicorn on the test database. It is stopped when this process exits. */
-export async function startTestApi(): Promise<void> {
+/** Starts gunicorn on the test database. Returns a function that stops it before Node exits. */
+export async function startTestApi(): Promise<() => void> {
   await requireFreePort(LOOPBACK_HOST, TEST_PORTS.apiPort, "EARSHOT_API_PORT");
   const env = await prepareTestDatabase();
   const gunicorn = execa(
     "gunicorn",
-    [
-      "--bind",
-      `${LOOPBACK_HOST}:${TEST_PORTS.apiPort}`,
-      "--workers",
-      "1",
-      "--log-level",
-      "warning",
-    ],
+    ["--bind", `${LOOPBACK_HOST}:${TEST_PORTS.apiPort}`, "--workers", "1", "--log-level", "error"],
     { cwd: SERVER_DIRECTORY, env, stdio: "inherit", reject: false },
   );
-  gunicorn.unref();
   await waitUntilHealthy(() => gunicorn.exitCode !== null);
+  return () => gunicorn.kill();
 }

@@ -1,9 +1,10 @@
 import execa from "execa";
 import { createHash } from "node:crypto";
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { DEV_DIRECTORY, EXPO_ENVIRONMENT, REPOSITORY_ROOT } from "./environment";
+import { DEV_DIRECTORY, EXPO_ENVIRONMENT } from "./environment";
+import { listFiles } from "./files";
 
 export const WEB_EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, "dist");
 const FINGERPRINT_PATH = path.join(WEB_EXPORT_DIRECTORY, ".fingerprint");
@@ -20,17 +21,9 @@ const INPUT_PATHS = [
   "src",
 ];
 
-function listFiles(inputPath: string): string[] {
-  return statSync(inputPath).isFile()
-    ? [inputPath]
-    : readdirSync(inputPath)
-        .filter((name) => name !== "__tests__")
-        .flatMap((name) => listFiles(path.join(inputPath, name)));
-}
-
 function computeFingerprint(): string {
   const hash = createHash("sha256");
-  for (const file of INPUT_PATHS.flatMap((name) => listFiles(path.join(REPOSITORY_ROOT, name)))) {
+  for (const file of listFiles(INPUT_PATHS).filter((name) => !name.includes("__tests__"))) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest("hex");
