@@ -14,7 +14,7 @@ type PendingRange = TimeRange & { resolve: (result: RangeResult) => void };
 
 /** Plays one video or audio source at a time and publishes its state in `store`. */
 export class Player {
-  readonly store = createStore<PlayerState>(() => ({ ...UNLOADED_STATE, rate: 1 }));
+  readonly store = createStore<PlayerState>(() => ({ ...UNLOADED_STATE, rate: 1, loadCount: 0 }));
   private readonly pollTimer = new Timer();
   private source: MediaSource | null = null;
   private connection: MediaConnection | null = null;
@@ -46,6 +46,7 @@ export class Player {
       ...UNLOADED_STATE,
       status: "loading",
       url: source.url,
+      loadCount: this.state.loadCount + 1,
       positionMs: source.startMs ?? 0,
       videoPlayer: this.connection.engine.videoPlayer,
     });

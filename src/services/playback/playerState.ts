@@ -12,12 +12,14 @@ export type PlayerState = {
   rate: number;
   loopRange: TimeRange | null;
   videoPlayer: VideoPlayer | null;
+  /** Identifies the current `load`, which has its own native player and view. */
+  loadCount: number;
 };
 
 export type RangeResult = "completed" | "cancelled" | "failed";
 
-/** The state without a source. `rate` is absent because it carries over between sources. */
-export const UNLOADED_STATE: Omit<PlayerState, "rate"> = {
+/** The state without a source. The omitted fields carry over between sources. */
+export const UNLOADED_STATE: Omit<PlayerState, "rate" | "loadCount"> = {
   status: "idle",
   url: null,
   isPlaying: false,

@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { PlaybackSpeed } from "@/hooks/playback/usePlaybackSpeed";
+import type { Tint } from "@/theme/colors";
+import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+type Props = PlaybackSpeed & { tint?: Tint };
+
+export function SpeedButton({ speed, cycleSpeed, tint }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      aria-label={t("player.speedLabel", { speed })}
+      onPress={cycleSpeed}
+      style={[styles.button, { backgroundColor: tint?.background ?? colors.primaryContainer }]}
+    >
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={1.2}
+        style={{ color: tint?.foreground ?? colors.onPrimaryContainer }}
+      >
+        {t("player.speed", { speed })}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: 54,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: PILL_RADIUS,
+  },
+});

@@ -1,0 +1,97 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { LeftToRight } from "@/components/ui/LeftToRight";
+import { Touchable } from "@/components/ui/Touchable";
+import type { Tint } from "@/theme/colors";
+import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+/** Without `onPress` the button is disabled. */
+type SkipAction = { label: string; onPress?: () => void };
+
+type Props = {
+  isPlaying: boolean;
+  onTogglePlayback: () => void;
+  previous: SkipAction;
+  next: SkipAction;
+  /** Controls at the two ends of the row. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** The play button's colours. Its background also colours the skip buttons. */
+  tint?: Tint;
+};
+
+const PLAY_BUTTON_SIZE = 64;
+
+/** Previous, play and next, always from left to right. */
+export function TransportControls({
+  isPlaying,
+  onTogglePlayback,
+  previous,
+  next,
+  leading,
+  trailing,
+  tint,
+}: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  function renderSkipButton(action: SkipAction, icon: "play-skip-back" | "play-skip-forward") {
+    return (
+      <Touchable
+        aria-label={action.label}
+        disabled={!action.onPress}
+        onPress={action.onPress}
+        style={styles.skipButton}
+      >
+        <Icon name={icon} size={24} colorValue={tint?.background} />
+      </Touchable>
+    );
+  }
+
+  return (
+    <LeftToRight style={styles.row}>
+      <View style={styles.side}>
+        {leading ?? <View />}
+        {renderSkipButton(previous, "play-skip-back")}
+      </View>
+      <Touchable
+        aria-label={t(isPlaying ? "player.pause" : "player.play")}
+        onPress={onTogglePlayback}
+        style={[styles.playButton, { backgroundColor: tint?.background ?? colors.primary }]}
+      >
+        <Icon
+          name={isPlaying ? "pause" : "play"}
+          size={30}
+          colorValue={tint?.foreground ?? colors.onPrimary}
+        />
+      </Touchable>
+      <View style={styles.side}>
+        {renderSkipButton(next, "play-skip-forward")}
+        {trailing ?? <View />}
+      </View>
+    </LeftToRight>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
+  side: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  skipButton: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    height: PLAY_BUTTON_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  playButton: {
+    width: PLAY_BUTTON_SIZE,
+    height: PLAY_BUTTON_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: PILL_RADIUS,
+  },
+});

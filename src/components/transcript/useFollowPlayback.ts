@@ -1,0 +1,63 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useState, type RefObject } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { findSegmentIndex, findTokenIndex, type Segment } from "@/domain/transcript";
+import type { Player } from "@/services/playback/player";
+
+/** Where the active sentence rests, from 0 (top of the viewport) to 1 (bottom). */
+const RESTING_VIEW_POSITION = 0.3;
+/** A sentence with more tokens may be taller than the viewport, so it scrolls in steps. */
+const LONG_SENTENCE_TOKEN_COUNT = 30;
+const TOKENS_PER_STEP = 8;
+
+type ScrollTarget = { index: number; viewPosition: number };
+
+type FollowControls = {
+  isFollowing: boolean;
+  startFollowing: () => void;
+  stopFollowing: () => void;
+};
+
+/** Scrolls the list to the active sentence, without a render, until `stopFollowing` is called. */
+export function useFollowPlayback(
+  listRef: RefObject<FlashListRef<Segment> | null>,
+  player: Player,
+  segments: readonly Segment[],
+  isEnabled: boolean,
+): FollowControls {
+  const [isFollowing, setIsFollowing] = useState(true);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (!isEnabled || !isFollowing) return;
+    let current: ScrollTarget | undefined;
+
+    function scrollToPosition(positionMs: number): void {
+      const target = getScrollTarget(segments, positionMs);
+      if (target.index === current?.index && target.viewPosition === current.viewPosition) return;
+      const isAdjacent = current !== undefined && Math.abs(target.index - current.index) <= 1;
+      current = target;
+      void listRef.current?.scrollToIndex({ ...target, animated: isAdjacent && !isMotionReduced });
+    }
+
+    scrollToPosition(player.state.positionMs);
+    return player.store.subscribe((state) => scrollToPosition(state.positionMs));
+  }, [listRef, player, segments, isEnabled, isFollowing, isMotionReduced]);
+
+  return {
+    isFollowing,
+    startFollowing: () => setIsFollowing(true),
+    stopFollowing: () => setIsFollowing(false),
+  };
+}
+
+function getScrollTarget(segments: readonly Segment[], positionMs: number): ScrollTarget {
+  const index = findSegmentIndex(segments, positionMs);
+  const tokens = segments[index]?.tokens ?? [];
+  if (tokens.length <= LONG_SENTENCE_TOKEN_COUNT) {
+    return { index, viewPosition: RESTING_VIEW_POSITION };
+  }
+  const tokenIndex = Math.max(0, findTokenIndex(tokens, positionMs));
+  return { index, viewPosition: (tokenIndex - (tokenIndex % TOKENS_PER_STEP)) / tokens.length };
+}
