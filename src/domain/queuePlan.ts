@@ -31,6 +31,9 @@ export type QueueStep = {
   repeatIndex: number;
 };
 
+/** After this many failed videos in a row the media server is probably down, so skipping stops. */
+export const MAX_CONSECUTIVE_FAILURES = 5;
+
 /** A single word is too short to repeat within its own duration. */
 const MIN_GAP_MS = 1000;
 

@@ -1,6 +1,7 @@
+import { Timer } from "@/utils/timer";
+
 import type { MediaBackend, MediaEngine, MediaEvents, MediaSource } from "./mediaBackend";
 import { PositionReader } from "./positionReader";
-import { Timer } from "./timer";
 
 /** A source that loads or stalls for this long has failed. */
 export const LOAD_TIMEOUT_MS = 15_000;

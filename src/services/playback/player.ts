@@ -1,11 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
 import type { TimeRange } from "@/domain/transcript";
+import { Timer } from "@/utils/timer";
 
 import { POLL_INTERVAL_MS, type MediaBackend, type MediaSource } from "./mediaBackend";
 import { MediaConnection } from "./mediaConnection";
 import { UNLOADED_STATE, type PlayerState, type RangeResult } from "./playerState";
-import { Timer } from "./timer";
 
 /** A range ends when less than this remains; a shorter timer would only add its own latency. */
 const BOUNDARY_TOLERANCE_MS = 8;
@@ -28,6 +28,12 @@ export class Player {
 
   get state(): PlayerState {
     return this.store.getState();
+  }
+
+  /** Reads the native position, for animations that need more than the 100 ms poll. */
+  getLivePositionMs(): number {
+    const { isPlaying, positionMs, rate } = this.state;
+    return isPlaying && this.connection ? this.connection.getPositionMs(rate) : positionMs;
   }
 
   /** Replaces the source. The player is paused at `source.startMs` and accepts commands at once. */
@@ -79,8 +85,7 @@ export class Player {
     if (!this.connection || !this.state.isPlaying) return;
     this.pollTimer.cancel();
     this.connection.pause();
-    const positionMs = this.connection.getPositionMs(this.state.rate);
-    this.store.setState({ isPlaying: false, positionMs });
+    this.store.setState({ isPlaying: false, positionMs: this.getLivePositionMs() });
   }
 
   togglePlayback(): void {

@@ -2,12 +2,20 @@
 export class Timer {
   private handle: ReturnType<typeof setTimeout> | undefined;
 
+  get isPending(): boolean {
+    return this.handle !== undefined;
+  }
+
   start(delayMs: number, callback: () => void): void {
     this.cancel();
-    this.handle = setTimeout(callback, delayMs);
+    this.handle = setTimeout(() => {
+      this.handle = undefined;
+      callback();
+    }, delayMs);
   }
 
   cancel(): void {
     clearTimeout(this.handle);
+    this.handle = undefined;
   }
 }
