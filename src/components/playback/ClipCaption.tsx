@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Subtitle } from "@/components/transcript/Subtitle";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { Clip } from "@/data/generated";
+import type { Segment, TimeRange, Token } from "@/domain/transcript";
+import type { Player } from "@/services/playback/player";
+import { MIN_TOUCH_SIZE, SCREEN_GUTTER } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+import { SourceSheet } from "./SourceSheet";
+
+type Props = {
+  clip: Clip;
+  hit: TimeRange;
+  player: Player;
+  termTokens: ReadonlySet<Token>;
+  onWordPress: (token: Token, segment: Segment) => void;
+};
+
+/** The subtitle and the credit line below a clip. */
+export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  // Held in state, so that an open sheet keeps its clip when playback advances.
+  const [shownSource, setShownSource] = useState<Clip["source"] | null>(null);
+  const { title, license } = clip.source;
+
+  return (
+    <View style={[styles.caption, { backgroundColor: colors.surface }]}>
+      <Subtitle
+        segments={clip.transcript}
+        player={player}
+        lang={clip.lang}
+        hit={hit}
+        termTokens={termTokens}
+        onWordPress={onWordPress}
+      />
+      <Touchable
+        aria-label={t("player.sourceLabel", { title, license })}
+        onPress={() => setShownSource(clip.source)}
+        style={styles.credit}
+      >
+        <Text isTargetLanguage variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        <Text isTargetLanguage variant="caption" color="textSecondary" numberOfLines={1} style={styles.license}>
+          · {license}
+        </Text>
+        <Icon name="information-circle-outline" size={15} color="textSecondary" />
+      </Touchable>
+      {shownSource && <SourceSheet source={shownSource} onClose={() => setShownSource(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 14 },
+  credit: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: MIN_TOUCH_SIZE },
+  title: { flexShrink: 1 },
+  license: { flexShrink: 0, maxWidth: "50%" },
+});

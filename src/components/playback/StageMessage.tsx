@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { SCREEN_GUTTER } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+type Props = { message: string; children?: ReactNode };
+
+/** Covers a stage with a message and the user's next step. */
+export function StageMessage({ message, children }: Props) {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      aria-live="polite"
+      style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.mediaOverlay }]}
+    >
+      <Text isCentered variant="bodyStrong" color="onMediaOverlay" maxFontSizeMultiplier={1.3}>
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { alignItems: "center", justifyContent: "center", gap: 12, padding: SCREEN_GUTTER },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { CORNER_RADIUS } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+import { SANS_FONT_FAMILIES } from "@/theme/typography";
+
+type Props = {
+  value: string;
+  errorMessage?: string;
+  onChange: (value: string) => void;
+  onSubmit: () => void;
+};
+
+export function SearchField({ value, errorMessage, onChange, onSubmit }: Props) {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const borderColor = errorMessage ? colors.danger : colors.primary;
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
+        <Icon name="search" color="primary" />
+        <TextInput
+          role="searchbox"
+          aria-label={t("search.fieldLabel")}
+          placeholder={t("search.placeholder")}
+          placeholderTextColor={colors.textSecondary}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={onSubmit}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          // The keyboard's language is rarely the target language, and names must stay as typed.
+          autoCorrect={false}
+          autoComplete="off"
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, { color: colors.text }]}
+        />
+        {value !== "" && (
+          <>
+            <IconButton icon="close-circle" color="textSecondary" label={t("search.clearField")} onPress={() => onChange("")} />
+            <IconButton icon="arrow-forward" variant="filled" label={t("search.submit")} onPress={onSubmit} />
+          </>
+        )}
+      </View>
+      {errorMessage !== undefined && (
+        <Text role="alert" variant="caption" color="danger">
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6 },
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingStart: 16,
+    paddingEnd: 6,
+    borderWidth: 2,
+    borderRadius: CORNER_RADIUS,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 56,
+    paddingStart: 12,
+    fontFamily: SANS_FONT_FAMILIES["400"],
+    fontSize: 17,
+    // The field's border and the caret show the focus.
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+});
