@@ -32,10 +32,9 @@ export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.status === 404;
 }
 
-/** `adapter` replaces the HTTP transport; axios chooses the platform's by default. */
 export function createApiClient(
   baseUrl: string,
-  adapter?: AxiosRequestConfig["adapter"],
+  adapter: AxiosRequestConfig["adapter"],
 ): ApiClient {
   const http = create({
     baseURL: baseUrl,

@@ -23,11 +23,15 @@ export function createSearchOptions(api: ApiClient, { term, lang, accent }: Sear
   return infiniteQueryOptions({
     queryKey: ["search", lang, accent, term],
     queryFn: ({ pageParam, signal }) =>
-      api.get("/search", zSearchPage, { params: { q: term, lang, accent, page: pageParam }, signal }),
+      api.get("/search", zSearchPage, {
+        params: { q: term, lang, accent, page: pageParam },
+        signal,
+      }),
     initialPageParam: 1,
     getNextPageParam: (page, _, pageNumber) => (page.next === null ? null : pageNumber + 1),
     // A refetch could reorder the hits under the playing clip, so only an empty result is refreshed.
-    staleTime: (query) => (query.state.data?.pages[0]?.count ? "static" : EMPTY_SEARCH_STALE_TIME_MS),
+    staleTime: (query) =>
+      query.state.data?.pages[0]?.count ? "static" : EMPTY_SEARCH_STALE_TIME_MS,
     gcTime: SEARCH_GC_TIME_MS,
   });
 }

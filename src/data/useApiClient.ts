@@ -3,6 +3,6 @@ import { useServices } from "@/services/ServicesContext";
 import { createApiClient, type ApiClient } from "./apiClient";
 
 export function useApiClient(): ApiClient {
-  const { apiUrl } = useServices();
-  return createApiClient(apiUrl);
+  const { apiUrl, httpAdapter } = useServices();
+  return createApiClient(apiUrl, httpAdapter);
 }

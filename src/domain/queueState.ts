@@ -65,6 +65,14 @@ export function reduceQueue(state: QueueState, action: QueueAction): QueueState 
   }
 }
 
+/** Returns the index of an item's first step, or 0 if `plan` does not have the item. */
+export function findItemStep(plan: QueueStep[], itemIndex: number): number {
+  return Math.max(
+    0,
+    plan.findIndex((step) => step.itemIndex === itemIndex),
+  );
+}
+
 /** Returns the first step of the nearest item in `direction` that has not failed, if any. */
 export function findAdjacentItemStep(state: QueueState, direction: 1 | -1): number | null {
   const { plan, stepIndex, isLooping, failures } = state;

@@ -12,7 +12,7 @@ import { useQuotaGate } from "./useQuotaGate";
  * Returns a function that opens Clip Player for a metered search, through Paywall if the quota is
  * used up. Clip Player counts the search once it has results.
  */
-export function useSubmitSearch(): (request: SearchRequest) => void {
+export function useSubmitSearch(): (request: SearchRequest, onOpen?: () => void) => void {
   const api = useApiClient();
   const queryClient = useQueryClient();
   const navigation = useAppNavigation();
@@ -33,8 +33,12 @@ export function useSubmitSearch(): (request: SearchRequest) => void {
     navigation.dispatch(StackActions.push("ClipPlayer", { ...request, isMetered: true }));
   }
 
-  return (request) => {
+  return (request, onOpen) => {
     // The second tap of a double tap arrives after the first has opened the screen.
-    if (!isAlreadyOpen(request)) requireSearch(() => openClipPlayer(request));
+    if (isAlreadyOpen(request)) return;
+    requireSearch(() => {
+      openClipPlayer(request);
+      onOpen?.();
+    });
   };
 }

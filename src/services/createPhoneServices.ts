@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { unavailableBilling } from "./billing";
+import { openWebSocket } from "./catalogSocket";
 import { systemClock } from "./clock";
 import { phoneKeepAwake } from "./keepAwake";
 import { phoneNetworkStatus } from "./networkStatus";
@@ -15,11 +16,13 @@ export function createPhoneServices(apiUrl: string): Services {
     apiUrl: apiUrl.replace(/\/+$/, ""),
     billing: unavailableBilling,
     clock: systemClock,
+    httpAdapter: "xhr",
     keepAwake: phoneKeepAwake,
     keyValueStore: AsyncStorage,
     networkStatus: phoneNetworkStatus,
     playback: createPlaybackService(expoMediaBackend),
     speech: phoneSpeech,
+    openSocket: openWebSocket,
     openSqlConnection: openPhoneSqlConnection,
   };
 }

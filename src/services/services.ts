@@ -1,4 +1,7 @@
+import type { AxiosRequestConfig } from "axios";
+
 import type { Billing } from "./billing";
+import type { OpenSocket } from "./catalogSocket";
 import type { Clock } from "./clock";
 import type { KeepAwake } from "./keepAwake";
 import type { KeyValueStore } from "./keyValueStore";
@@ -13,10 +16,13 @@ export type Services = {
   apiUrl: string;
   billing: Billing;
   clock: Clock;
+  /** The transport of API requests. */
+  httpAdapter: AxiosRequestConfig["adapter"];
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   networkStatus: NetworkStatus;
   playback: PlaybackService;
   speech: Speech;
+  openSocket: OpenSocket;
   openSqlConnection(): Promise<SqlConnection>;
 };

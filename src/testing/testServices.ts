@@ -1,3 +1,4 @@
+import { FakeSocket } from "@/services/__tests__/fakeSocket";
 import { type BillingStatus, unavailableBilling } from "@/services/billing";
 import type { Clock } from "@/services/clock";
 import type { KeyValueStore } from "@/services/keyValueStore";
@@ -5,6 +6,7 @@ import { FakeMediaBackend } from "@/services/playback/__tests__/fakeMediaBackend
 import { createPlaybackService } from "@/services/playback/playbackService";
 import type { Services } from "@/services/services";
 
+import { FakeApi } from "./fakeApi";
 import { createSqlJsConnection } from "./sqlJsConnection";
 
 export const PRO_STATUS: BillingStatus = { isPro: true, trial: false, state: "active" };
@@ -42,11 +44,13 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     apiUrl: "http://127.0.0.1:0",
     billing: unavailableBilling,
     clock: new FakeClock(),
+    httpAdapter: new FakeApi().adapter,
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     keyValueStore: createMemoryKeyValueStore(),
     networkStatus: { isOnWifi: async () => true, subscribe: () => () => undefined },
     playback: createPlaybackService(new FakeMediaBackend()),
     speech: { speak: jest.fn(async () => undefined), stop: jest.fn() },
+    openSocket: (url) => new FakeSocket(url),
     openSqlConnection: () => connectionPromise,
     ...overrides,
   };

@@ -1,4 +1,5 @@
 import { FirstRunScreen } from "@/components/first-run/FirstRunScreen";
+import { useCatalogUpdates } from "@/hooks/useCatalogUpdates";
 import { useEntitlementRefresh } from "@/hooks/useEntitlement";
 import { useSetting } from "@/hooks/useSettings";
 import { AppNavigationContainer } from "@/navigation/AppNavigationContainer";
@@ -8,6 +9,7 @@ import { RootStack } from "@/navigation/RootStack";
 export function AppContent() {
   const isFirstRunDone = useSetting("isFirstRunDone");
   useEntitlementRefresh();
+  useCatalogUpdates();
 
   return (
     <AppNavigationContainer linking={LINKING}>

@@ -36,7 +36,10 @@ export function AccentMenu({ value, onChange }: Props) {
       {isOpen && (
         <OptionSheet
           label={t("search.accent")}
-          options={ACCENT_FILTERS.map((filter) => ({ value: filter, label: t(`common.accentNames.${filter}`) }))}
+          options={ACCENT_FILTERS.map((filter) => ({
+            value: filter,
+            label: t(`common.accentNames.${filter}`),
+          }))}
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
@@ -47,6 +50,19 @@ export function AccentMenu({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  touchArea: { position: "absolute", bottom: 6, end: 12, minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
-  pill: { flexDirection: "row", alignItems: "center", gap: 4, paddingHorizontal: 11, paddingVertical: 5, borderRadius: PILL_RADIUS },
+  touchArea: {
+    position: "absolute",
+    bottom: 6,
+    end: 12,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+  },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 11,
+    paddingVertical: 5,
+    borderRadius: PILL_RADIUS,
+  },
 });

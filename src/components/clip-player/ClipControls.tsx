@@ -52,7 +52,12 @@ export function ClipControls({ hit, playback, sequence }: Props) {
         leading={<SpeedButton speed={playback.speed} cycleSpeed={playback.cycleSpeed} />}
         trailing={
           <View style={styles.trailing}>
-            <IconButton icon="refresh" variant="tonal" label={t("player.replay")} onPress={replaySentence} />
+            <IconButton
+              icon="refresh"
+              variant="tonal"
+              label={t("player.replay")}
+              onPress={replaySentence}
+            />
             <IconButton
               icon="repeat"
               variant={isLooping ? "filled" : "tonal"}

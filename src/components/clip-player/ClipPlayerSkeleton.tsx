@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { CAPTION_HEIGHT } from "@/components/playback/ClipCaption";
 import { StageFrame } from "@/components/playback/StageFrame";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { CORNER_RADIUS, SCREEN_GUTTER } from "@/theme/metrics";
@@ -13,7 +14,12 @@ export function ClipPlayerSkeleton() {
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")}>
       <StageFrame>
-        <ActivityIndicator aria-hidden size="large" color={colors.onMediaOverlay} style={StyleSheet.absoluteFill} />
+        <ActivityIndicator
+          aria-hidden
+          size="large"
+          color={colors.onMediaOverlay}
+          style={StyleSheet.absoluteFill}
+        />
       </StageFrame>
       <View style={[styles.section, styles.caption, { backgroundColor: colors.surface }]}>
         <Skeleton height={20} width="88%" />
@@ -29,5 +35,5 @@ export function ClipPlayerSkeleton() {
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: 12 },
-  caption: { height: 118, justifyContent: "space-evenly" },
+  caption: { height: CAPTION_HEIGHT, justifyContent: "space-evenly" },
 });

@@ -63,7 +63,13 @@ export function HitPlayer({ term, list, initialIndex, accentMenu }: Props) {
 
   const caption = (
     <View>
-      <ClipCaption clip={clip} hit={hit} player={player} termTokens={termTokens} onWordPress={handleWordPress} />
+      <ClipCaption
+        clip={clip}
+        hit={hit}
+        player={player}
+        termTokens={termTokens}
+        onWordPress={handleWordPress}
+      />
       <View style={styles.pronunciation}>
         <PronunciationRow term={term} lang={clip.lang} accent={accent} onPlayWord={playWord} />
       </View>
@@ -90,7 +96,12 @@ export function HitPlayer({ term, list, initialIndex, accentMenu }: Props) {
           {accentMenu}
           {sequence.hasFailed && (
             <StageMessage message={t("player.unplayable")}>
-              <Button size="small" icon="refresh" label={t("common.retry")} onPress={sequence.retry} />
+              <Button
+                size="small"
+                icon="refresh"
+                label={t("common.retry")}
+                onPress={sequence.retry}
+              />
             </StageMessage>
           )}
         </ClipStage>

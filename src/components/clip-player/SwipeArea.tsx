@@ -17,7 +17,8 @@ export function SwipeArea({ onSwipe, children }: Props) {
     .hitSlop({ horizontal: -EDGE_WIDTH })
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onEnd(({ translationX }, isCompleted) => {
-      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE) onSwipe(translationX < 0 ? 1 : -1);
+      if (isCompleted && Math.abs(translationX) >= SWIPE_DISTANCE)
+        onSwipe(translationX < 0 ? 1 : -1);
     });
 
   return (

@@ -13,7 +13,8 @@ type HitListQuery = {
 };
 
 export function useHitList(request: SearchRequest): HitListQuery {
-  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } = useSearchQuery(request);
+  const { data, isError, isFetching, hasNextPage, fetchNextPage, refetch } =
+    useSearchQuery(request);
   const firstPage = data?.pages[0];
 
   return {
@@ -22,7 +23,8 @@ export function useHitList(request: SearchRequest): HitListQuery {
       totalCount: firstPage.count,
       isCountCapped: firstPage.isCountCapped,
       hasNextPage,
-      loadNextPage: async () => collectHits((await fetchNextPage({ cancelRefetch: false })).data).length,
+      loadNextPage: async () =>
+        collectHits((await fetchNextPage({ cancelRefetch: false })).data).length,
     },
     isError: isError && !isFetching,
     retry: () => void refetch(),

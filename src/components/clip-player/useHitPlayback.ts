@@ -20,7 +20,11 @@ export type HitPlayback = PreloadingPlayer &
 const SPEAKER_GAP_MS = 350;
 
 /** Plays the current hit from its term, or in "Every speaker" mode just the term of each hit. */
-export function useHitPlayback(hit: Hit, nextHit: Hit | undefined, sequence: HitSequence): HitPlayback {
+export function useHitPlayback(
+  hit: Hit,
+  nextHit: Hit | undefined,
+  sequence: HitSequence,
+): HitPlayback {
   const navigation = useNavigation();
   const [isEverySpeaker, setIsEverySpeaker] = useState(false);
   const { player, players } = usePreloadingPlayer(

@@ -5,7 +5,10 @@ import { useQuotaGate } from "@/hooks/useQuotaGate";
 import { useRecentSearchActions } from "@/hooks/useRecentSearches";
 
 /** Counts the search and adds it to the recent ones the first time that `isChargeable` is true. */
-export function useSearchMetering({ term, lang, accent }: SearchRequest, isChargeable: boolean): void {
+export function useSearchMetering(
+  { term, lang, accent }: SearchRequest,
+  isChargeable: boolean,
+): void {
   const { recordSearch } = useQuotaGate();
   const { addRecentSearch } = useRecentSearchActions();
   const isRecorded = useRef(false);

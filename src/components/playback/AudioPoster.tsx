@@ -23,7 +23,9 @@ export function AudioPoster({ clip, hit, player }: Props) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const barDurationMs = clip.durationMs / BAR_COUNT;
-  const playedCount = usePlayerState(player, (state) => Math.ceil(state.positionMs / barDurationMs));
+  const playedCount = usePlayerState(player, (state) =>
+    Math.ceil(state.positionMs / barDurationMs),
+  );
   const levels = createSpeechEnvelope(clip.transcript, clip.durationMs, BAR_COUNT);
   // The yellow bars need a dark fill in both schemes.
   const background = scheme === "light" ? colors.onPrimaryContainer : colors.primaryContainer;

@@ -22,6 +22,9 @@ type Props = {
   onWordPress: (token: Token, segment: Segment) => void;
 };
 
+/** At the default text size. Placeholders take the same height, so nothing moves. */
+export const CAPTION_HEIGHT = 118;
+
 /** The subtitle and the credit line below a clip. */
 export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Props) {
   const { t } = useTranslation();
@@ -45,10 +48,22 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
         onPress={() => setShownSource(clip.source)}
         style={styles.credit}
       >
-        <Text isTargetLanguage variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
+        <Text
+          isTargetLanguage
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
-        <Text isTargetLanguage variant="caption" color="textSecondary" numberOfLines={1} style={styles.license}>
+        <Text
+          isTargetLanguage
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.license}
+        >
           · {license}
         </Text>
         <Icon name="information-circle-outline" size={15} color="textSecondary" />
@@ -59,7 +74,7 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 14 },
+  caption: { minHeight: CAPTION_HEIGHT, paddingHorizontal: SCREEN_GUTTER, paddingTop: 14 },
   credit: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: MIN_TOUCH_SIZE },
   title: { flexShrink: 1 },
   license: { flexShrink: 0, maxWidth: "50%" },

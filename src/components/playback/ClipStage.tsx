@@ -25,13 +25,20 @@ type Props = PreloadingPlayer & {
 export function ClipStage({ player, players, hit, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isWaiting = usePlayerState(player, ({ status }) => status === "loading" || status === "buffering");
+  const isWaiting = usePlayerState(
+    player,
+    ({ status }) => status === "loading" || status === "buffering",
+  );
   const overlayTint = { background: colors.mediaOverlay, foreground: colors.onMediaOverlay };
 
   return (
     <StageFrame>
       {players.map((candidate, index) => (
-        <PlayerView key={index} player={candidate} isHidden={candidate !== player || !hit?.clip.hasVideo} />
+        <PlayerView
+          key={index}
+          player={candidate}
+          isHidden={candidate !== player || !hit?.clip.hasVideo}
+        />
       ))}
       {hit && (
         <>
@@ -41,10 +48,18 @@ export function ClipStage({ player, players, hit, children }: Props) {
               <Badge label={t(`common.accents.${hit.clip.accent}`)} tint={overlayTint} />
             )}
             {hit.clip.isSynthetic && (
-              <Badge label={t("common.synthetic")} icon="hardware-chip-outline" tint={overlayTint} />
+              <Badge
+                label={t("common.synthetic")}
+                icon="hardware-chip-outline"
+                tint={overlayTint}
+              />
             )}
             {(!hit.clip.verified || hit.isVerified === false) && (
-              <Badge label={t("player.unverified")} icon="alert-circle-outline" tint={overlayTint} />
+              <Badge
+                label={t("player.unverified")}
+                icon="alert-circle-outline"
+                tint={overlayTint}
+              />
             )}
           </View>
           <ClipTimeline player={player} durationMs={hit.clip.durationMs} hit={hit} />
@@ -64,5 +79,13 @@ export function ClipStage({ player, players, hit, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  marks: { position: "absolute", top: 12, start: 12, maxWidth: "60%", flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  marks: {
+    position: "absolute",
+    top: 12,
+    start: 12,
+    maxWidth: "60%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: 6,
+  },
 });

@@ -16,7 +16,9 @@ export function ClipTimeline({ player, durationMs, hit }: Props) {
 
   return (
     <LeftToRight aria-hidden style={[styles.track, { backgroundColor: colors.scrim }]}>
-      <View style={[styles.layer, { width: formatShare(positionMs), backgroundColor: colors.primary }]} />
+      <View
+        style={[styles.layer, { width: formatShare(positionMs), backgroundColor: colors.primary }]}
+      />
       <View style={[styles.layer, styles.markerRow]}>
         <View style={{ width: formatShare(hit.startMs) }} />
         <View

@@ -81,10 +81,25 @@ export function Scrubber({ player, durationMs, colors }: Props) {
 
 const styles = StyleSheet.create({
   // `locationX` is relative to the touched view, so the children must not receive touches.
-  scrubber: { minHeight: MIN_TOUCH_SIZE, justifyContent: "flex-end", gap: 6, pointerEvents: "box-only" },
-  track: { flexDirection: "row", alignItems: "center", height: TRACK_HEIGHT, borderRadius: PILL_RADIUS },
+  scrubber: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "flex-end",
+    gap: 6,
+    pointerEvents: "box-only",
+  },
+  track: {
+    flexDirection: "row",
+    alignItems: "center",
+    height: TRACK_HEIGHT,
+    borderRadius: PILL_RADIUS,
+  },
   fill: { height: TRACK_HEIGHT, borderRadius: PILL_RADIUS },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, marginStart: -THUMB_SIZE / 2, borderRadius: PILL_RADIUS },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginStart: -THUMB_SIZE / 2,
+    borderRadius: PILL_RADIUS,
+  },
   times: { flexDirection: "row", justifyContent: "space-between" },
   time: { fontVariant: ["tabular-nums"] },
 });

@@ -34,7 +34,12 @@ export function SourceSheet({ source, onClose }: Props) {
         </View>
       ))}
       {WEB_URL_PATTERN.test(source.url) && (
-        <Button label={t("player.source.open")} icon="open-outline" variant="tonal" onPress={openOriginal} />
+        <Button
+          label={t("player.source.open")}
+          icon="open-outline"
+          variant="tonal"
+          onPress={openOriginal}
+        />
       )}
     </Sheet>
   );

@@ -79,7 +79,12 @@ export function TransportControls({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
-  side: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  side: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   skipButton: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,

@@ -12,7 +12,11 @@ const DEBOUNCE_MS = 120;
 /** Words that have clips. The typed term is always offered, so a failed request blocks nothing. */
 export function Completions({ term, lang, accent, onSelect }: Props) {
   const { t } = useTranslation();
-  const { data } = useCompletionsQuery({ term: useDebouncedValue(term, DEBOUNCE_MS), lang, accent });
+  const { data } = useCompletionsQuery({
+    term: useDebouncedValue(term, DEBOUNCE_MS),
+    lang,
+    accent,
+  });
   const completions = data?.results ?? [];
   const isTermListed = completions.some(({ word }) => word.toLowerCase() === term.toLowerCase());
 
@@ -30,7 +34,12 @@ export function Completions({ term, lang, accent, onSelect }: Props) {
         />
       ))}
       {!isTermListed && (
-        <ListRow icon="search" title={t("search.searchFor", { term })} trailing={null} onPress={() => onSelect(term)} />
+        <ListRow
+          icon="search"
+          title={t("search.searchFor", { term })}
+          trailing={null}
+          onPress={() => onSelect(term)}
+        />
       )}
     </ListGroup>
   );

@@ -43,8 +43,18 @@ export function SearchField({ value, errorMessage, onChange, onSubmit }: Props) 
         />
         {value !== "" && (
           <>
-            <IconButton icon="close-circle" color="textSecondary" label={t("search.clearField")} onPress={() => onChange("")} />
-            <IconButton icon="arrow-forward" variant="filled" label={t("search.submit")} onPress={onSubmit} />
+            <IconButton
+              icon="close-circle"
+              color="textSecondary"
+              label={t("search.clearField")}
+              onPress={() => onChange("")}
+            />
+            <IconButton
+              icon="arrow-forward"
+              variant="filled"
+              label={t("search.submit")}
+              onPress={onSubmit}
+            />
           </>
         )}
       </View>

@@ -5,7 +5,10 @@ const COMPLETED: QueueAction = { type: "stepCompleted", gapMs: 0 };
 const GONE: QueueAction = { type: "stepFailed", failure: "gone" };
 const UNPLAYABLE: QueueAction = { type: "stepFailed", failure: "unplayable" };
 
-function runQueue(actions: QueueAction[], { itemCount = 3, repeatCount = 1, isLooping = false } = {}) {
+function runQueue(
+  actions: QueueAction[],
+  { itemCount = 3, repeatCount = 1, isLooping = false } = {},
+) {
   const plan = createQueuePlan(itemCount, { ...PLAY_ALL_OPTIONS, repeatCount }, Math.random);
   const state = actions.reduce(reduceQueue, createQueueState(plan, isLooping));
   return { ...state, ...plan[state.stepIndex] };

@@ -30,8 +30,13 @@ export function usePreloadingPlayer(
   const url = source?.url;
   const nextUrl = nextSource?.url;
   // Preloading earlier would take bandwidth from the current source.
-  const canPreload = usePlayerState(player, (state) => state.url === url && state.status === "ready");
-  const loadSource = useEffectEvent(() => (source ? ensureLoaded(player, source) : player.unload()));
+  const canPreload = usePlayerState(
+    player,
+    (state) => state.url === url && state.status === "ready",
+  );
+  const loadSource = useEffectEvent(() =>
+    source ? ensureLoaded(player, source) : player.unload(),
+  );
   const preloadSource = useEffectEvent(() => nextSource && ensureLoaded(standbyPlayer, nextSource));
 
   useEffect(() => {

@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ClipStage } from "@/components/playback/ClipStage";
+import { StageMessage } from "@/components/playback/StageMessage";
+import { Badge } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { isClipItem } from "@/domain/queuePlan";
+import { useTheme } from "@/theme/ThemeContext";
+
+import type { ClipQueue } from "./useClipQueue";
+
+type Props = { queue: ClipQueue };
+
+export function QueueStage({ queue }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { item, state } = queue;
+  const resume = () => queue.dispatch({ type: "resumed" });
+
+  function renderMessage() {
+    if (state.phase === "finished") {
+      return (
+        <StageMessage message={t("player.queue.finished")}>
+          <Button
+            size="small"
+            icon="refresh"
+            label={t("player.queue.playAgain")}
+            onPress={resume}
+          />
+        </StageMessage>
+      );
+    }
+    if (state.phase === "failed" || queue.isOffline) {
+      return (
+        <StageMessage message={t(queue.isOffline ? "common.offlineTitle" : "player.queue.failed")}>
+          <Button
+            size="small"
+            icon="refresh"
+            label={t("common.retry")}
+            onPress={queue.isOffline ? queue.retryRequest : resume}
+          />
+        </StageMessage>
+      );
+    }
+    if (state.phase === "gap" && !state.isPaused) {
+      return (
+        <StageMessage message={t("player.queue.yourTurn")}>
+          <Icon name="mic" size={36} color="highlight" />
+        </StageMessage>
+      );
+    }
+    return null;
+  }
+
+  return (
+    <ClipStage player={queue.player} players={queue.players} hit={queue.entry?.hit}>
+      {item && !isClipItem(item) && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.audioItem,
+            { backgroundColor: colors.primaryContainer },
+          ]}
+        >
+          <Icon name="volume-high" size={56} color="onPrimaryContainer" />
+          {item.isSynthetic && <Badge label={t("common.synthetic")} icon="hardware-chip-outline" />}
+        </View>
+      )}
+      {renderMessage()}
+    </ClipStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  audioItem: { alignItems: "center", justifyContent: "center", gap: 8 },
+});
