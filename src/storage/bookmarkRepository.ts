@@ -14,16 +14,27 @@ export type Bookmark = {
 
 const SELECT_BOOKMARKS = "SELECT id, word, lang, ipa, created_at_ms AS createdAtMs FROM bookmarks";
 
-/** Newest first. A negative `limit` returns every row. */
+/** Newest first. */
 export function listBookmarks(
   database: Database,
   lang: TargetLanguage,
-  limit = -1,
+  limit: number,
 ): Promise<Bookmark[]> {
   return database.readRows(
     `${SELECT_BOOKMARKS} WHERE lang = ? ORDER BY created_at_ms DESC, rowid DESC LIMIT ?`,
     [lang, limit],
   );
+}
+
+export function sampleBookmarks(
+  database: Database,
+  lang: TargetLanguage,
+  sampleSize: number,
+): Promise<Bookmark[]> {
+  return database.readRows(`${SELECT_BOOKMARKS} WHERE lang = ? ORDER BY random() LIMIT ?`, [
+    lang,
+    sampleSize,
+  ]);
 }
 
 export async function countBookmarks(database: Database, lang: TargetLanguage): Promise<number> {

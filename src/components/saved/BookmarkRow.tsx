@@ -9,6 +9,8 @@ import { useRemoveBookmark } from "@/hooks/useBookmarks";
 import { useAppNavigation } from "@/navigation/routes";
 import type { Bookmark } from "@/storage/bookmarkRepository";
 
+import { IpaBackfill } from "./IpaBackfill";
+
 type Props = { bookmark: Bookmark };
 
 export function BookmarkRow({ bookmark }: Props) {
@@ -27,7 +29,7 @@ export function BookmarkRow({ bookmark }: Props) {
         <Text isTargetLanguage variant="bodyStrong">
           {word}
         </Text>
-        {ipa !== null && <IpaText size={16}>{ipa}</IpaText>}
+        {ipa === null ? <IpaBackfill bookmark={bookmark} /> : <IpaText size={16}>{ipa}</IpaText>}
       </Touchable>
       <IconButton
         icon="flask-outline"
