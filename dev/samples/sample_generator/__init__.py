@@ -1,0 +1,1 @@
+"""Turns scripts into synthetic speech, illustrated video and word-timed transcripts."""
