@@ -45,7 +45,8 @@ class FliteVoice:
         command += ["-t", apply_respellings(sentence, self.respellings), "-o", "/dev/stdout"]
         wav_bytes = subprocess.run(command, capture_output=True, check=True).stdout
         with wave.open(io.BytesIO(wav_bytes)) as wav:
-            return wav.readframes(wav.getnframes())
+            pcm: bytes = wav.readframes(wav.getnframes())
+        return pcm
 
 
 @dataclass(frozen=True)
