@@ -1,7 +1,9 @@
 """Reads the index: which clips match a query, in the order of the results."""
 
-from collections.abc import Iterable, Iterator, Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
 from functools import cache
+from itertools import chain, islice
 
 from earshot.api.database import fetch_rows
 from earshot.clips.search.keys import MAX_NGRAM_LENGTH, Query
@@ -22,42 +24,67 @@ SELECT_BEST_POSTINGS = """
 """
 
 
+# The fields of a Candidate. Rows are converted only as far as the requested page.
+PostingRow = tuple[int, int, int, int]
+
+
+@dataclass(frozen=True, slots=True)
+class Matches:
+    spelling_groups: Sequence[Sequence[PostingRow]]
+
+    @property
+    def count(self) -> int:
+        return min(sum(map(len, self.spelling_groups)), MAX_HIT_COUNT)
+
+    @property
+    def is_count_capped(self) -> bool:
+        return sum(map(len, self.spelling_groups)) > MAX_HIT_COUNT
+
+    def get_candidates(self, start_index: int, count: int) -> list[Candidate]:
+        candidates = chain.from_iterable(
+            interleave_speakers(map(Candidate._make, group)) for group in self.spelling_groups
+        )
+        return list(islice(candidates, start_index, min(start_index + count, MAX_HIT_COUNT)))
+
+
 @cache
 def build_merge_statement(key_count: int) -> str:
-    """Return SQL that merges the ordered ranges of the keys, reading only what it returns."""
+    """Return SQL that merges the ordered ranges of the keys, reading only what it returns.
+
+    The limit is a parameter on purpose. With a constant above the row count of an average key, the
+    planner may choose to read all of a key's rows and sort them, which is slow for a common word.
+    """
     ranges = " UNION ALL ".join(
         f"""(
             SELECT rank, clip_id, speaker_hash, token_index FROM clips_posting
-            WHERE key = %(key_{index})s::bigint ORDER BY rank, clip_id LIMIT {CANDIDATE_LIMIT}
+            WHERE key = %(key_{index})s::bigint ORDER BY rank, clip_id LIMIT %(limit)s
         )"""
         for index in range(key_count)
     )
-    return f"SELECT * FROM ({ranges}) AS postings ORDER BY rank, clip_id LIMIT {CANDIDATE_LIMIT}"
+    return f"SELECT * FROM ({ranges}) AS postings ORDER BY rank, clip_id LIMIT %(limit)s"
 
 
-def fetch_candidates(keys: Sequence[int]) -> list[Candidate]:
+def fetch_postings(keys: Sequence[int]) -> Sequence[PostingRow]:
     parameters = {f"key_{index}": key for index, key in enumerate(keys)}
-    return [Candidate(*row) for row in fetch_rows(build_merge_statement(len(keys)), parameters)]
+    return fetch_rows(build_merge_statement(len(keys)), {**parameters, "limit": CANDIDATE_LIMIT})
 
 
-def iterate_spelling_groups(query: Query) -> Iterator[Iterable[Candidate]]:
+def iterate_spelling_groups(query: Query) -> Iterator[Sequence[PostingRow]]:
     if query.word_count > MAX_NGRAM_LENGTH:
         yield from find_phrase_candidates(query, CANDIDATE_LIMIT)
     elif query.word_count > 0:
-        yield from map(fetch_candidates, query.build_key_groups())
+        yield from map(fetch_postings, query.build_key_groups())
 
 
-def find_candidates(query: Query) -> list[Candidate]:
-    """Return at most CANDIDATE_LIMIT candidates, one per clip, those spelled as typed first."""
-    candidates: list[Candidate] = []
-    for group in iterate_spelling_groups(query):
-        seen_clip_ids = {candidate.clip_id for candidate in candidates}
-        candidates += interleave_speakers(
-            candidate for candidate in group if candidate.clip_id not in seen_clip_ids
-        )
-        if len(candidates) >= CANDIDATE_LIMIT:
+def find_matches(query: Query) -> Matches:
+    """Return the best clips of `query`, once each, those spelled as typed first."""
+    groups: list[Sequence[PostingRow]] = []
+    for group in filter(None, iterate_spelling_groups(query)):
+        seen_clip_ids = {clip_id for _, clip_id, _, _ in chain.from_iterable(groups)}
+        groups.append([row for row in group if row[1] not in seen_clip_ids] if groups else group)
+        if sum(map(len, groups)) >= CANDIDATE_LIMIT:
             break
-    return candidates[:CANDIDATE_LIMIT]
+    return Matches(groups)
 
 
 def find_best_candidates(queries: Mapping[str, Query]) -> dict[str, Candidate]:
@@ -82,7 +109,7 @@ def find_best_candidates(queries: Mapping[str, Query]) -> dict[str, Candidate]:
                 for candidate in sorted(best_by_key[key] for key in group if key in best_by_key)
             ]
         else:
-            candidates = find_candidates(query)
+            candidates = find_matches(query).get_candidates(0, 1)
         if candidates:
             best_candidates[term] = candidates[0]
     return best_candidates

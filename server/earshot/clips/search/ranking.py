@@ -1,7 +1,8 @@
 """The order of hits. A rank is an integer, and lower is better."""
 
-from collections import Counter
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
+from itertools import chain, groupby
 from typing import NamedTuple
 
 # A tier is a sum of these penalties, so each outweighs all those below it.
@@ -47,13 +48,19 @@ def compute_rank(tier: int, repeat_index: int, quality: float) -> int:
     return tier * TIER_SIZE + min(repeat_index, MAX_REPEAT_INDEX) * QUALITY_LEVELS + quality_penalty
 
 
-def interleave_speakers(candidates: Iterable[Candidate]) -> list[Candidate]:
-    """Reorder rank-ordered `candidates`: in each tier, every speaker once before any twice."""
-    counts: Counter[tuple[int, int]] = Counter()
+def interleave_speakers(candidates: Iterable[Candidate]) -> Iterator[Candidate]:
+    """Reorder rank-ordered `candidates`: in each tier, every speaker once before any twice.
 
-    def assign_round(candidate: Candidate) -> tuple[int, int]:
-        tier = candidate.rank // TIER_SIZE
-        counts[tier, candidate.speaker_hash] += 1
-        return tier, counts[tier, candidate.speaker_hash]
-
-    return sorted(candidates, key=assign_round)
+    Lazy, because the first page rarely needs more than a few dozen of the thousand.
+    """
+    for _, tier_candidates in groupby(candidates, lambda candidate: candidate.rank // TIER_SIZE):
+        round_indexes: defaultdict[int, int] = defaultdict(int)
+        later_rounds: defaultdict[int, list[Candidate]] = defaultdict(list)
+        for candidate in tier_candidates:
+            round_index = round_indexes[candidate.speaker_hash]
+            round_indexes[candidate.speaker_hash] += 1
+            if round_index == 0:
+                yield candidate
+            else:
+                later_rounds[round_index].append(candidate)
+        yield from chain.from_iterable(later_rounds.values())

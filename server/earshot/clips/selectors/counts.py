@@ -1,49 +1,46 @@
-from collections import defaultdict
 from collections.abc import Iterable
 
 from earshot.api.database import fetch_rows
-from earshot.clips.search.candidates import MAX_HIT_COUNT, find_candidates
+from earshot.clips.search.candidates import find_matches
 from earshot.clips.search.keys import parse_term, select_accents
-from earshot.text import Accent, Language, normalize_phrase
+from earshot.text import Accent, Language
 
 SELECT_NORM_COUNTS = """
-    SELECT norm, accent, clip_count FROM clips_normcount
+    SELECT norm, sum(clip_count) FROM clips_normcount
     WHERE language = %(language)s AND norm = ANY(%(norms)s::text[])
+        AND accent = ANY(%(accents)s::text[])
+    GROUP BY norm
 """
-
-
-def count_clips_by_accent(terms: Iterable[str], language: Language) -> dict[str, dict[Accent, int]]:
-    """Return each term's clip counts, leaving out accents that have none.
-
-    Single words share one statement and are exact. Each phrase is a search, capped per accent.
-    """
-    norms_by_term = {term: normalize_phrase(term) for term in terms}
-    single_norms = [norms[0] for norms in norms_by_term.values() if len(norms) == 1]
-    counts_by_norm: defaultdict[str, dict[Accent, int]] = defaultdict(dict)
-    for norm, accent, clip_count in fetch_rows(
-        SELECT_NORM_COUNTS, {"language": str(language), "norms": single_norms}
-    ):
-        counts_by_norm[norm][Accent(accent)] = clip_count
-    return {
-        term: counts_by_norm[norms[0]] if len(norms) == 1 else _count_phrase_clips(term, language)
-        for term, norms in norms_by_term.items()
-    }
 
 
 def count_clips(
     terms: Iterable[str], language: Language, accent: Accent | None = None
 ) -> dict[str, int]:
-    """Return each term's number of clips in `accent`, or in all accents; 0 if it has none."""
-    accents = select_accents(language, accent)
+    """Return each term's number of clips in `accent`, or in all accents; 0 if it has none.
+
+    Single words share one statement and are exact. Each phrase is a search, with its cap.
+    """
+    queries = {term: parse_term(term, language, accent) for term in terms}
+    parameters = {
+        "language": str(language),
+        "norms": [query.norms[0] for query in queries.values() if query.word_count == 1],
+        "accents": list(map(str, select_accents(language, accent))),
+    }
+    counts_by_norm = dict(fetch_rows(SELECT_NORM_COUNTS, parameters)) if parameters["norms"] else {}
     return {
-        term: sum(counts.get(accent, 0) for accent in accents)
-        for term, counts in count_clips_by_accent(terms, language).items()
+        term: (
+            counts_by_norm.get(query.norms[0], 0)
+            if query.word_count == 1
+            else find_matches(query).count
+        )
+        for term, query in queries.items()
     }
 
 
-def _count_phrase_clips(term: str, language: Language) -> dict[Accent, int]:
+def count_clips_by_accent(term: str, language: Language) -> dict[Accent, int]:
+    """Return the clip counts of `term`, leaving out accents that have none."""
     return {
-        accent: min(len(candidates), MAX_HIT_COUNT)
+        accent: clip_count
         for accent in select_accents(language, None)
-        if (candidates := find_candidates(parse_term(term, language, accent)))
+        if (clip_count := count_clips([term], language, accent)[term])
     }

@@ -3,7 +3,7 @@ from typing import NamedTuple
 
 from earshot.api.database import fetch_rows
 from earshot.clips.results import Hit, SearchPage
-from earshot.clips.search.candidates import MAX_HIT_COUNT, find_best_candidates, find_candidates
+from earshot.clips.search.candidates import find_best_candidates, find_matches
 from earshot.clips.search.keys import parse_term
 from earshot.clips.selectors.clips import CLIP_COLUMNS, build_clip_detail
 from earshot.clips.selectors.counts import count_clips_by_accent
@@ -41,21 +41,21 @@ def search_clips(
     page_start = (page_number - 1) * SEARCH_PAGE_SIZE
     # An import can replace a clip between reading the index and reading the clip.
     for _ in range(MAX_SEARCH_ATTEMPTS):
-        candidates = find_candidates(query)
+        matches = find_matches(query)
         spans = [
             TokenSpan(term, candidate.clip_id, candidate.token_index, query.word_count)
-            for candidate in candidates[:MAX_HIT_COUNT][page_start : page_start + SEARCH_PAGE_SIZE]
+            for candidate in matches.get_candidates(page_start, SEARCH_PAGE_SIZE)
         ]
         hits = _load_hits(spans)
         if len(hits) == len(spans):
             break
 
-    is_filtered_out = accent is not None and not candidates
+    is_filtered_out = accent is not None and matches.count == 0
     return SearchPage(
-        count=min(len(candidates), MAX_HIT_COUNT),
-        is_count_capped=len(candidates) > MAX_HIT_COUNT,
+        count=matches.count,
+        is_count_capped=matches.is_count_capped,
         hits=hits,
-        other_accents=count_clips_by_accent([term], language)[term] if is_filtered_out else {},
+        other_accents=count_clips_by_accent(term, language) if is_filtered_out else {},
     )
 
 

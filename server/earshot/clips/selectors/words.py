@@ -4,7 +4,7 @@ from earshot.clips.alphabet import OTHER_LETTER, get_letters
 from earshot.clips.models import Word
 from earshot.clips.results import DictionaryPage, WordCount
 from earshot.clips.search.candidates import find_best_candidates
-from earshot.clips.search.keys import parse_term
+from earshot.clips.search.keys import MAX_NGRAM_LENGTH, parse_term
 from earshot.clips.selectors.counts import count_clips
 from earshot.text import Accent, Language, tokenize_text
 
@@ -23,13 +23,16 @@ def complete_term(text: str, language: Language, accent: Accent | None = None) -
     words = Word.objects.filter(language=language, norm__startswith=last_word.norm).order_by(
         Case(When(norm=last_word.norm, then=0), default=1), "-clip_count", "spelling"
     )
-    prefix = text[: last_word.start_index] if len(typed_words) > 1 else ""
-    terms = [prefix + word.text for word in words[:COMPLETION_CANDIDATE_COUNT]]
-    spoken_terms = find_best_candidates(
-        {term: parse_term(term, language, accent) for term in terms}
-    )
-    counts = count_clips(list(spoken_terms)[:MAX_COMPLETION_COUNT], language, accent)
-    return [WordCount(term, clip_count) for term, clip_count in counts.items()]
+    # One statement rules out the words that never follow the last two typed ones.
+    ngram_prefix = text[typed_words[-MAX_NGRAM_LENGTH:][0].start_index : last_word.start_index]
+    queries = {
+        word.text: parse_term(ngram_prefix + word.text, language, accent)
+        for word in words[:COMPLETION_CANDIDATE_COUNT]
+    }
+    prefix = text[typed_words[0].start_index : last_word.start_index]
+    terms = [prefix + word for word in find_best_candidates(queries)][:MAX_COMPLETION_COUNT]
+    counts = count_clips(terms, language, accent)
+    return [WordCount(term, clip_count) for term, clip_count in counts.items() if clip_count]
 
 
 def get_dictionary_page(

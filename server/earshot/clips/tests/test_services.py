@@ -6,7 +6,7 @@ from django.core.files.storage import default_storage
 from django.db import IntegrityError, connection
 
 from earshot.clips.models import Clip, NormCount, Posting, Recording, Word
-from earshot.clips.search.candidates import find_candidates
+from earshot.clips.search.candidates import find_matches
 from earshot.clips.selectors import count_clips, search_clips
 from earshot.clips.services import remove_recording
 from earshot.clips.tests.factories import build_clip_draft, create_recording
@@ -118,11 +118,11 @@ def test_search_finds_a_clip_that_is_replaced_while_it_runs(monkeypatch):
     pending_texts = ["water"]
 
     def find_then_replace(query):
-        candidates = find_candidates(query)
+        matches = find_matches(query)
         if pending_texts:
             create_recording(pending_texts.pop(), id="talk")
-        return candidates
+        return matches
 
-    monkeypatch.setattr("earshot.clips.selectors.hits.find_candidates", find_then_replace)
+    monkeypatch.setattr("earshot.clips.selectors.hits.find_matches", find_then_replace)
 
     assert [hit.token_index for hit in search_clips("water", Language.ENGLISH).hits] == [0]
