@@ -18,12 +18,15 @@ from earshot.alignment.errors import AlignmentError
 from earshot.alignment.forced_alignment import AlignedWord, ForcedAligner
 from earshot.alignment.pronunciations import build_pronunciations
 from earshot.alignment.segments import SegmentBuilder
+from earshot.alignment.verification import Verifier, compute_frame_score
 from earshot.text import Accent, Cue, Language, Segment
 
 _MIN_AUDIO_MS = 100
 _MIN_ANCHORED_SHARE = 0.3
 # A shorter transcript can be right and have no anchor.
 _MIN_WORD_COUNT_FOR_ANCHORED_SHARE = 30
+_MIN_ALIGNED_SHARE = 0.5
+_MIN_RECORDING_SCORE = -62
 _MAX_UNANCHORED_WORD_COUNT = 120
 _MAX_PHONE_PASS_MS = 30_000
 
@@ -59,9 +62,10 @@ def align_transcript(
     aligned_words: dict[int, AlignedWord] = {}
     for block in split_into_blocks(windows, anchors, limits):
         aligned_words |= _align_block(aligner, block, anchors)
-    segments = SegmentBuilder(document, aligned_words, anchors, language).build_segments()
-    if not segments:
-        raise AlignmentError("The transcript does not match the audio: no word was found in it.")
+    verifier = Verifier(audio, aligned_words, anchors, language)
+    segments = SegmentBuilder(document, aligned_words, verifier).build_segments()
+    if not any(segment.is_verified for segment in segments):
+        _check_unverified_alignment(list(aligned_words.values()), len(words))
     return segments
 
 
@@ -71,6 +75,17 @@ def _check_anchored_share(anchor_count: int, word_count: int) -> None:
         raise AlignmentError(
             f"The transcript does not match the audio: {share:.0%} of its {word_count} words were "
             f"recognized, and at least {_MIN_ANCHORED_SHARE:.0%} are required."
+        )
+
+
+def _check_unverified_alignment(aligned_words: Sequence[AlignedWord], word_count: int) -> None:
+    """Refuse a result that is too poor to import even as unverified."""
+    if (
+        len(aligned_words) <= _MIN_ALIGNED_SHARE * word_count
+        or compute_frame_score(aligned_words) < _MIN_RECORDING_SCORE
+    ):
+        raise AlignmentError(
+            "The transcript does not match the audio: its words are not spoken there."
         )
 
 

@@ -30,7 +30,7 @@ _DECODER_SETTINGS = {
     "pbeam": 1e-80,
     "wbeam": 1e-60,
     "pl_window": 0,
-    "fillprob": 1e-15,
+    "fillprob": 1e-30,
     # Halves the Gaussian evaluations; anchors need no frame accuracy.
     "ds": 2,
     # Bounds the work per frame, which would otherwise grow with the transcript's vocabulary.

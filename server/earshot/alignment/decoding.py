@@ -1,12 +1,15 @@
 """What the recognition and the forced-alignment passes share of pocketsphinx."""
 
 import re
+from functools import cache
 from pathlib import Path
 from typing import NamedTuple
 
 from pocketsphinx import Decoder
 
 from earshot.alignment.pronunciations import Variants
+
+SILENCE_WORD = "<sil>"
 
 # Besides silence and noise, single phones are fillers. They absorb speech that the text lacks.
 _FILLER_DICTIONARY_PATH = Path(__file__).with_name("fillers.dict")
@@ -16,6 +19,12 @@ _ENTRY_NAME = re.compile(r"w(\d+)(?:\((\d+)\))?")
 class DictionaryEntry(NamedTuple):
     word_id: int
     variant_index: int
+
+
+@cache
+def list_filler_words() -> list[str]:
+    entries = _FILLER_DICTIONARY_PATH.read_text(encoding="ascii").splitlines()
+    return [entry.split()[0] for entry in entries if entry.startswith("[")]
 
 
 def create_decoder(**settings: float) -> Decoder:

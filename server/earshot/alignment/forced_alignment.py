@@ -14,7 +14,7 @@ from earshot.alignment.decoding import (
     parse_entry_name,
 )
 from earshot.alignment.document import DocumentWord
-from earshot.alignment.grammar import build_transitions
+from earshot.alignment.grammar import BlockGrammar
 from earshot.alignment.pronunciations import Pronunciation, Variants
 from earshot.text import TimedPhoneme
 
@@ -28,6 +28,10 @@ _DECODER_SETTINGS = {
     "fillprob": 1e-30,
 }
 _SEARCH_NAME = "block"
+# 33 dB below the word's loudest frame.
+_SILENCE_ENERGY_RATIO = 5e-4
+_MAX_LEADING_SILENCE_MS = 110
+_CLOSURE_MS = 50
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,9 +56,12 @@ class ForcedAligner:
         for index in block.word_indexes:
             if self._decoder.lookup_word(format_entry_name(index)) is None:
                 add_dictionary_word(self._decoder, index, self._pronunciations[index])
-        transitions = build_transitions(self._words, block.word_indexes, anchors)
-        grammar = self._decoder.create_fsg(_SEARCH_NAME, 0, len(block.word_indexes), transitions)
-        self._decoder.add_fsg(_SEARCH_NAME, grammar)
+        grammar = BlockGrammar(self._words, block.word_indexes, anchors)
+        transitions = grammar.build_transitions()
+        self._decoder.add_fsg(
+            _SEARCH_NAME,
+            self._decoder.create_fsg(_SEARCH_NAME, 0, grammar.final_state, transitions),
+        )
         self._decoder.activate_search(_SEARCH_NAME)
         decode_utterance(self._decoder, self._audio.read_decoder_input(block.window))
         return {
@@ -81,6 +88,7 @@ class ForcedAligner:
                     _get_interval(block, phone.start, phone.start + phone.duration)
                     for phone in word
                 ]
+                phones[0] = self._trim_leading_silence(phones)
                 pronunciation = self._pronunciations[entry.word_id][entry.variant_index]
                 aligned_words[entry.word_id] = AlignedWord(
                     interval=Interval(phones[0].start_ms, phones[-1].end_ms),
@@ -88,6 +96,18 @@ class ForcedAligner:
                     acoustic_score=word.score,
                 )
         return aligned_words
+
+    def _trim_leading_silence(self, phones: Sequence[Interval]) -> Interval:
+        """Return a word's first phone without the pause that a stop or a weak fricative absorbs."""
+        start_ms, end_ms = phones[0]
+        if end_ms - start_ms <= _MAX_LEADING_SILENCE_MS:
+            return phones[0]
+        energies = self._audio.measure_frame_energies(Interval(start_ms, phones[-1].end_ms))
+        onset_frame = int((energies >= energies.max() * _SILENCE_ENERGY_RATIO).argmax())
+        onset_ms = min(start_ms + onset_frame * FRAME_MS, end_ms)
+        if onset_ms - start_ms <= _MAX_LEADING_SILENCE_MS:
+            return phones[0]
+        return Interval(onset_ms - _CLOSURE_MS, end_ms)
 
 
 def _get_interval(block: Block, start_frame: int, end_frame: int) -> Interval:

@@ -1,15 +1,22 @@
-"""The finite-state grammar of a block: its words in order, of which unanchored ones are optional."""
+"""The finite-state grammar of a block: its words in order, with optional skips and extra speech.
+
+State `n` follows the block's first `n` words. No transition is empty, because the phone pass
+fails on a path that has one.
+"""
 
 from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
 from earshot.alignment.anchors import Anchors
-from earshot.alignment.decoding import format_entry_name
+from earshot.alignment.decoding import SILENCE_WORD, format_entry_name, list_filler_words
 from earshot.alignment.document import DocumentWord
 
 _WORD_SKIP_PROBABILITY = 1e-30
 _PHRASE_SKIP_PROBABILITY = 1e-30
 _MAX_SKIPPED_WORD_COUNT = 2
+# Extra speech is costly to start and cheap to continue, so it takes words but not a word's onset.
+_EXTRA_SPEECH_START_PROBABILITY = 1e-20
+_EXTRA_SPEECH_PHONE_PROBABILITY = 1e-11
 
 
 class Transition(NamedTuple):
@@ -19,53 +26,59 @@ class Transition(NamedTuple):
     word: str
 
 
-def build_transitions(
-    words: Sequence[DocumentWord], word_indexes: Sequence[int], anchors: Anchors
-) -> list[Transition]:
-    """Return the transitions from state 0 to state `len(word_indexes)`.
+class BlockGrammar:
+    def __init__(
+        self, words: Sequence[DocumentWord], word_indexes: Sequence[int], anchors: Anchors
+    ) -> None:
+        self.final_state = len(word_indexes)
+        self._entry_names = [format_entry_name(index) for index in word_indexes]
+        self._anchored_flags = [index in anchors for index in word_indexes]
+        self._phrase_boundaries = {0, self.final_state} | {
+            state
+            for state in range(1, self.final_state)
+            if words[word_indexes[state - 1]].phrase_index
+            != words[word_indexes[state]].phrase_index
+        }
 
-    State `n` follows the block's first `n` words. A skip is merged into the transition of the
-    word beside it, because the phone pass fails on a path that has an empty transition.
-    """
-    final_state = len(word_indexes)
-    skips = [
-        dict(_find_skips(words, word_indexes, anchors, state)) for state in range(final_state + 1)
-    ]
-    transitions = []
-    for source_state in range(final_state):
-        for state, probability in {source_state: 1.0, **skips[source_state]}.items():
-            if state == final_state:
-                continue
-            word = format_entry_name(word_indexes[state])
-            transitions.append(Transition(source_state, state + 1, probability, word))
-            if final_probability := skips[state + 1].get(final_state):
-                transitions.append(
-                    Transition(source_state, final_state, probability * final_probability, word)
-                )
-    return transitions
+    def build_transitions(self) -> list[Transition]:
+        return [*self._build_word_transitions(), *self._build_extra_speech_transitions()]
 
+    def _build_word_transitions(self) -> Iterator[Transition]:
+        skips = [dict(self._find_skips(state)) for state in range(self.final_state + 1)]
+        for source_state in range(self.final_state):
+            for state, probability in {source_state: 1.0, **skips[source_state]}.items():
+                if state == self.final_state:
+                    continue
+                word = self._entry_names[state]
+                yield Transition(source_state, state + 1, probability, word)
+                if final_probability := skips[state + 1].get(self.final_state):
+                    yield Transition(
+                        source_state, self.final_state, probability * final_probability, word
+                    )
 
-def _find_skips(
-    words: Sequence[DocumentWord], word_indexes: Sequence[int], anchors: Anchors, source_state: int
-) -> Iterator[tuple[int, float]]:
-    """Yield each state that `source_state` reaches by skipping words, with the probability."""
+    def _find_skips(self, source_state: int) -> Iterator[tuple[int, float]]:
+        """Yield each state that skipping unanchored words reaches, with the probability."""
+        follows_anchor = source_state > 0 and self._anchored_flags[source_state - 1]
+        starts_phrase = follows_anchor or source_state in self._phrase_boundaries
+        for state in range(source_state + 1, self.final_state + 1):
+            if self._anchored_flags[state - 1]:
+                return
+            skipped_count = state - source_state
+            if starts_phrase and (state in self._phrase_boundaries or self._anchored_flags[state]):
+                yield state, _PHRASE_SKIP_PROBABILITY
+            elif skipped_count <= _MAX_SKIPPED_WORD_COUNT:
+                yield state, _WORD_SKIP_PROBABILITY**skipped_count
 
-    def is_phrase_boundary(state: int) -> bool:
-        if state in (0, len(word_indexes)):
-            return True
-        return (
-            words[word_indexes[state - 1]].phrase_index != words[word_indexes[state]].phrase_index
-        )
-
-    for state in range(source_state + 1, len(word_indexes) + 1):
-        if word_indexes[state - 1] in anchors:
-            return
-        skipped_count = state - source_state
-        follows_anchor = source_state > 0 and word_indexes[source_state - 1] in anchors
-        precedes_anchor = state < len(word_indexes) and word_indexes[state] in anchors
-        if (is_phrase_boundary(source_state) or follows_anchor) and (
-            is_phrase_boundary(state) or precedes_anchor
-        ):
-            yield state, _PHRASE_SKIP_PROBABILITY
-        elif skipped_count <= _MAX_SKIPPED_WORD_COUNT:
-            yield state, _WORD_SKIP_PROBABILITY**skipped_count
+    def _build_extra_speech_transitions(self) -> Iterator[Transition]:
+        """Add a loop of fillers where the text may lack speech: between phrases, or off anchors."""
+        states = [
+            state
+            for state in range(self.final_state + 1)
+            if state in self._phrase_boundaries
+            or not all(self._anchored_flags[state - 1 : state + 1])
+        ]
+        for loop_state, state in enumerate(states, self.final_state + 1):
+            yield Transition(state, loop_state, _EXTRA_SPEECH_START_PROBABILITY, SILENCE_WORD)
+            yield Transition(loop_state, state, 1.0, SILENCE_WORD)
+            for word in list_filler_words():
+                yield Transition(loop_state, loop_state, _EXTRA_SPEECH_PHONE_PROBABILITY, word)

@@ -51,7 +51,7 @@ def has_phones(symbol: str, variety: Variety) -> bool:
 
 
 def map_to_phones(symbols: Sequence[str], variety: Variety) -> list[tuple[PhoneGroup, ...]]:
-    """Return renderings of `symbols`. The n-th uses each symbol's n-th alternative, if it has one."""
+    """Return renderings of `symbols`. The n-th uses the n-th alternative of each symbol."""
     alternatives = [_PHONE_GROUPS[variety][symbol] for symbol in symbols]
     return [
         tuple(groups[rank % len(groups)] for groups in alternatives)

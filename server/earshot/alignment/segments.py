@@ -5,11 +5,10 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import groupby, pairwise
 
-from earshot.alignment.anchors import Anchors
 from earshot.alignment.document import Document
 from earshot.alignment.forced_alignment import AlignedWord
-from earshot.alignment.verification import is_sentence_verified, is_word_verified
-from earshot.text import Language, Segment, Token
+from earshot.alignment.verification import Verifier
+from earshot.text import Segment, Token
 
 MAX_SEGMENT_MS = 15_000
 
@@ -26,8 +25,7 @@ _TRAILING_PUNCTUATION = re.compile(r".*?(?=[«“¿¡(\[]|\s\S*$|$)", re.DOTALL)
 class SegmentBuilder:
     document: Document
     aligned_words: dict[int, AlignedWord]
-    anchors: Anchors
-    language: Language
+    verifier: Verifier
 
     def build_segments(self) -> list[Segment]:
         """Return the segments of every sentence that has an aligned word."""
@@ -81,7 +79,7 @@ class SegmentBuilder:
 
     def _build_segment(self, part: range, starts_paragraph: bool) -> Segment:
         spoken = {index: self.aligned_words[index] for index in part if index in self.aligned_words}
-        is_verified = is_sentence_verified(list(spoken.values()), len(part), self.language)
+        is_verified = self.verifier.is_sentence_verified(part)
         tokens = tuple(
             Token(
                 text=self.document.words[index].text,
@@ -89,7 +87,7 @@ class SegmentBuilder:
                 start_ms=word.interval.start_ms,
                 end_ms=word.interval.end_ms,
                 phonemes=word.phonemes,
-                is_verified=is_verified and index in self.anchors and is_word_verified(word),
+                is_verified=is_verified and self.verifier.is_word_verified(index),
             )
             for index, word in spoken.items()
         )
