@@ -1,3 +1,98 @@
-export function ClipQueueScreen() {
-  return null;
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { SpeedButton } from "@/components/playback/SpeedButton";
+import { TransportControls } from "@/components/playback/TransportControls";
+import { BottomBar } from "@/components/ui/BottomBar";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { StateView } from "@/components/ui/StateView";
+import { Text } from "@/components/ui/Text";
+import { PLAY_ALL_OPTIONS } from "@/domain/queuePlan";
+import { findAdjacentItemStep } from "@/domain/queueState";
+import { useKeepAwake } from "@/hooks/playback/useKeepAwake";
+import type { ScreenProps } from "@/navigation/routes";
+
+import { QueueCaption } from "./QueueCaption";
+import { QueueList } from "./QueueList";
+import { QueueStage } from "./QueueStage";
+import { useClipQueue } from "./useClipQueue";
+
+/** Plays a list hands-free: a playlist, a guide topic or a drill. */
+export function ClipQueueScreen({ navigation, route }: ScreenProps<"ClipQueue">) {
+  const { t } = useTranslation();
+  const { title, items, startIndex, isLooping = false, drill = PLAY_ALL_OPTIONS } = route.params;
+  const queue = useClipQueue({ items, startIndex, isLooping, drill });
+  const { state, dispatch, isPlaying } = queue;
+  const step = state.plan[state.stepIndex];
+  useKeepAwake(isPlaying);
+
+  const selectStep = (stepIndex: number) => dispatch({ type: "stepSelected", stepIndex });
+
+  function createSkipHandler(direction: 1 | -1) {
+    const stepIndex = findAdjacentItemStep(state, direction);
+    return stepIndex === null ? undefined : () => selectStep(stepIndex);
+  }
+
+  function togglePlayback(): void {
+    if (queue.isOffline) queue.retryRequest();
+    dispatch({ type: isPlaying ? "paused" : "resumed" });
+  }
+
+  if (!step) {
+    return (
+      <Screen>
+        <ScreenHeader title={title} dismissal="close" />
+        <StateView
+          icon="list"
+          title={t("player.queue.emptyTitle")}
+          message={t("player.queue.emptyMessage")}
+        >
+          <Button label={t("common.back")} onPress={() => navigation.goBack()} />
+        </StateView>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen hasBottomInset={false}>
+      <ScreenHeader title={title} dismissal="close">
+        <Text variant="caption" color="textSecondary" style={styles.position}>
+          {t("common.position", { position: step.orderIndex + 1, total: items.length })}
+        </Text>
+      </ScreenHeader>
+      <QueueStage queue={queue} />
+      <QueueCaption queue={queue} />
+      <QueueList
+        items={items}
+        state={state}
+        repeatCount={drill.repeatCount}
+        onSelectStep={selectStep}
+      />
+      <BottomBar isRaised>
+        <TransportControls
+          isPlaying={isPlaying}
+          onTogglePlayback={togglePlayback}
+          previous={{ label: t("player.previousClip"), onPress: createSkipHandler(-1) }}
+          next={{ label: t("player.nextClip"), onPress: createSkipHandler(1) }}
+          leading={<SpeedButton speed={queue.speed} cycleSpeed={queue.cycleSpeed} />}
+          trailing={
+            <IconButton
+              icon="repeat"
+              variant={state.isLooping ? "filled" : "tonal"}
+              label={t("player.queue.loop")}
+              isChecked={state.isLooping}
+              onPress={() => dispatch({ type: "loopToggled" })}
+            />
+          }
+        />
+      </BottomBar>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  position: { marginEnd: 12, fontVariant: ["tabular-nums"] },
+});

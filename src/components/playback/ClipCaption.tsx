@@ -45,7 +45,8 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
       />
       <Touchable
         aria-label={t("player.sourceLabel", { title, license })}
-        onPress={() => setShownSource(clip.source)}
+        testID="clip-credit"
+onPress={() => setShownSource(clip.source)}
         style={styles.credit}
       >
         <Text

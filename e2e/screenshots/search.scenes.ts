@@ -1,0 +1,82 @@
+import type { Page } from "@playwright/test";
+import type { TFunction } from "i18next";
+
+import type { SearchPage } from "../../src/data/generated";
+import { API_URL, expect } from "../support/fixtures";
+import { defineScene } from "../support/scene";
+
+const SCHEDULE_PATH = "/search?q=schedule";
+const RECENT_SEARCHES_SQL = `INSERT INTO recent_searches (term, term_key, lang, accent) VALUES
+  ('would you mind', 'would you mind', 'en', 'US'),
+  ('Worcestershire', 'worcestershire', 'en', 'all'),
+  ('schedule', 'schedule', 'en', 'UK')`;
+
+async function stopOnTerm(page: Page, t: TFunction) {
+  await page.getByRole("button", { name: t("wordSheet.wordOnly") }).click();
+  await expect(page.getByRole("button", { name: t("player.play"), exact: true })).toBeVisible();
+}
+
+defineScene("search-first-use", async ({ app, page, t }) => {
+  await app.open();
+  await expect(page.getByText(t("search.examples"))).toBeVisible();
+  await page.waitForLoadState("networkidle");
+});
+
+defineScene("search", async ({ app, page, t }) => {
+  await app.open({ sql: [RECENT_SEARCHES_SQL] });
+  await expect(page.getByText(t("search.recent"), { exact: true })).toBeVisible();
+  await page.waitForLoadState("networkidle");
+});
+
+defineScene("search-completions", async ({ app, page }) => {
+  await app.open();
+  await page.getByRole("searchbox").fill("th");
+  await expect(page.getByRole("button", { name: /^the,/i })).toBeVisible();
+});
+
+defineScene("clip-player", async ({ app, page, t }) => {
+  await app.open({ path: SCHEDULE_PATH, settings: { accent: "UK" } });
+  await stopOnTerm(page, t);
+});
+
+defineScene("clip-player-audio-only", async ({ app, page, t }) => {
+  await page.route(`${API_URL}/search?*`, async (route) => {
+    const response = await route.fetch();
+    const json: SearchPage = await response.json();
+    json.results.forEach((hit) => Object.assign(hit.clip, { hasVideo: false, verified: false }));
+    await route.fulfill({ response, json });
+  });
+  await app.open({ path: SCHEDULE_PATH });
+  await stopOnTerm(page, t);
+});
+
+defineScene("clip-player-source", async ({ app, page, t }) => {
+  await app.open({ path: SCHEDULE_PATH });
+  await stopOnTerm(page, t);
+  await page.getByTestId("clip-credit").click();
+  await expect(page.getByText(t("player.source.license"), { exact: true })).toBeInViewport();
+});
+
+defineScene("clip-player-loading", async ({ app, page, t }) => {
+  await app.stallRequests("/search");
+  await app.open({ path: SCHEDULE_PATH });
+  await expect(page.getByRole("button", { name: t("common.back"), exact: true })).toBeVisible();
+});
+
+defineScene("clip-player-no-clips", async ({ app, page }) => {
+  await app.open({ path: "/search?q=whether", settings: { accent: "AU" } });
+  await expect(page.getByRole("heading", { name: "whether" }).first()).toBeVisible();
+  await page.waitForLoadState("networkidle");
+});
+
+defineScene("clip-player-offline", async ({ app, page, t }) => {
+  await app.failRequests("/search");
+  await app.open({ path: SCHEDULE_PATH });
+  await expect(page.getByRole("heading", { name: t("common.offlineTitle") })).toBeVisible();
+});
+
+defineScene("clip-player-unplayable", async ({ app, page, t }) => {
+  await app.failRequests("/media");
+  await app.open({ path: SCHEDULE_PATH });
+  await expect(page.getByText(t("player.unplayable"))).toBeVisible();
+});
