@@ -12,7 +12,12 @@ const MAX_START_ERROR_MS = 250;
 
 test.beforeEach(({ page }) => recordPlaybackEvents(page));
 
-test("acceptance check 3: every clip of a UK search is British and highlights the term", async ({ app, page, t, request }) => {
+test("acceptance check 3: every clip of a UK search is British and highlights the term", async ({
+  app,
+  page,
+  t,
+  request,
+}) => {
   const { results, count } = await fetchSearchPage(request, { q: "schedule", accent: "UK" });
   expect(count).toBeGreaterThanOrEqual(3);
   await app.open();
@@ -45,10 +50,12 @@ test("a deep link plays the word and uses one search", async ({ app, page, t, re
 
 test("a double tap on a word opens one player and uses one search", async ({ app, page, t }) => {
   await app.open();
-  await page.getByRole("button", { name: t("search.searchFor", { term: "water" }) }).evaluate((button: HTMLElement) => {
-    button.click();
-    button.click();
-  });
+  await page
+    .getByRole("button", { name: t("search.searchFor", { term: "water" }) })
+    .evaluate((button: HTMLElement) => {
+      button.click();
+      button.click();
+    });
   await expect(page.getByTestId("subtitle")).toBeVisible();
   await page.getByRole("button", { name: t("common.back"), exact: true }).click();
   await expect(page.getByText(t("search.searchesLeft", { count: 9 }))).toBeVisible();
@@ -66,9 +73,18 @@ test("Retry resumes after the media server returns", async ({ app, page, t, requ
   expect(Math.abs(positionMs - results[0]!.startMs)).toBeLessThanOrEqual(MAX_START_ERROR_MS);
 });
 
-test("practice: Every speaker plays just the word of each hit", async ({ app, page, t, request }) => {
+test("practice: Every speaker plays just the word of each hit", async ({
+  app,
+  page,
+  t,
+  request,
+}) => {
   const { results } = await fetchSearchPage(request, { q: "schedule", accent: "US" });
-  await app.open({ path: "/search?q=schedule", subscription: "active", settings: { accent: "US" } });
+  await app.open({
+    path: "/search?q=schedule",
+    subscription: "active",
+    settings: { accent: "US" },
+  });
   await waitForPlayback(page, results[0]!.clip.videoUrl);
   await page.getByRole("button", { name: t("player.everySpeaker") }).click();
   await waitForPlayback(page, results.at(-1)!.clip.videoUrl);

@@ -22,7 +22,10 @@ export async function submitSearch(page: Page, t: TFunction, term: string) {
 }
 
 /** Returns the first page of results, as the app receives it. */
-export async function fetchSearchPage(request: APIRequestContext, params: Record<string, string>): Promise<SearchPage> {
+export async function fetchSearchPage(
+  request: APIRequestContext,
+  params: Record<string, string>,
+): Promise<SearchPage> {
   const response = await request.get(`${API_URL}/search`, { params });
   return response.json();
 }
@@ -53,7 +56,8 @@ export async function getPlaybackEvents(page: Page, type: PlaybackEvent["type"])
 /** Waits until the video at `url` has started, and returns its first `playing` event. */
 export async function waitForPlayback(page: Page, url: string): Promise<PlaybackEvent> {
   const event = await page.waitForFunction(
-    (expectedUrl) => playbackEvents.find((event) => event.type === "playing" && event.url === expectedUrl),
+    (expectedUrl) =>
+      playbackEvents.find((event) => event.type === "playing" && event.url === expectedUrl),
     url,
   );
   return (await event.jsonValue()) as PlaybackEvent;
@@ -62,5 +66,7 @@ export async function waitForPlayback(page: Page, url: string): Promise<Playback
 export function getPlayingUrls(page: Page): Promise<string[]> {
   return page
     .locator("video")
-    .evaluateAll((videos: HTMLVideoElement[]) => videos.filter((video) => !video.paused).map((video) => video.src));
+    .evaluateAll((videos: HTMLVideoElement[]) =>
+      videos.filter((video) => !video.paused).map((video) => video.src),
+    );
 }

@@ -6,6 +6,8 @@ import { BookmarkButton } from "@/components/saved/BookmarkButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { Text } from "@/components/ui/Text";
 import type { Hit } from "@/data/generated";
+import { usePronunciation } from "@/data/pronunciationQueries";
+import { getSpeakerAccent } from "@/domain/speakerAccent";
 
 import type { HitList } from "./useHitSequence";
 
@@ -15,6 +17,7 @@ export function ClipPlayerHeader({ term, hit, index, list }: Props) {
   const { t } = useTranslation();
   const { clipId, startMs, endMs } = hit;
   const { lang, accent, thumbnailUrl } = hit.clip;
+  const ipa = usePronunciation({ word: term, lang, accent: getSpeakerAccent(accent) }).data?.ipa;
   const position = { position: index + 1, total: list.totalCount };
 
   return (
@@ -29,7 +32,7 @@ export function ClipPlayerHeader({ term, hit, index, list }: Props) {
         {t(list.isCountCapped ? "player.cappedPosition" : "common.position", position)}
       </Text>
       <AddToPlaylistButton clip={{ clipId, term, lang, accent, thumbnailUrl, startMs, endMs }} />
-      <BookmarkButton word={term} lang={lang} />
+      <BookmarkButton word={term} lang={lang} ipa={ipa} />
     </ScreenHeader>
   );
 }

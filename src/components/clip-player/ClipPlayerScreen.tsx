@@ -29,7 +29,7 @@ function SearchResults({
 }: ScreenProps<"ClipPlayer">["route"]["params"]) {
   const [accentFilter, setAccentFilter] = useState<AccentFilter>(accent ?? "all");
   const request = { term, lang, accent: resolveAccent(lang, accentFilter) };
-  const { list, isError, retry } = useHitList(request);
+  const { list, otherAccents, isError, retry } = useHitList(request);
   const hasHits = list !== undefined && list.hits.length > 0;
   const hasAccents = lang === "en";
   useSearchMetering(request, isMetered && hasHits);
@@ -57,7 +57,7 @@ function SearchResults({
       {list ? (
         <ScrollBody>
           {request.accent && <AccentChips value={accentFilter} onChange={setAccentFilter} />}
-          <NoClipsYet {...request} />
+          <NoClipsYet {...request} otherAccents={otherAccents} />
         </ScrollBody>
       ) : isError ? (
         <OfflineState onRetry={retry} />

@@ -11,6 +11,7 @@ import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { PronunciationRow } from "@/components/word-sheet/PronunciationRow";
 import type { Hit } from "@/data/generated";
+import { getSpeakerAccent } from "@/domain/speakerAccent";
 import { findTermTokens } from "@/domain/termMatching";
 import { getWordRange, type Segment, type Token } from "@/domain/transcript";
 import { SCREEN_GUTTER } from "@/theme/metrics";
@@ -42,7 +43,7 @@ export function HitPlayer({ term, list, initialIndex, accentMenu }: Props) {
   const playback = useHitPlayback(hit, list.hits[sequence.index + 1], sequence);
   const { player, players, isEverySpeaker, setIsEverySpeaker } = playback;
   const { clip } = hit;
-  const accent = clip.accent === "none" ? undefined : clip.accent;
+  const accent = getSpeakerAccent(clip.accent);
   const termTokens = findTermTokens(clip.transcript, term);
   const isCaptionFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_CAPTION;
 

@@ -1,13 +1,15 @@
 import type { InfiniteData } from "@tanstack/react-query";
 
 import { useSearchQuery, type SearchRequest } from "@/data/clipQueries";
-import type { Hit, SearchPage } from "@/data/generated";
+import type { AccentCount, Hit, SearchPage } from "@/data/generated";
 
 import type { HitList } from "./useHitSequence";
 
 type HitListQuery = {
   /** `undefined` until the first page has loaded. */
   list: HitList | undefined;
+  /** The accents that have hits when the requested one has none. */
+  otherAccents: AccentCount[];
   isError: boolean;
   retry: () => void;
 };
@@ -26,6 +28,7 @@ export function useHitList(request: SearchRequest): HitListQuery {
       loadNextPage: async () =>
         collectHits((await fetchNextPage({ cancelRefetch: false })).data).length,
     },
+    otherAccents: firstPage?.otherAccents ?? [],
     isError: isError && !isFetching,
     retry: () => void refetch(),
   };

@@ -46,7 +46,7 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
       <Touchable
         aria-label={t("player.sourceLabel", { title, license })}
         testID="clip-credit"
-onPress={() => setShownSource(clip.source)}
+        onPress={() => setShownSource(clip.source)}
         style={styles.credit}
       >
         <Text

@@ -1,4 +1,5 @@
 import type { Clip } from "@/data/generated";
+import { getSpeakerAccent } from "@/domain/speakerAccent";
 import type { Segment, Token } from "@/domain/transcript";
 import { useWordSheet } from "@/hooks/useWordSheet";
 
@@ -10,7 +11,7 @@ export function useClipWordLookup(): (clip: Clip, token: Token, segment: Segment
     openWordSheet({
       word: token.text,
       lang,
-      accent: accent === "none" ? undefined : accent,
+      accent: getSpeakerAccent(accent),
       context: segment.text,
     });
 }

@@ -13,7 +13,9 @@ function createClient(routes: FakeApi["routes"]) {
 }
 
 test("a valid body is returned", async () => {
-  await expect(createClient({ "/a": { count: 2 } }).get("/a", schema)).resolves.toEqual({ count: 2 });
+  await expect(createClient({ "/a": { count: 2 } }).get("/a", schema)).resolves.toEqual({
+    count: 2,
+  });
 });
 
 test("an error page with status 200 is an ApiError", async () => {
@@ -37,7 +39,9 @@ test("a request has a 15 s timeout and is not retried", async () => {
 
 test("an aborted request is a cancellation, not an ApiError", async () => {
   const controller = new AbortController();
-  const request = createClient({ "/a": { count: 2 } }).get("/a", schema, { signal: controller.signal });
+  const request = createClient({ "/a": { count: 2 } }).get("/a", schema, {
+    signal: controller.signal,
+  });
   controller.abort();
   expect(await request.catch(isCancel)).toBe(true);
 });

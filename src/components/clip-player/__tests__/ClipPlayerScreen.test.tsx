@@ -4,7 +4,14 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { createClip, createHit } from "@/testing/clipFactory";
 import { FakeApi } from "@/testing/fakeApi";
 
-import { advanceTime, createSearchRoute, HITS, pressControl, renderClipPlayer, URLS } from "./renderClipPlayer";
+import {
+  advanceTime,
+  createSearchRoute,
+  HITS,
+  pressControl,
+  renderClipPlayer,
+  URLS,
+} from "./renderClipPlayer";
 
 const HIT = HITS[0]!;
 const SENTENCE = HIT.clip.transcript[1]!;
@@ -38,7 +45,9 @@ describe("playback", () => {
 
   test("a swipe to the left plays the next clip", async () => {
     const { backend } = await renderClipPlayer();
-    await act(async () => fireGestureHandler(getByGestureTestId("clip-swipe"), [{ translationX: -90 }]));
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId("clip-swipe"), [{ translationX: -90 }]),
+    );
     expect(backend.playingUrls).toEqual([URLS[1]]);
   });
 
@@ -46,7 +55,10 @@ describe("playback", () => {
     const { backend } = await renderClipPlayer();
     await pressControl("Loop the sentence", "switch");
     await advanceTime(2200);
-    expect(backend.getEngine(FIRST_URL).seeks.at(-1)).toEqual({ fromMs: SENTENCE.endMs, toMs: SENTENCE.startMs - 150 });
+    expect(backend.getEngine(FIRST_URL).seeks.at(-1)).toEqual({
+      fromMs: SENTENCE.endMs,
+      toMs: SENTENCE.startMs - 150,
+    });
   });
 
   test("Word only stops at the end of the term", async () => {
@@ -108,7 +120,9 @@ describe("quota", () => {
   });
 
   test("a search without results is free", async () => {
-    const { getSearchCount } = await renderClipPlayer({ api: new FakeApi({ "/search": createSearchRoute([]) }) });
+    const { getSearchCount } = await renderClipPlayer({
+      api: new FakeApi({ "/search": createSearchRoute([]) }),
+    });
     expect(screen.getByText("No clips yet")).toBeOnTheScreen();
     expect(getSearchCount()).toBe(0);
   });

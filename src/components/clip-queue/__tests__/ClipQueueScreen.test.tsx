@@ -59,7 +59,10 @@ test("the screen is kept awake until playback pauses", async () => {
 });
 
 test("a clip that is gone is marked and skipped", async () => {
-  const { backend } = await renderQueue({}, { ...ROUTES, "/clips/first": () => Promise.reject(new HttpFailure(404)) });
+  const { backend } = await renderQueue(
+    {},
+    { ...ROUTES, "/clips/first": () => Promise.reject(new HttpFailure(404)) },
+  );
   expect(screen.getByText("No longer available")).toBeOnTheScreen();
   expect(backend.playingUrls).toEqual([SECOND.videoUrl]);
 });

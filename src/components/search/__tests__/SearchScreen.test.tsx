@@ -26,7 +26,9 @@ test("submitting opens a metered search in the chosen accent", async () => {
 });
 
 test("another language has no accent", async () => {
-  const { navigations } = await renderScreen(SearchScreen, { settings: { targetLang: "es", accent: "UK" } });
+  const { navigations } = await renderScreen(SearchScreen, {
+    settings: { targetLang: "es", accent: "UK" },
+  });
   submitText("año");
   expect(screen.queryByRole("radio")).toBeNull();
   expect(navigations).toEqual([createNavigation("año", undefined, "es")]);
@@ -45,7 +47,9 @@ test.each([
 
 test("a completion searches for its word", async () => {
   const api = new FakeApi({ "/completions": { results: [{ word: "schedule", clipCount: 14 }] } });
-  const { navigations } = await renderScreen(SearchScreen, { services: { httpAdapter: api.adapter } });
+  const { navigations } = await renderScreen(SearchScreen, {
+    services: { httpAdapter: api.adapter },
+  });
   fireEvent.changeText(screen.getByRole("searchbox"), "sch");
   fireEvent.press(await screen.findByRole("button", { name: "schedule, 14 clips" }));
   expect(navigations).toEqual([createNavigation("schedule")]);
@@ -53,7 +57,8 @@ test("a completion searches for its word", async () => {
 
 test("a recent search keeps its accent", async () => {
   const { navigations } = await renderScreen(SearchScreen, {
-    prepare: ({ database }) => addRecentSearch(database, { term: "water", lang: "en", accent: "AU" }),
+    prepare: ({ database }) =>
+      addRecentSearch(database, { term: "water", lang: "en", accent: "AU" }),
   });
   fireEvent.press(await screen.findByRole("button", { name: "water, AU" }));
   expect(navigations).toEqual([createNavigation("water", "AU")]);

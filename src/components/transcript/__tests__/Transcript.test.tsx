@@ -10,7 +10,10 @@ import { Transcript } from "../Transcript";
 
 const SHORT_TRANSCRIPT = createTranscript(["Nora was late.", '"The gains," she said.', "It rang."]);
 const CHAPTER = createTranscript(
-  Array.from({ length: 1000 }, (_, index) => `Sentence ${index} has ten words, no more and no fewer.`),
+  Array.from(
+    { length: 1000 },
+    (_, index) => `Sentence ${index} has ten words, no more and no fewer.`,
+  ),
 );
 
 beforeEach(() => jest.useFakeTimers());
@@ -20,7 +23,9 @@ async function renderTranscript(segments: Segment[] = SHORT_TRANSCRIPT) {
   const player = createPlaybackService(new FakeMediaBackend()).createPlayer();
   const onWordPress = jest.fn();
   player.load({ kind: "audio", url: "chapter.m4a" });
-  await renderScreen(() => <Transcript segments={segments} player={player} lang="en" onWordPress={onWordPress} />);
+  await renderScreen(() => (
+    <Transcript segments={segments} player={player} lang="en" onWordPress={onWordPress} />
+  ));
   await act(() => jest.advanceTimersByTimeAsync(50));
   return { player, onWordPress };
 }
@@ -37,7 +42,9 @@ test("a tap on a word reports it with its sentence", async () => {
 test("a screen reader reaches a word through the sentence's actions", async () => {
   const { onWordPress } = await renderTranscript();
   const sentence = getSentence("Nora was late.");
-  const action = sentence.props.accessibilityActions.find(({ label }: any) => label === "Look up late");
+  const action = sentence.props.accessibilityActions.find(
+    ({ label }: any) => label === "Look up late",
+  );
   fireEvent(sentence, "accessibilityAction", { nativeEvent: { actionName: action.name } });
   expect(onWordPress.mock.calls[0][0].text).toBe("late");
 });
@@ -45,7 +52,10 @@ test("a screen reader reaches a word through the sentence's actions", async () =
 test("a sentence loops until it is tapped again", async () => {
   const { player } = await renderTranscript();
   fireEvent.press(getSentence("It rang."));
-  expect(player.state).toMatchObject({ isPlaying: true, loopRange: getSentenceRange(SHORT_TRANSCRIPT, 2) });
+  expect(player.state).toMatchObject({
+    isPlaying: true,
+    loopRange: getSentenceRange(SHORT_TRANSCRIPT, 2),
+  });
   fireEvent.press(getSentence("It rang."));
   expect(player.state.loopRange).toBeNull();
 });
@@ -65,13 +75,16 @@ test("only the visible part of a 10,000-word chapter is mounted", async () => {
 test.each([
   ["within a sentence", CHAPTER[0]!.tokens[9]!, 1],
   ["into the next sentence", CHAPTER[1]!.tokens[0]!, 2],
-])("a highlight step %s re-renders the affected sentences only", async (_, token, expectedCount) => {
-  const { player } = await renderTranscript(CHAPTER);
-  act(() => player.seekTo(CHAPTER[0]!.tokens[8]!.startMs));
-  // A sentence that renders again gives its host view a new props object.
-  const previousProps = new Set(getMountedSentences().map((sentence) => sentence.props));
+])(
+  "a highlight step %s re-renders the affected sentences only",
+  async (_, token, expectedCount) => {
+    const { player } = await renderTranscript(CHAPTER);
+    act(() => player.seekTo(CHAPTER[0]!.tokens[8]!.startMs));
+    // A sentence that renders again gives its host view a new props object.
+    const previousProps = new Set(getMountedSentences().map((sentence) => sentence.props));
 
-  act(() => player.seekTo(token.startMs));
-  const rendered = getMountedSentences().filter((sentence) => !previousProps.has(sentence.props));
-  expect(rendered).toHaveLength(expectedCount);
-});
+    act(() => player.seekTo(token.startMs));
+    const rendered = getMountedSentences().filter((sentence) => !previousProps.has(sentence.props));
+    expect(rendered).toHaveLength(expectedCount);
+  },
+);
