@@ -25,7 +25,7 @@ const PARALLEL_CHECKS: Check[] = [
   { name: "prettier", command: "prettier --check ." },
   { name: "generated-api", command: "tsx dev/scripts/checkGeneratedApi.ts" },
   createServerCheck("migrations", "python manage.py makemigrations --check --dry-run"),
-  createServerCheck("import-linter", "lint-imports"),
+  createServerCheck("import-linter", "lint-imports --no-logo"),
   { name: "ruff", command: "ruff format --check server dev && ruff check server dev" },
 ];
 
@@ -36,7 +36,7 @@ function selectChecks(checks: Check[], names: string[]): Check[] {
   return checks.filter(({ name }) => names.length === 0 || names.includes(name));
 }
 
-async function runChecks(checks: Check[], env: Record<string, string>): Promise<CloseEvent[]> {
+async function runChecks(checks: Check[], env: NodeJS.ProcessEnv): Promise<CloseEvent[]> {
   if (checks.length === 0) {
     return [];
   }

@@ -10,6 +10,7 @@ export const DATABASE_URL = process.env.DATABASE_URL ?? `postgres://${LOOPBACK_H
 
 /** Without these, Expo's CLI probes the network, reports usage and downloads tools. */
 export const EXPO_ENVIRONMENT = {
+  ...process.env,
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_UNSTABLE_HEADLESS: "1",

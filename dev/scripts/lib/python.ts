@@ -8,7 +8,7 @@ import { requirePrograms } from "./prerequisites";
 import { ScriptError } from "./runScript";
 
 /** Returns the environment in which `python` and the server's tools run without `poetry run`. */
-export async function getServerEnvironment(): Promise<Record<string, string>> {
+export async function getServerEnvironment(): Promise<NodeJS.ProcessEnv> {
   requirePrograms(["poetry", "ffmpeg", "espeak-ng"]);
   const { stdout: virtualEnvironment } = await execa("poetry", ["env", "info", "--path"], {
     cwd: SERVER_DIRECTORY,
@@ -19,6 +19,7 @@ export async function getServerEnvironment(): Promise<Record<string, string>> {
     throw new ScriptError("The server's packages are missing. Run: poetry -C server install");
   }
   return {
+    ...process.env,
     PATH: [binDirectory, process.env.PATH].join(path.delimiter),
     PYTHONPATH: [SERVER_DIRECTORY, DEV_DIRECTORY].join(path.delimiter),
     DATABASE_URL,
@@ -29,7 +30,7 @@ export async function getServerEnvironment(): Promise<Record<string, string>> {
 
 /** Creates, migrates and loads the database. `flags` go to dev/database/__main__.py. */
 export function prepareDatabase(
-  env: Record<string, string>,
+  env: NodeJS.ProcessEnv,
   flags: string[],
   options?: execa.Options,
 ): execa.ExecaChildProcess {

@@ -41,7 +41,7 @@ async function waitUntilHealthy(hasExited: () => boolean): Promise<void> {
 }
 
 /** Loads the sample content into a database of its own, and returns the server's environment. */
-export async function prepareTestDatabase(): Promise<Record<string, string>> {
+export async function prepareTestDatabase(): Promise<NodeJS.ProcessEnv> {
   const env = {
     ...(await getServerEnvironment()),
     DATABASE_URL: getTestDatabaseUrl(),
