@@ -24,6 +24,7 @@ Anchors = dict[int, Interval]
 
 _MIN_ANCHOR_RUN_LENGTH = 3
 _DISCOUNT_MASS = 0.1
+_LINE_WORD_COUNT = 50
 _DECODER_SETTINGS = {
     "lw": 10,
     "beam": 1e-80,
@@ -64,7 +65,11 @@ def find_anchors(
 
 
 def _load_language_model(decoder: Decoder, word_ids: Sequence[int]) -> None:
-    text = " ".join(map(format_entry_name, word_ids))
+    # ArpaBoLM's time is quadratic in a line's length. Lines overlap, so no trigram is lost.
+    text = "\n".join(
+        " ".join(map(format_entry_name, word_ids[index : index + _LINE_WORD_COUNT + 2]))
+        for index in range(0, len(word_ids), _LINE_WORD_COUNT)
+    )
     model = ArpaBoLM(text=text, add_start=True, discount_mass=_DISCOUNT_MASS)
     model.compute()
     with NamedTemporaryFile("w", suffix=".arpa") as model_file:

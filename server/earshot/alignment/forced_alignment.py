@@ -28,10 +28,6 @@ _DECODER_SETTINGS = {
     "fillprob": 1e-30,
 }
 _SEARCH_NAME = "block"
-# 33 dB below the word's loudest frame.
-_SILENCE_ENERGY_RATIO = 5e-4
-_MAX_LEADING_SILENCE_MS = 110
-_CLOSURE_MS = 50
 
 
 @dataclass(frozen=True, slots=True)
@@ -88,7 +84,6 @@ class ForcedAligner:
                     _get_interval(block, phone.start, phone.start + phone.duration)
                     for phone in word
                 ]
-                phones[0] = self._trim_leading_silence(phones)
                 pronunciation = self._pronunciations[entry.word_id][entry.variant_index]
                 aligned_words[entry.word_id] = AlignedWord(
                     interval=Interval(phones[0].start_ms, phones[-1].end_ms),
@@ -96,18 +91,6 @@ class ForcedAligner:
                     acoustic_score=word.score,
                 )
         return aligned_words
-
-    def _trim_leading_silence(self, phones: Sequence[Interval]) -> Interval:
-        """Return a word's first phone without the pause that a stop or a weak fricative absorbs."""
-        start_ms, end_ms = phones[0]
-        if end_ms - start_ms <= _MAX_LEADING_SILENCE_MS:
-            return phones[0]
-        energies = self._audio.measure_frame_energies(Interval(start_ms, phones[-1].end_ms))
-        onset_frame = int((energies >= energies.max() * _SILENCE_ENERGY_RATIO).argmax())
-        onset_ms = min(start_ms + onset_frame * FRAME_MS, end_ms)
-        if onset_ms - start_ms <= _MAX_LEADING_SILENCE_MS:
-            return phones[0]
-        return Interval(onset_ms - _CLOSURE_MS, end_ms)
 
 
 def _get_interval(block: Block, start_frame: int, end_frame: int) -> Interval:

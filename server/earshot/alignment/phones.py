@@ -39,7 +39,7 @@ _PHONE_GROUPS = {
     Variety.GERMAN: _parse_table(
         _COMMON + "a>AA,AH aː>AA eː>IH,IY,EY ɛː>EH oː>OW,UW uː>UW,OW ɔ>AO,OW ʊ>UH,OW ə>AH,IH "
         "yː>UW,IH y>UW ʏ>UH,IH e>EY,IH o>OW øː>UW,UH ø>UH œ>ER,AH ɐ>AH,AA,ER ɔʏ>OY ɛ̃>EH+N "
-        "ɑ̃>AA+N ɔ̃>AO+N pf>P+F,F ts>T+S ç>SH,HH x>HH,K,F v>V,V,W z>Z,Z,S ʁ>HH,AH,R"
+        "ɑ̃>AA+N ã>AA+N ɔ̃>AO+N pf>P+F,F ts>T+S ç>SH,HH x>HH,K,F v>V,V,W z>Z,Z,S ʁ>HH,AH,R"
     ),
 }
 _MAX_ALTERNATIVE_COUNT = 3
