@@ -20,11 +20,12 @@ const PARALLEL_CHECKS: Check[] = [
   { name: "jest", command: "jest --runInBand" },
   { name: "bundles", command: "tsx dev/scripts/checkBundles.ts" },
   { name: "eslint", command: "npm run --silent lint" },
-  createServerCheck("mypy", "mypy && mypy ../dev/database"),
+  createServerCheck("mypy", "mypy && mypy ../dev/database ../dev/samples/sample_generator"),
   { name: "tsc", command: "npm run --silent typecheck" },
   { name: "prettier", command: "prettier --check ." },
   { name: "generated-api", command: "tsx dev/scripts/checkGeneratedApi.ts" },
   createServerCheck("migrations", "python manage.py makemigrations --check --dry-run"),
+  createServerCheck("samples", "pytest --quiet ../dev/samples"),
   createServerCheck("import-linter", "lint-imports --no-logo"),
   { name: "ruff", command: "ruff format --check server dev && ruff check server dev" },
 ];
