@@ -9,7 +9,7 @@ from pathlib import Path
 import django
 import psycopg
 from django.conf import settings
-from django.core.management import CommandError, call_command, get_commands
+from django.core.management import CommandError, call_command
 
 from database.creation import create_missing_database, recreate_database
 from database.fingerprints import compute_fingerprint, read_fingerprints, write_fingerprint
@@ -42,8 +42,6 @@ def recreate_stale_database(database_url: str) -> None:
 
 def run_load_step(database_url: str, step: LoadStep) -> None:
     input_directory = REPOSITORY_ROOT / step.input_directory
-    if step.command not in get_commands() or not input_directory.exists():
-        return
     fingerprint = compute_fingerprint(input_directory.rglob("*"), salt=get_media_root_id())
     if read_fingerprints(database_url).get(step.name) == fingerprint:
         return
