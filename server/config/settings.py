@@ -3,6 +3,7 @@
 import os
 from pathlib import Path
 from typing import Any
+from urllib.parse import urlsplit
 
 import environ
 from django.core.management.utils import get_random_secret_key
@@ -78,15 +79,21 @@ STORAGES: dict[str, dict[str, Any]] = {
     }
 }
 if S3_BUCKET:
+    S3_ENDPOINT_URL = env.str("S3_ENDPOINT_URL").rstrip("/")
+    S3_PUBLIC_URL = urlsplit(
+        env.str("S3_PUBLIC_URL", default="") or f"{S3_ENDPOINT_URL}/{S3_BUCKET}"
+    )
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": S3_BUCKET,
-            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            "endpoint_url": S3_ENDPOINT_URL,
             "region_name": env.str("S3_REGION", default=None),
             "access_key": env.str("S3_ACCESS_KEY_ID"),
             "secret_key": env.str("S3_SECRET_ACCESS_KEY"),
-            "custom_domain": env.str("S3_PUBLIC_DOMAIN", default=None),
+            # Without a custom domain, building a URL creates a boto3 client in each request.
+            "custom_domain": S3_PUBLIC_URL.netloc + S3_PUBLIC_URL.path.rstrip("/"),
+            "url_protocol": f"{S3_PUBLIC_URL.scheme}:",
             # Signed URLs expire and differ per response, which defeats every cache.
             "querystring_auth": False,
             "object_parameters": {"CacheControl": MEDIA_CACHE_CONTROL},

@@ -35,6 +35,7 @@ def server(django_db_setup, django_db_blocker, tmp_path_factory):
     environment = {
         "DATABASE_URL": url.render_as_string(hide_password=False),
         "DATABASE_STATEMENT_TIMEOUT_MS": "1000",
+        "GUNICORN_CMD_ARGS": "--log-level=info",
         "MEDIA_ROOT": str(media_root),
         "S3_BUCKET": "",
     }

@@ -44,7 +44,7 @@ def video_url(s3_endpoint_url, settings, monkeypatch, client):
         "S3_REGION": "us-east-1",
         "S3_ACCESS_KEY_ID": "dummy",
         "S3_SECRET_ACCESS_KEY": "dummy",
-        "S3_PUBLIC_DOMAIN": "",
+        "S3_PUBLIC_URL": "",
         "AWS_EC2_METADATA_DISABLED": "true",
         "NO_PROXY": "127.0.0.1",
     }
