@@ -1,4 +1,4 @@
-"""Merge the packaged sources of one language into records and sound indexes. No database."""
+"""Merge the packaged sources of one language into records and sound indexes."""
 
 from collections.abc import Callable, Iterator
 from pathlib import Path
@@ -12,7 +12,7 @@ from earshot.lexicon.sources.record_table import RecordTable
 from earshot.lexicon.sources.spanish import read_spanish_records
 from earshot.lexicon.sources.thesaurus import read_thesaurus
 from earshot.lexicon.sources.word_forms import add_frequency_ranks, add_lemmas
-from earshot.lexicon.variants import list_word_sounds
+from earshot.lexicon.variants import get_usual_phonemes
 from earshot.lexicon.word_lists import get_function_words, is_offensive
 from earshot.phonetics.similarity import build_rhyme_key, build_sound_key
 from earshot.phonetics.symbols import Variety, get_variety
@@ -71,11 +71,14 @@ def _add_thesaurus_synonyms(records: RecordTable, path: Path, language: Language
 
 def _filter_synonyms(records: RecordTable, language: Language) -> None:
     words = {word for record in records.values() for word in record.synonyms}
+    ranked_words = {spelling for spelling, record in records.items() if record.frequency_rank}
     offensive_words = {word for word in words if is_offensive(word, language)}
     for record in records.values():
         if record.synonyms:
             distinct_words = dict.fromkeys(record.synonyms)
             accepted_words = [word for word in distinct_words if word not in offensive_words]
+            # Words in common use come first; each group keeps the order of the senses.
+            accepted_words.sort(key=lambda word: word not in ranked_words)
             record.synonyms = accepted_words[:MAX_STORED_SYNONYM_COUNT]
 
 
@@ -102,9 +105,10 @@ def _build_sound_index(
     index = SoundIndex(variety=variety, words=[], sound_keys=[], rhyme_keys=[])
     for record in common_records:
         # CMUdict and gruut hold the pronunciation of `Monday` under `monday`.
-        word_records = [record, records.get(record.spelling.lower(), record)]
-        for sound in list_word_sounds(record.spelling, word_records, variety)[:1]:
+        spellings = dict.fromkeys((record.spelling, record.spelling.lower()))
+        word_records = [records[spelling] for spelling in spellings if spelling in records]
+        if phonemes := get_usual_phonemes(record.spelling, word_records, variety):
             index.words.append(record.spelling)
-            index.sound_keys.append(build_sound_key(sound.phonemes))
-            index.rhyme_keys.append(build_rhyme_key(sound.phonemes))
+            index.sound_keys.append(build_sound_key(phonemes))
+            index.rhyme_keys.append(build_rhyme_key(phonemes, variety))
     return index

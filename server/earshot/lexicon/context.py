@@ -66,6 +66,7 @@ class TermContext:
 
     expected_parts_of_speech: tuple[str, ...] = ()
     is_case_reliable: bool = False
+    is_sentence_start: bool = False
     is_past_tense: bool = False
     other_norms: frozenset[str] = frozenset()
 
@@ -94,6 +95,7 @@ def analyze_context(term: str, sentence: str, language: Language) -> TermContext
         expected_parts_of_speech=_predict_parts_of_speech(cue, following_words, language),
         is_case_reliable=not (is_sentence_start or sentence.isupper())
         and _is_case_informative(term, language),
+        is_sentence_start=is_sentence_start,
         is_past_tense=language == Language.ENGLISH and cue in _ENGLISH_PERFECT_AUXILIARIES.split(),
         other_norms=frozenset(norms) - set(term_norms),
     )

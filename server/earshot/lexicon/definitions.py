@@ -1,15 +1,11 @@
-"""Collect a term's definitions and synonyms, and rank them for a context."""
-
-from collections import defaultdict
-from collections.abc import Iterator
-from dataclasses import dataclass
+"""Rank a term's definitions for a context, and list its synonyms."""
 
 from earshot.lexicon.context import TermContext
 from earshot.lexicon.entries import EntrySet
-from earshot.lexicon.morphology import guess_lemmas, split_compound
-from earshot.lexicon.records import Definition, EntryRecord, EntrySource, PartOfSpeech, Sense
+from earshot.lexicon.records import Definition, EntrySource, PartOfSpeech, Sense
+from earshot.lexicon.sense_groups import SenseGroup, collect_sense_groups
 from earshot.lexicon.word_lists import get_function_words
-from earshot.text import Language, normalize_phrase, normalize_spelling
+from earshot.text import Language, normalize_phrase
 
 MAX_DEFINITION_COUNT = 16
 MAX_SENSES_PER_GROUP = 6
@@ -23,49 +19,28 @@ MIN_CONTENT_WORD_LENGTH = 4
 _LANGUAGES_WITH_SENSE_COUNTS = (Language.ENGLISH, Language.SPANISH)
 
 
-@dataclass(frozen=True, slots=True)
-class SenseGroup:
-    """The senses of one entry in one part of speech."""
-
-    record: EntryRecord
-    part_of_speech: str | None
-    senses: list[Sense]
-    is_inflection: bool = False
-    is_guess: bool = False
-    implied_part_of_speech: str | None = None
-
-
-def list_related_spellings(term: str, language: Language) -> list[str]:
-    """Return the spellings whose entries `rank_sense_groups` may need besides those of `term`."""
-    spelling = normalize_spelling(term)
-    spellings = [guess.lemma for guess in guess_lemmas(spelling, language)]
-    if language == Language.GERMAN:
-        spellings += [part for parts in split_compound(spelling) for part in parts]
-    return spellings
-
-
 def rank_sense_groups(term: str, entries: EntrySet, context: TermContext) -> list[SenseGroup]:
     """Return the senses of `term` and of its lemmas, by part of speech and then by frequency."""
     records = entries.find(term, is_case_reliable=context.is_case_reliable)
-    groups = [group for record in records for group in _collect_groups(record, entries)]
-    spelling = records[0].spelling if records else term
-    groups += _collect_guessed_groups(spelling, entries, has_senses=bool(groups))
-    if not groups and entries.language == Language.GERMAN:
-        groups = _collect_compound_head_groups(term, entries)
-    has_counts = entries.language in _LANGUAGES_WITH_SENSE_COUNTS
+    groups = collect_sense_groups(term, records, entries)
+    # `Paris` is the city, because `paris` is only a plural; `Reading` stays the everyday word.
+    is_name = (
+        term[:1].isupper()
+        and not context.is_sentence_start
+        and not any(record.senses for record in records if not record.is_capitalized)
+    )
 
-    def get_sort_key(group: SenseGroup) -> tuple[bool, bool, bool, int, bool, bool, float]:
+    def get_sort_key(group: SenseGroup) -> tuple[float, ...]:
         part_of_speech = group.part_of_speech or group.implied_part_of_speech
-        expected = context.expected_parts_of_speech
-        is_function_word = group.record.source == EntrySource.FUNCTION_WORDS
+        is_function_word = _is_fitting_function_word(group, context)
         return (
             context.is_case_reliable and group.record.is_capitalized == term.islower(),
-            not (is_function_word and not group.is_inflection and _fits(group, context)),
-            part_of_speech == PartOfSpeech.NAME,
-            _rank_part_of_speech(part_of_speech, expected),
+            not is_function_word or group.is_inflection,
+            (part_of_speech == PartOfSpeech.NAME) != is_name,
+            _rank_part_of_speech(part_of_speech, context.expected_parts_of_speech),
             group.is_guess,
-            not (is_function_word and _fits(group, context)),
-            -_get_weight(group, entries.language) if has_counts else 0,
+            not is_function_word,
+            -_get_weight(group, entries.language),
         )
 
     return sorted(groups, key=get_sort_key)
@@ -77,71 +52,20 @@ def _rank_part_of_speech(part_of_speech: str | None, expected: tuple[str, ...]) 
     return 1 if part_of_speech is None else 2
 
 
-def _fits(group: SenseGroup, context: TermContext) -> bool:
+def _is_fitting_function_word(group: SenseGroup, context: TermContext) -> bool:
     """A function word yields only as a verb after a determiner: `a can`, `l'est`, `un été`."""
     is_noun_expected = PartOfSpeech.NOUN in context.expected_parts_of_speech
-    return not (is_noun_expected and group.part_of_speech == PartOfSpeech.VERB)
+    is_excluded = is_noun_expected and group.part_of_speech == PartOfSpeech.VERB
+    return group.record.source == EntrySource.FUNCTION_WORDS and not is_excluded
 
 
 def _get_weight(group: SenseGroup, language: Language) -> float:
+    if language not in _LANGUAGES_WITH_SENSE_COUNTS:
+        return 0
     if group.record.source == EntrySource.WIKTEXTRACT:
         return -1 if language == Language.ENGLISH else float("inf")
     count = 1 + sum(sense.weight for sense in group.senses)
     return count * INFLECTION_WEIGHT_RATIO if group.is_inflection else count
-
-
-def _group_senses(record: EntryRecord) -> Iterator[tuple[str | None, list[Sense]]]:
-    senses_by_part_of_speech = defaultdict(list)
-    for sense in record.senses:
-        senses_by_part_of_speech[sense.part_of_speech].append(sense)
-    return iter(senses_by_part_of_speech.items())
-
-
-def _collect_groups(record: EntryRecord, entries: EntrySet) -> list[SenseGroup]:
-    """Return the groups of the lemmas of `record`, which are the likelier reading, and its own."""
-    lemma_groups = [
-        SenseGroup(lemma_record, part_of_speech, senses, is_inflection=True)
-        for lemma in record.lemmas
-        for lemma_record in entries.get_exact(lemma)
-        for part_of_speech, senses in _group_senses(lemma_record)
-        if _can_inflect(record.spelling, part_of_speech, entries.language)
-    ]
-    return lemma_groups + [SenseGroup(record, *group) for group in _group_senses(record)]
-
-
-def _can_inflect(spelling: str, part_of_speech: str | None, language: Language) -> bool:
-    if language == Language.ENGLISH and spelling.endswith(("ed", "ing")):
-        return part_of_speech == PartOfSpeech.VERB
-    if language == Language.ENGLISH and spelling.endswith("s"):
-        return part_of_speech not in (PartOfSpeech.ADJECTIVE, PartOfSpeech.ADVERB)
-    return True
-
-
-def _collect_guessed_groups(term: str, entries: EntrySet, *, has_senses: bool) -> list[SenseGroup]:
-    """A word that has senses gains only a verb reading: `porte` is also a form of `porter`."""
-    spelling = normalize_spelling(term)
-    if spelling in get_function_words(entries.language):
-        return []
-    groups = []
-    for lemma, implied in guess_lemmas(spelling, entries.language):
-        if has_senses and (implied != PartOfSpeech.VERB or entries.language == Language.ENGLISH):
-            continue
-        groups += [
-            SenseGroup(group.record, group.part_of_speech, group.senses, True, True, implied)
-            for record in entries.find(lemma)
-            for group in _collect_groups(record, entries)
-            if implied is None or group.part_of_speech in (implied, None)
-        ]
-    return groups
-
-
-def _collect_compound_head_groups(term: str, entries: EntrySet) -> list[SenseGroup]:
-    for modifier, head in split_compound(normalize_spelling(term)):
-        records = entries.find(head.title() if term[0].isupper() else head, is_case_reliable=True)
-        groups = [group for record in records for group in _collect_groups(record, entries)]
-        if groups and entries.find(modifier):
-            return groups
-    return []
 
 
 def build_definitions(
@@ -188,6 +112,6 @@ def collect_synonyms(term: str, groups: list[SenseGroup], entries: EntrySet) -> 
         synonym
         for record in (*records, *entries.find(term)[:1])
         for synonym in record.synonyms
-        if synonym.lower() != term.lower()
+        if synonym.lower() not in (term.lower(), record.spelling.lower())
     )
     return list(synonyms)[:MAX_SYNONYM_COUNT]

@@ -21,6 +21,9 @@ def list_variants(
     """Return the pronunciations of `term`, the one that fits `context` first."""
     if len(term.words) == 1:
         return _list_word_variants(term.words[0], entries, variety, context)
+    # `peut-être` and `l'eau` have entries of their own, which join their parts correctly.
+    if " " not in term.text and any(record.pronunciations for record in entries.find(term.text)):
+        return _list_word_variants(term.text, entries, variety, context)
     return _list_phrase_variants(term.words, entries, variety)
 
 

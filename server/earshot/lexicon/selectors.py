@@ -7,7 +7,6 @@ from earshot.lexicon.context import analyze_context
 from earshot.lexicon.definitions import (
     build_definitions,
     collect_synonyms,
-    list_related_spellings,
     rank_sense_groups,
 )
 from earshot.lexicon.entries import EntrySet, get_frequency_rank
@@ -15,6 +14,7 @@ from earshot.lexicon.models import PronunciationOverride
 from earshot.lexicon.overrides import apply_override, fetch_overrides, is_shadowed
 from earshot.lexicon.pronunciations import list_variants
 from earshot.lexicon.records import Definition, Variant
+from earshot.lexicon.sense_groups import list_related_spellings
 from earshot.lexicon.similar_words import get_common_words
 from earshot.lexicon.terms import Term, parse_term
 from earshot.phonetics.symbols import get_variety

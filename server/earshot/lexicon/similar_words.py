@@ -2,7 +2,7 @@
 
 import time
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from itertools import islice
 
 from rapidfuzz import process
@@ -21,15 +21,15 @@ INDEX_TTL_SECONDS = 300
 class CommonWords:
     """A variety's common words, most frequent first, searchable by sound."""
 
-    def __init__(
-        self, words: Sequence[str], sound_keys: Sequence[str], rhyme_keys: Sequence[str]
-    ) -> None:
-        self.words = words
-        self.sound_keys = sound_keys
+    def __init__(self, index_row: SoundIndex) -> None:
+        self.variety = Variety(index_row.variety)
+        self.words: list[str] = index_row.words
+        self.sound_keys: list[str] = index_row.sound_keys
         self._indexes_by_rhyme: defaultdict[str, list[int]] = defaultdict(list)
         self._indexes_by_length: defaultdict[int, list[int]] = defaultdict(list)
         self._keys_by_length: defaultdict[int, list[str]] = defaultdict(list)
-        for index, (sound_key, rhyme_key) in enumerate(zip(sound_keys, rhyme_keys, strict=True)):
+        key_pairs = zip(self.sound_keys, index_row.rhyme_keys, strict=True)
+        for index, (sound_key, rhyme_key) in enumerate(key_pairs):
             self._indexes_by_rhyme[rhyme_key].append(index)
             self._indexes_by_length[len(sound_key)].append(index)
             self._keys_by_length[len(sound_key)].append(sound_key)
@@ -37,7 +37,7 @@ class CommonWords:
     def find_rhymes(self, term: str, phonemes: Phonemes) -> list[str]:
         """Return the words that match from the last stressed vowel on, homophones aside."""
         sound_key = build_sound_key(phonemes)
-        indexes = self._indexes_by_rhyme.get(build_rhyme_key(phonemes), [])
+        indexes = self._indexes_by_rhyme.get(build_rhyme_key(phonemes, self.variety), [])
         return self._list_words(
             (index for index in indexes if self.sound_keys[index] != sound_key), term
         )
@@ -84,8 +84,8 @@ def get_common_words(variety: Variety) -> CommonWords:
         return common_words
     row = SoundIndex.objects.filter(variety=variety).first()
     if row is None:
-        return CommonWords([], [], [])
-    common_words = CommonWords(row.words, row.sound_keys, row.rhyme_keys)
+        return CommonWords(SoundIndex(variety=variety, words=[], sound_keys=[], rhyme_keys=[]))
+    common_words = CommonWords(row)
     _cached_indexes[variety] = (time.monotonic() + INDEX_TTL_SECONDS, common_words)
     return common_words
 

@@ -3,6 +3,7 @@
 from earshot.lexicon.english_variants import list_english_sounds
 from earshot.lexicon.records import EntryRecord, VariantUsage
 from earshot.lexicon.word_sounds import WordSound, estimate_sound, parse_dictionary_sounds
+from earshot.phonetics.ipa import Phonemes
 from earshot.phonetics.regional import convert_to_latin_american
 from earshot.phonetics.symbols import Variety
 
@@ -27,3 +28,11 @@ def list_word_sounds(word: str, records: list[EntryRecord], variety: Variety) ->
         if sound.phonemes:
             distinct_sounds.setdefault(sound.key, sound)
     return list(distinct_sounds.values())[:MAX_VARIANT_COUNT]
+
+
+def get_usual_phonemes(word: str, records: list[EntryRecord], variety: Variety) -> Phonemes:
+    """Return the main form of a common `word` without the cost of comparing its variants."""
+    sounds = parse_dictionary_sounds(records, variety)
+    if len(sounds) > 1:
+        sounds = list_word_sounds(word, records, variety)
+    return (sounds[0] if sounds else estimate_sound(word, records, variety)).phonemes

@@ -38,7 +38,8 @@ def _load_espeak(variety: Variety) -> EspeakWrapper:
     return espeak
 
 
-def _run_espeak(text: str, variety: Variety) -> str:
+def transcribe_text(text: str, variety: Variety) -> str:
+    """Return espeak-ng's own IPA for `text`, without its language markers."""
     with _espeak_lock:
         return _LANGUAGE_SWITCH.sub("", _load_espeak(variety).text_to_phonemes(text))
 
@@ -56,13 +57,13 @@ def _parse_espeak_ipa(espeak_ipa: str, word: str, variety: Variety) -> Phonemes:
 def phonemize_word(word: str, variety: Variety) -> Phonemes:
     """Return the phonemes of `word`, or an empty tuple if it has nothing to pronounce."""
     cleaned = _clean_word(word)
-    return _parse_espeak_ipa(_run_espeak(cleaned, variety), cleaned, variety)
+    return _parse_espeak_ipa(transcribe_text(cleaned, variety), cleaned, variety)
 
 
 def phonemize_in_phrase(previous_word: str, word: str, variety: Variety) -> Phonemes:
     """Return the phonemes of `word` after `previous_word`, which selects a heteronym's reading."""
     cleaned = _clean_word(word)
-    espeak_ipa = _run_espeak(f"{previous_word} {cleaned}", variety)
+    espeak_ipa = transcribe_text(f"{previous_word} {cleaned}", variety)
     return _parse_espeak_ipa(espeak_ipa.partition(" ")[2], cleaned, variety)
 
 

@@ -47,6 +47,21 @@ def _compile_symbol_pattern(variety: Variety) -> re.Pattern[str]:
     return re.compile("|".join(map(re.escape, longest_first)) + "|.", re.DOTALL)
 
 
+def _split_symbols(text: str, variety: Variety) -> list[str]:
+    cleaned = _TIE_BARS.sub("", unicodedata.normalize("NFC", text)).replace(":", "ː")
+    return _compile_symbol_pattern(variety).findall(cleaned)
+
+
+def _is_unknown(symbol: str, variety: Variety) -> bool:
+    is_known = symbol in NOTATIONS[variety] or symbol in _STRESS_BY_MARK
+    return not is_known and not _IGNORED_CHARACTER.match(symbol)
+
+
+def find_unknown_symbols(text: str, variety: Variety) -> set[str]:
+    """Return the characters of the IPA `text` that `parse_variety_ipa` would reject."""
+    return {symbol for symbol in set(_split_symbols(text, variety)) if _is_unknown(symbol, variety)}
+
+
 def parse_variety_ipa(text: str, variety: Variety, *, is_strict: bool = True) -> Phonemes:
     """Convert the IPA `text` to the phonemes of `variety`. A stress mark applies to the next vowel.
 
@@ -54,10 +69,9 @@ def parse_variety_ipa(text: str, variety: Variety, *, is_strict: bool = True) ->
         InvalidIpaError: If `is_strict` and `text` has an unknown character or no phoneme.
     """
     notation = NOTATIONS[variety]
-    cleaned = _TIE_BARS.sub("", unicodedata.normalize("NFC", text)).replace(":", "ː")
     phonemes: list[Phoneme] = []
     stress = Stress.NONE
-    for source in _compile_symbol_pattern(variety).findall(cleaned):
+    for source in _split_symbols(text, variety):
         if source in notation:
             for symbol in notation[source]:
                 if symbol in VOWELS:
@@ -67,7 +81,7 @@ def parse_variety_ipa(text: str, variety: Variety, *, is_strict: bool = True) ->
                     phonemes.append(decode_phoneme(symbol))
         elif source in _STRESS_BY_MARK:
             stress = _STRESS_BY_MARK[source]
-        elif is_strict and not _IGNORED_CHARACTER.match(source):
+        elif is_strict and _is_unknown(source, variety):
             raise InvalidIpaError(f"IPA {text!r} has the unknown symbol {source!r} for {variety}")
     if is_strict and not phonemes:
         raise InvalidIpaError(f"IPA {text!r} has no phoneme")

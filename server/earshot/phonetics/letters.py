@@ -30,15 +30,15 @@ def split_spelling(
 ) -> list[str] | None:
     """Cut `spelling` before each phoneme index in `boundaries`.
 
-    Returns None if a syllable would have no letter, as in a number.
+    Returns None if a syllable would have no letter, as in a number or an abbreviation.
     """
     if not boundaries:
         return [spelling]
-    if any(map(str.isdigit, spelling)):
-        return None
-    if len(spelling) == len(boundaries) + 1:
+    if spelling.isupper() and len(spelling) == len(boundaries) + 1:
         return list(spelling)
     letters = [unicodedata.normalize("NFD", letter.lower())[0] for letter in spelling]
+    if any(map(str.isdigit, letters)) or not any(letter in _VOWEL_LETTERS for letter in letters):
+        return None
     starts = _align_letters(letters, phonemes)
     cuts = [
         _adjust_cut(letters, starts[boundary], phonemes[boundary], variety)
@@ -100,6 +100,8 @@ def _adjust_cut(letters: Sequence[str], cut: int, phoneme: Phoneme, variety: Var
             return cut + 1  # `Kat-ze`
     if is_english and before.endswith("r") and after in ("e", "es", "ed"):
         return cut - 1  # `fi-re`
+    if is_english and before[-1] in "cpst" and after.startswith("h") and phoneme.symbol != "h":
+        return cut + 1  # `rhyth-m`
     # A double consonant and `ng` divide in the middle: `hap-py`, `fin-ger`.
     if starts_with_vowel:
         is_german_ng = variety == Variety.GERMAN and before.endswith("ng")

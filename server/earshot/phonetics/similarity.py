@@ -1,7 +1,7 @@
 """Keys for comparing how words sound."""
 
 from earshot.phonetics.ipa import Phonemes, Stress
-from earshot.phonetics.symbols import VARIETY_SYMBOLS
+from earshot.phonetics.symbols import VARIETY_SYMBOLS, Variety
 
 _FIRST_KEY_CODE_POINT = 0x21
 # Sounds that speakers hear as one: Spanish allophones, and vowels that differ in stress alone.
@@ -23,9 +23,13 @@ def build_sound_key(phonemes: Phonemes) -> str:
     )
 
 
-def build_rhyme_key(phonemes: Phonemes) -> str:
+def build_rhyme_key(phonemes: Phonemes, variety: Variety) -> str:
     """Return the sound key from the last stressed vowel to the end."""
     stressed_indexes = [
         index for index, phoneme in enumerate(phonemes) if phoneme.stress != Stress.NONE
     ]
-    return build_sound_key(phonemes[max(stressed_indexes, default=0) :])
+    start_index = max(stressed_indexes, default=0)
+    if variety == Variety.FRENCH and 0 < start_index == len(phonemes) - 1:
+        # A lone final vowel is too poor a rhyme in French, so the consonant before it counts.
+        start_index -= 1
+    return build_sound_key(phonemes[start_index:])

@@ -1,6 +1,6 @@
 """Give every word exactly one primary stress, whatever its source marked."""
 
-from earshot.phonetics.ipa import Phonemes, Stress
+from earshot.phonetics.ipa import Phoneme, Phonemes, Stress
 from earshot.phonetics.symbols import Variety
 
 _REDUCED_VOWELS = frozenset({"ə", "ɚ", "ɐ"})
@@ -22,7 +22,7 @@ def assign_stress(phonemes: Phonemes, variety: Variety) -> Phonemes:
             stress = Stress.SECONDARY
         else:
             stress = Stress.NONE
-        stressed[index] = phonemes[index]._replace(stress=stress)
+        stressed[index] = Phoneme(phonemes[index].symbol, stress, is_syllabic=True)
     return tuple(stressed)
 
 

@@ -27,17 +27,18 @@ _SILENT_SCHWA = re.compile(
 
 def read_french_records() -> RecordTable:
     records = RecordTable()
-    for spelling, ipa in _read_gruut_pronunciations():
-        pronunciations = records[spelling].pronunciations
-        is_liaison_form = bool(pronunciations) and spelling[-1] in "sx" and ipa.endswith("z")
-        if len(pronunciations) < MAX_GRUUT_VARIANT_COUNT and not is_liaison_form:
-            pronunciations.append(ipa)
-    for spelling, _, code, _ in _read_table("syllables"):
-        ipa = _SILENT_SCHWA.sub("", code).translate(_IPA_BY_LEXIQUE_CODE)
+    for spelling, ipa in read_french_pronunciations():
         if ipa not in records[spelling].pronunciations:
             records[spelling].pronunciations.append(ipa)
     _add_senses(records)
     return records
+
+
+def read_french_pronunciations() -> Iterator[tuple[str, str]]:
+    """Yield (spelling, IPA), with gruut's variants of a word before Lexique's."""
+    yield from _read_gruut_pronunciations()
+    for spelling, _, code, _ in _read_table("syllables"):
+        yield spelling, _SILENT_SCHWA.sub("", code).translate(_IPA_BY_LEXIQUE_CODE)
 
 
 def merge_ligature_spellings(records: RecordTable) -> None:
@@ -59,9 +60,15 @@ def _read_table(name: str) -> Iterator[list[str]]:
 def _read_gruut_pronunciations() -> Iterator[tuple[str, str]]:
     path = locate_package_file("gruut-lang-fr", "gruut_lang_fr/lexicon.db")
     with closing(sqlite3.connect(f"{path.as_uri()}?immutable=1", uri=True)) as database:
-        rows = database.execute("SELECT word, phonemes FROM word_phonemes ORDER BY pron_order")
-        for spelling, phonemes in rows:
-            yield spelling, phonemes.replace(" ", "")
+        rows = database.execute(
+            "SELECT word, pron_order, phonemes FROM word_phonemes WHERE pron_order < ? "
+            "ORDER BY pron_order",
+            (MAX_GRUUT_VARIANT_COUNT,),
+        )
+        for spelling, variant_index, phonemes in rows:
+            is_liaison_form = variant_index > 0 and spelling[-1] in "sx" and phonemes[-1] == "z"
+            if not is_liaison_form:
+                yield spelling, phonemes.replace(" ", "")
 
 
 def _add_senses(records: RecordTable) -> None:

@@ -10,13 +10,18 @@ from earshot.lexicon.sources.record_table import RecordTable
 
 def read_german_records() -> RecordTable:
     records = RecordTable()
-    for spelling, column in _read_table("pronunciations"):
-        # An ellipsis marks a variant that spells out only the part that differs.
-        records[spelling].pronunciations = [ipa for ipa in column.split("|") if "…" not in ipa]
+    for spelling, ipa in read_german_pronunciations():
+        records[spelling].pronunciations.append(ipa)
     for spelling, column in _read_table("glosses"):
         part_of_speech = _infer_part_of_speech(spelling, records)
         records[spelling].senses = [Sense(text, part_of_speech) for text in split_glosses(column)]
     return records
+
+
+def read_german_pronunciations() -> Iterator[tuple[str, str]]:
+    for spelling, column in _read_table("pronunciations"):
+        for ipa in column.split("|"):
+            yield spelling, ipa
 
 
 def _read_table(name: str) -> Iterator[list[str]]:

@@ -21,10 +21,11 @@ def read_spanish_records() -> RecordTable:
     records = RecordTable()
     for words, sense in _read_senses():
         for word in words:
-            is_name = word[0].isupper() and sense.part_of_speech == PartOfSpeech.NOUN
-            records[word].senses.append(
-                sense._replace(part_of_speech=PartOfSpeech.NAME) if is_name else sense
-            )
+            is_name = sense.part_of_speech == PartOfSpeech.NAME
+            # The source lists many names in lower case too.
+            spelling = word[0].upper() + word[1:] if is_name else word
+            if sense not in records[spelling].senses:
+                records[spelling].senses.append(sense)
     for record in records.values():
         record.senses.sort(key=lambda sense: -sense.weight)
     return records
@@ -51,7 +52,9 @@ def _read_senses() -> Iterator[tuple[list[str], Sense]]:
         text = f"{', '.join(synset.words[:MAX_TRANSLATION_COUNT])}: {synset.definition}"
         # The more words share a synset, the less of its count belongs to each.
         weight = round(tag_counts[synset_id] / math.sqrt(len(words)))
-        yield words, Sense(text, wordnet.PARTS_OF_SPEECH[synset_id[0]], None, weight)
+        part_of_speech = wordnet.PARTS_OF_SPEECH[synset_id[0]]
+        is_name = synset.is_instance and synset.words[0][0].isupper()
+        yield words, Sense(text, PartOfSpeech.NAME if is_name else part_of_speech, None, weight)
 
 
 def _drop_unaccented_repeats(words: list[str]) -> list[str]:

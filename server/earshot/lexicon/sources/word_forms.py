@@ -20,18 +20,24 @@ def add_lemmas(records: RecordTable, language: Language) -> None:
     """Link each inflected form to its lemma, if that lemma has a definition."""
     function_words = get_function_words(language)
     for form, lemma in DefaultDictionaryFactory().get_dictionary(language).items():
-        if form != lemma and (records.has_senses(lemma) or lemma in function_words):
+        is_defined = records.has_senses(lemma) or lemma in function_words
+        # French capitals lose their accent, so the list has misspellings such as `ecole`.
+        is_misspelled = lemma[0] == "é" and form[0] in "eE" and form not in records
+        if form != lemma and is_defined and not is_misspelled:
             lemmas = records[form].lemmas
             if lemma not in lemmas:
                 lemmas.append(lemma)
 
 
-def add_frequency_ranks(records: RecordTable, language: Language) -> None:
+def read_words_by_frequency(language: Language) -> list[str]:
     path = locate_package_file("pyspellchecker", f"spellchecker/resources/{language}.json.gz")
     counts: dict[str, int] = json.loads(gzip.decompress(path.read_bytes()))
     words = [word for word, count in counts.items() if count != PLACEHOLDER_COUNT]
-    words.sort(key=counts.__getitem__, reverse=True)
-    for rank, word in enumerate(words, 1):
+    return sorted(words, key=counts.__getitem__, reverse=True)
+
+
+def add_frequency_ranks(records: RecordTable, language: Language) -> None:
+    for rank, word in enumerate(read_words_by_frequency(language), 1):
         records[_choose_usual_spelling(word, records, language)].frequency_rank = rank
 
 
@@ -42,7 +48,8 @@ def _choose_usual_spelling(word: str, records: RecordTable, language: Language) 
     lower_count = _count_senses(word, records)
     capitalized_count = _count_senses(word.capitalize(), records)
     if language == Language.GERMAN:
-        is_capitalized = capitalized_count > NOUN_SENSE_RATIO * lower_count
+        # A form that has only a pronunciation (`näher`) still outweighs a noun of one sense.
+        is_capitalized = capitalized_count > max(NOUN_SENSE_RATIO * lower_count, word in records)
     else:
         is_capitalized = capitalized_count > 0 and lower_count == 0
     return word.capitalize() if is_capitalized else word

@@ -17,9 +17,9 @@ from earshot.lexicon import loading
 from earshot.lexicon.sources.wiktextract import InvalidExtractError
 from earshot.text import Language
 
-# German takes as long as the other three together, so two processes are enough; it goes first.
+# A process needs up to 1 GB of memory. The order, longest first, keeps both equally busy.
 MAX_PROCESS_COUNT = 2
-LOAD_ORDER = (Language.GERMAN, Language.SPANISH, Language.FRENCH, Language.ENGLISH)
+LOAD_ORDER = (Language.GERMAN, Language.FRENCH, Language.ENGLISH, Language.SPANISH)
 
 
 class Command(BaseCommand):
