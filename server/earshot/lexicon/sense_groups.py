@@ -24,7 +24,7 @@ class SenseGroup:
 
 
 def list_related_spellings(term: str, language: Language) -> list[str]:
-    """Return the spellings whose entries `collect_sense_groups` may need besides those of `term`."""
+    """Return the other spellings whose entries `collect_sense_groups` may need for `term`."""
     spelling = normalize_spelling(term)
     spellings = [guess.lemma for guess in guess_lemmas(spelling, language)]
     if language == Language.GERMAN:

@@ -10,10 +10,11 @@ from earshot.clips.serializers import HitSerializer
 from earshot.lexicon.records import PartOfSpeech, SuggestionKind, VariantUsage
 from earshot.phonetics.inventory import Manner, Place, Viseme
 from earshot.phonetics.ipa import Stress
-from earshot.text import Language
+from earshot.text import Language, tokenize_text
 
 MAX_CONTEXT_LENGTH = 1000
 MAX_BATCH_TERM_COUNT = 200
+MAX_BATCH_WORD_COUNT = 1000
 
 
 def _list_values(enum: type[StrEnum]) -> list[str]:
@@ -119,6 +120,14 @@ class TermBatchSerializer(CamelCaseSerializer):
         child=serializers.CharField(max_length=MAX_TERM_LENGTH, trim_whitespace=False),
         max_length=MAX_BATCH_TERM_COUNT,
     )
+
+    def validate_terms(self, terms: list[str]) -> list[str]:
+        word_count = sum(len(tokenize_text(term)) for term in terms)
+        if word_count > MAX_BATCH_WORD_COUNT:
+            raise serializers.ValidationError(
+                f"Expected at most {MAX_BATCH_WORD_COUNT} words in all, got {word_count}."
+            )
+        return terms
 
 
 class TermSummarySerializer(CamelCaseSerializer):

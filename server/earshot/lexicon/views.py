@@ -18,6 +18,7 @@ from earshot.lexicon.suggestions import suggest_terms
 from earshot.lexicon.word_of_the_day import choose_word_of_the_day
 from earshot.text import Accent, Language
 
+MAX_BATCH_BODY_BYTES = 256 * 1024
 COMMON_WORDS_MAX_AGE_SECONDS = 24 * 60 * 60
 
 
@@ -69,6 +70,9 @@ class PronunciationBatchView(APIView):
     )
     def post(self, request: Request) -> Response:
         """The IPA, first definition and best hit of many terms. It changes nothing."""
+        # A list is measured only after each of its items is validated, so check the size first.
+        if len(request.body) > MAX_BATCH_BODY_BYTES:
+            raise ValidationError({"terms": [f"The body exceeds {MAX_BATCH_BODY_BYTES} bytes."]})
         batch = serializers.TermBatchSerializer(data=request.data)
         batch.is_valid(raise_exception=True)
         language, accent = batch.validated_data["lang"], batch.validated_data.get("accent")

@@ -67,7 +67,8 @@ def _read_gruut_pronunciations() -> Iterator[tuple[str, str]]:
         )
         for spelling, variant_index, phonemes in rows:
             is_liaison_form = variant_index > 0 and spelling[-1] in "sx" and phonemes[-1] == "z"
-            if not is_liaison_form:
+            # One row is the recognizer's symbol for silence.
+            if not is_liaison_form and phonemes != "SIL":
                 yield spelling, phonemes.replace(" ", "")
 
 

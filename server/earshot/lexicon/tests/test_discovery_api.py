@@ -51,8 +51,13 @@ def test_batch_query_count_does_not_grow_with_the_terms(client, monkeypatch):
     assert len(statements) == 3
 
 
-def test_batch_over_the_limit_is_refused(client):
-    response = post_terms(client, ["a"] * (MAX_BATCH_TERM_COUNT + 1))
+@pytest.mark.parametrize(
+    "terms",
+    [["a"] * (MAX_BATCH_TERM_COUNT + 1), ["a " * 40] * 26, [1] * 100_000],
+    ids=["terms", "words", "bytes"],
+)
+def test_batch_over_a_limit_is_refused(client, terms):
+    response = post_terms(client, terms)
     assert (response.status_code, list(response.json())) == (400, ["terms"])
 
 
