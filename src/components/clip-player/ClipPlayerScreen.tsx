@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { AccentChips } from "@/components/search/AccentChips";
 import { OfflineState } from "@/components/ui/OfflineState";
 import { Screen } from "@/components/ui/Screen";
@@ -15,20 +13,20 @@ import { HitPlayer } from "./HitPlayer";
 import { useHitList } from "./useHitList";
 import { useSearchMetering } from "./useSearchMetering";
 
-export function ClipPlayerScreen({ route }: ScreenProps<"ClipPlayer">) {
-  // `navigate` can give an open screen new parameters; that is a new search with its own state.
-  return <SearchResults key={JSON.stringify(route.params)} {...route.params} />;
+type Props = ScreenProps<"ClipPlayer">;
+
+export function ClipPlayerScreen(props: Props) {
+  const { term, lang, clipId } = props.route.params;
+  // `navigate` can give an open screen another term, which must not inherit this one's state.
+  return <SearchResults key={[lang, term, clipId].join("/")} {...props} />;
 }
 
-function SearchResults({
-  term,
-  lang,
-  accent,
-  clipId,
-  isMetered = false,
-}: ScreenProps<"ClipPlayer">["route"]["params"]) {
-  const [accentFilter, setAccentFilter] = useState<AccentFilter>(accent ?? "all");
-  const request = { term, lang, accent: resolveAccent(lang, accentFilter) };
+function SearchResults({ navigation, route }: Props) {
+  const { term, lang, accent, clipId, isMetered = false } = route.params;
+  const request = { term, lang, accent };
+  const accentFilter = accent ?? "all";
+  const setAccentFilter = (filter: AccentFilter) =>
+    navigation.setParams({ accent: resolveAccent(lang, filter) });
   const { list, otherAccents, isError, retry } = useHitList(request);
   const hasHits = list !== undefined && list.hits.length > 0;
   const hasAccents = lang === "en";
@@ -56,7 +54,7 @@ function SearchResults({
       <ScreenHeader isTargetLanguage title={term} />
       {list ? (
         <ScrollBody>
-          {request.accent && <AccentChips value={accentFilter} onChange={setAccentFilter} />}
+          {accent && <AccentChips value={accentFilter} onChange={setAccentFilter} />}
           <NoClipsYet {...request} otherAccents={otherAccents} />
         </ScrollBody>
       ) : isError ? (

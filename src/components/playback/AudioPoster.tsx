@@ -65,5 +65,12 @@ const styles = StyleSheet.create({
   poster: { flex: 1, alignItems: "center", justifyContent: "center" },
   bars: { width: "84%", height: "40%", flexDirection: "row", alignItems: "center", gap: 3 },
   bar: { flex: 1, minHeight: MIN_BAR_HEIGHT, borderRadius: PILL_RADIUS },
-  caption: { position: "absolute", bottom: 18, flexDirection: "row", alignItems: "center", gap: 6 },
+  caption: {
+    position: "absolute",
+    bottom: 19,
+    start: 16,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+  },
 });

@@ -7,6 +7,7 @@ import type { Clip } from "@/data/generated";
 import type { TimeRange } from "@/domain/transcript";
 import { usePlayerState } from "@/hooks/playback/usePlayer";
 import type { PreloadingPlayer } from "@/hooks/playback/usePreloadingPlayer";
+import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import { useTheme } from "@/theme/ThemeContext";
 
 import { AudioPoster } from "./AudioPoster";
@@ -21,6 +22,9 @@ type Props = PreloadingPlayer & {
   children?: ReactNode;
 };
 
+/** Every seek buffers briefly; a spinner for that would flicker on each loop. */
+const SPINNER_DELAY_MS = 300;
+
 /** A clip's picture with its marks and progress. The preloading player's view is hidden below it. */
 export function ClipStage({ player, players, hit, children }: Props) {
   const { t } = useTranslation();
@@ -29,6 +33,7 @@ export function ClipStage({ player, players, hit, children }: Props) {
     player,
     ({ status }) => status === "loading" || status === "buffering",
   );
+  const isStalled = useDebouncedValue(isWaiting, SPINNER_DELAY_MS) && isWaiting;
   const overlayTint = { background: colors.mediaOverlay, foreground: colors.onMediaOverlay };
 
   return (
@@ -65,7 +70,7 @@ export function ClipStage({ player, players, hit, children }: Props) {
           <ClipTimeline player={player} durationMs={hit.clip.durationMs} hit={hit} />
         </>
       )}
-      {isWaiting && (
+      {isStalled && (
         <ActivityIndicator
           aria-label={t("common.loading")}
           size="large"
@@ -83,7 +88,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: 12,
     start: 12,
-    maxWidth: "60%",
+    end: 12,
     flexDirection: "row",
     flexWrap: "wrap",
     gap: 6,

@@ -5,7 +5,7 @@ import { useWordSheet } from "@/hooks/useWordSheet";
 
 /** Returns the handler that opens Word Sheet for a word of a clip, in its speaker's accent. */
 export function useClipWordLookup(): (clip: Clip, token: Token, segment: Segment) => void {
-  const { openWordSheet } = useWordSheet();
+  const openWordSheet = useWordSheet();
 
   return ({ lang, accent }, token, segment) =>
     openWordSheet({

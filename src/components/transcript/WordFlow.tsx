@@ -63,7 +63,7 @@ export function WordFlow({
 }
 
 const styles = StyleSheet.create({
-  flow: { flexDirection: "row", flexWrap: "wrap" },
+  flow: { flexDirection: "row", flexWrap: "wrap", columnGap: 1.5 },
   group: { flexDirection: "row", maxWidth: "100%" },
   // The negative margin cancels the padding, so the highlight extends past the word without moving it.
   word: {

@@ -10,7 +10,7 @@ export type PlaybackService = {
   readonly speedStore: StoreApi<Record<SpeedGroup, number>>;
   /** Starting a player pauses every other one. */
   createPlayer(): Player;
-  /** Pauses the current player. The result resumes it, if it was playing the same source. */
+  /** Pauses the current player. See `Player.suspend`. */
   suspend(): () => void;
   /** Pauses playback and enables the microphone. Call it before each recording. */
   prepareRecording(): Promise<void>;
@@ -21,7 +21,7 @@ export function createPlaybackService(backend: MediaBackend): PlaybackService {
 
   function activatePlayer(player: Player): void {
     if (player === activePlayer) return;
-    activePlayer?.pause();
+    if (activePlayer?.state.isPlaying) activePlayer.pause();
     activePlayer = player;
     // expo-video and recording both change the iOS session, so it is configured on each switch.
     // A refusal, as during a phone call, leaves the previous configuration in effect.
@@ -31,15 +31,7 @@ export function createPlaybackService(backend: MediaBackend): PlaybackService {
   return {
     speedStore: createStore(() => ({ clip: 1, story: 1, chapter: 1 })),
     createPlayer: () => new Player(backend, activatePlayer),
-    suspend() {
-      const player = activePlayer;
-      if (!player?.state.isPlaying) return () => {};
-      const { url } = player.state;
-      player.pause();
-      return () => {
-        if (player.state.url === url) player.play();
-      };
-    },
+    suspend: () => activePlayer?.suspend() ?? (() => {}),
     prepareRecording() {
       activePlayer?.pause();
       activePlayer = null;

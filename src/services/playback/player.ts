@@ -19,6 +19,7 @@ export class Player {
   private source: MediaSource | null = null;
   private connection: MediaConnection | null = null;
   private pendingRange: PendingRange | null = null;
+  private isSuspended = false;
 
   /** `onPlay` is called before each start, so that its owner can pause the other players. */
   constructor(
@@ -74,6 +75,7 @@ export class Player {
   play(): void {
     if (!this.connection) return;
     if (this.state.hasEnded) this.moveTo(0);
+    this.isSuspended = false;
     this.onPlay(this);
     this.connection.play(this.state.rate);
     this.store.setState({ isPlaying: true });
@@ -82,10 +84,21 @@ export class Player {
 
   /** Keeps the current range and loop, so that `play` continues them. */
   pause(): void {
+    this.isSuspended = false;
     if (!this.connection || !this.state.isPlaying) return;
     this.pollTimer.cancel();
     this.connection.pause();
     this.store.setState({ isPlaying: false, positionMs: this.getLivePositionMs() });
+  }
+
+  /** Pauses and returns a function that resumes. A later `pause` or `load` disables that function. */
+  suspend(): () => void {
+    if (!this.state.isPlaying) return () => {};
+    this.pause();
+    this.isSuspended = true;
+    return () => {
+      if (this.isSuspended) this.play();
+    };
   }
 
   togglePlayback(): void {
@@ -181,6 +194,7 @@ export class Player {
   }
 
   private disconnect(rangeResult: RangeResult): void {
+    this.isSuspended = false;
     this.pollTimer.cancel();
     this.settleRange(rangeResult);
     this.connection?.release();

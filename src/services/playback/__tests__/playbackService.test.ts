@@ -40,6 +40,15 @@ test("a player that was already paused does not resume", async () => {
   expect(backend.playingUrls).toEqual([]);
 });
 
+test("a player whose screen lost focus while it was suspended does not resume", async () => {
+  const { backend, service, clip } = await createPlayers();
+  clip.play();
+  const resume = service.suspend();
+  clip.pause();
+  resume();
+  expect(backend.playingUrls).toEqual([]);
+});
+
 test("playback after a recording leaves the recording session", async () => {
   const { backend, service, clip } = await createPlayers();
   clip.play();
