@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 
 import type { SearchPage } from "../../src/data/generated";
 import { API_URL, expect } from "../support/fixtures";
+import { buildPlaylistSql, fetchFirstHits, openSaved } from "../support/saved";
 import { defineScene } from "../support/scene";
 
 const SCHEDULE_PATH = "/search?q=schedule";
@@ -79,4 +80,14 @@ defineScene("clip-player-unplayable", async ({ app, page, t }) => {
   await app.failRequests("/media");
   await app.open({ path: SCHEDULE_PATH });
   await expect(page.getByText(t("player.unplayable"))).toBeVisible();
+});
+
+defineScene("clip-queue", async ({ app, page, t }) => {
+  const hits = await fetchFirstHits(page.request, ["schedule", "thorough", "water", "hello"]);
+  const goneHit = { ...hits[0]!, clipId: "removed", term: "epitome" };
+  await app.open({ sql: buildPlaylistSql("Friday talk", [goneHit, ...hits]) });
+  await openSaved(page, t, "playlists");
+  await page.getByRole("button", { name: t("saved.playAll") }).click();
+  await expect(page.getByTestId("highlighted-term")).toBeVisible();
+  await page.getByRole("button", { name: t("player.pause") }).click();
 });

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
-    marginStart: -THUMB_SIZE / 2,
+    marginHorizontal: -THUMB_SIZE / 2,
     borderRadius: PILL_RADIUS,
   },
   times: { flexDirection: "row", justifyContent: "space-between" },

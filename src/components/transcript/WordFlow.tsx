@@ -32,7 +32,11 @@ export function WordFlow({
   function renderPunctuation(text: string, word: DisplayWord, key: string) {
     if (text === "") return null;
     return (
-      <Text key={key} isTargetLanguage style={[textStyle, { color: getPunctuationColor(word) }]}>
+      <Text
+        key={key}
+        isTargetLanguage
+        style={[textStyle, text.trim() !== "" && styles.mark, { color: getPunctuationColor(word) }]}
+      >
         {/* A phone excludes an ordinary trailing space from the measured width. */}
         {text.replace(/\s+/g, "\u00a0")}
       </Text>
@@ -64,6 +68,8 @@ export function WordFlow({
 
 const styles = StyleSheet.create({
   flow: { flexDirection: "row", flexWrap: "wrap", columnGap: 1.5 },
+  // Keeps a punctuation mark clear of the highlight beside it.
+  mark: { paddingHorizontal: 1 },
   group: { flexDirection: "row", maxWidth: "100%" },
   // The negative margin cancels the padding, so the highlight extends past the word without moving it.
   word: {

@@ -3,22 +3,15 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { createClip, createHit } from "@/testing/clipFactory";
 import { FakeApi } from "@/testing/fakeApi";
+import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
 
-import {
-  advanceTime,
-  createSearchRoute,
-  HITS,
-  pressControl,
-  renderClipPlayer,
-  URLS,
-} from "./renderClipPlayer";
+import { createSearchRoute, HITS, pressControl, renderClipPlayer, URLS } from "./renderClipPlayer";
 
 const HIT = HITS[0]!;
 const SENTENCE = HIT.clip.transcript[1]!;
 const FIRST_URL = HIT.clip.videoUrl;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 describe("playback", () => {
   test("the first hit plays from 150 ms before its term", async () => {

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Hit } from "@/data/generated";
 import { FakeMediaBackend } from "@/services/playback/__tests__/fakeMediaBackend";
 import { createPlaybackService } from "@/services/playback/playbackService";
 import { createClip, createHit, createSearchPage } from "@/testing/clipFactory";
 import { FakeApi } from "@/testing/fakeApi";
+import { advanceTime } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { ClipPlayerScreen } from "../ClipPlayerScreen";
@@ -38,8 +39,4 @@ export async function renderClipPlayer({
 export async function pressControl(name: string, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
-}
-
-export async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

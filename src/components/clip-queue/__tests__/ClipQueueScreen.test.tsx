@@ -5,6 +5,7 @@ import { FakeMediaBackend } from "@/services/playback/__tests__/fakeMediaBackend
 import { createPlaybackService } from "@/services/playback/playbackService";
 import { createClip, createHit } from "@/testing/clipFactory";
 import { FakeApi, HttpFailure } from "@/testing/fakeApi";
+import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { ClipQueueScreen } from "../ClipQueueScreen";
@@ -15,12 +16,7 @@ const ROUTES = { "/clips/first": FIRST, "/clips/second": SECOND };
 /** The term's sentence with its lead-in. */
 const SENTENCE_MS = 2150;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
-async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
+installFakeTimers();
 
 async function renderQueue(params: object = {}, routes: FakeApi["routes"] = ROUTES) {
   const backend = new FakeMediaBackend();

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { addRecentSearch } from "@/storage/recentSearchRepository";
 import { FakeApi } from "@/testing/fakeApi";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { SearchScreen } from "../SearchScreen";
@@ -15,8 +16,7 @@ function createNavigation(term: string, accent?: string, lang = "en") {
   return { name: "ClipPlayer", params: { term, lang, accent, isMetered: true } };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 test("submitting opens a metered search in the chosen accent", async () => {
   const { navigations } = await renderScreen(SearchScreen);

@@ -4,6 +4,7 @@ import { createTranscript } from "@/domain/__tests__/transcriptFactory";
 import { getSentenceRange, type Segment } from "@/domain/transcript";
 import { FakeMediaBackend } from "@/services/playback/__tests__/fakeMediaBackend";
 import { createPlaybackService } from "@/services/playback/playbackService";
+import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { Transcript } from "../Transcript";
@@ -16,8 +17,7 @@ const CHAPTER = createTranscript(
   ),
 );
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 async function renderTranscript(segments: Segment[] = SHORT_TRANSCRIPT) {
   const player = createPlaybackService(new FakeMediaBackend()).createPlayer();
@@ -26,7 +26,7 @@ async function renderTranscript(segments: Segment[] = SHORT_TRANSCRIPT) {
   await renderScreen(() => (
     <Transcript segments={segments} player={player} lang="en" onWordPress={onWordPress} />
   ));
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await advanceTime(50);
   return { player, onWordPress };
 }
 
