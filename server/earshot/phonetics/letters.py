@@ -14,8 +14,8 @@ _VOWEL_LETTERS = "aeiouyœæ"
 _INITIAL_LETTER_TABLE = """
 p:pb b:bv β:bv t:tdc d:dgj ð:dt k:kcqxg ɡ:gx ɣ:g f:fpvg v:vwfu θ:tcz s:scxztß z:szx ʃ:sctx
 ʒ:jgsz ç:cg x:cjgx h:hwj m:mn n:n ɲ:gn ŋ:n l:l ʎ:l ʝ:ylhij ɹ:r ɾ:r r:r ʁ:r w:wuo j:yijlue ɥ:uh
-ʔ:aeiouy ɚ:eoauir ɝ:eiuoay ɐ:er i:ieyu ɪ:iyeau e:eaœ ɛ:eaiuy æ:a a:aioeyu ɑ:aoe ɒ:oa ɔ:oae o:oae
-ʊ:uo u:uoew ʌ:uo ə:eaoiuy ɜ:eiuoa y:uy ʏ:uy ø:eoœ œ:eoœu
+ʔ:aeiouy ɚ:eoauir ɝ:eiuoay ɐ:er i:ieyu ɪ:iyeau e:eaœ ɛ:eaiuy æ:a ã:ae a:aioeyu ɑ:aoe ɒ:oa ɔ:oae
+o:oae ʊ:uo u:uoew ʌ:uo ə:eaoiuy ɜ:eiuoa y:uy ʏ:uy ø:eoœ œ:eoœu
 """
 _INITIAL_LETTERS = dict(item.split(":") for item in _INITIAL_LETTER_TABLE.split())
 _AFFRICATE_LETTERS = {"tʃ": "ct", "dʒ": "gjd", "ts": "ztc"}

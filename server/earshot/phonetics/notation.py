@@ -38,7 +38,7 @@ _SPELLINGS = {
     Variety.FRENCH: _parse_table("aɪ>a+j eɪ>ɛ ɔɪ>ɔ+j aʊ>a+w əʊ>o oʊ>o ʌ>œ ɜ>œ ð>z y̯>ɥ"),
     Variety.GERMAN: _parse_table(
         "aɪ̯>aɪ ai̯>aɪ aʊ̯>aʊ au̯>aʊ ɔɪ̯>ɔʏ ɔʏ̯>ɔʏ ɔɪ>ɔʏ ɔø>ɔʏ ɐ̯>ɐ̯ ɑː>aː ɜ>ɐ ɜː>øː+ɐ̯ ɔː>oː æ>ɛ "
-        "eɪ>eː ɛɪ̯>eː əʊ>oː oʊ>oː ɔʊ̯>oː "
+        "ɑ̃>ã eɪ>eː ɛɪ̯>eː əʊ>oː oʊ>oː ɔʊ̯>oː "
         # espeak-ng 1.51 has no IPA for its phoneme "UR" and prints question marks.
         "??>ʊ+ʁ"
     ),

@@ -42,7 +42,7 @@ VARIETY_VOWELS = {
     Variety.SPANISH: _split_symbols("a e i o u"),
     Variety.FRENCH: _split_symbols("i e ɛ a ɑ ɔ o u y ø œ ə ɛ̃ ɑ̃ ɔ̃ œ̃"),
     Variety.GERMAN: _split_symbols(
-        "iː i ɪ yː y ʏ eː e ɛ ɛː øː ø œ aː a oː o ɔ uː u ʊ ə ɐ aɪ aʊ ɔʏ ɛ̃ ɑ̃ ɔ̃"
+        "iː i ɪ yː y ʏ eː e ɛ ɛː øː ø œ aː a oː o ɔ uː u ʊ ə ɐ aɪ aʊ ɔʏ ɛ̃ ã ɔ̃"
     ),
 }
 

@@ -70,6 +70,8 @@ VOWELS: Final = (
         _build_vowel(symbol, DIPHTHONG_DURATION_MS, _POSES[symbol[0]], _POSES[symbol[1]])
         for symbol in _DIPHTHONG_SYMBOLS
     ),
+    # The nasal vowel of German loanwords, as in "Restaurant".
+    _build_vowel("ã", NASAL_DURATION_MS, replace(_POSES["a"], is_nasal=True)),
     _build_vowel("ɚ", SHORT_DURATION_MS, _RHOTIC_POSE),
     _build_vowel("ɝ", LONG_DURATION_MS, _RHOTIC_POSE),
     # German vocalized r, as in "Uhr": a vowel sound that forms no syllable.

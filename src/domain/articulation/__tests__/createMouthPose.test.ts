@@ -112,7 +112,7 @@ describe("consonants", () => {
 
 it("lowers the soft palate for the nasals only", () => {
   const nasals = Object.keys(INVENTORY).filter((symbol) => getVelumGap(symbol) > 8);
-  expect(nasals).toEqual(["m", "n", "ɲ", "ŋ", "ɑ̃", "ɛ̃", "ɔ̃", "œ̃"]);
+  expect(nasals).toEqual(["m", "n", "ɲ", "ŋ", "ɑ̃", "ɛ̃", "ɔ̃", "œ̃", "ã"]);
 });
 
 it("gives every pose the same point counts, so that any two can morph", () => {

@@ -80,8 +80,8 @@ class Command(BaseCommand):
             futures = {executor.submit(loading.load_language, item): item for item in languages}
             with tqdm(total=len(futures), unit="language", disable=None) as progress:
                 for future in as_completed(futures):
-                    summary = f"{futures[future]}: {future.result():,} entries"
-                    progress.write(summary, self.stdout, end="")
+                    progress.clear()
+                    self.stdout.write(f"{futures[future]}: {future.result():,} entries")
                     self.stdout.flush()
                     progress.update()
         loading.update_statistics()
