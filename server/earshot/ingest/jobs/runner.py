@@ -38,11 +38,12 @@ class JobRunner:
         self._waiting_jobs: deque[ImportJob] = deque()
         self._running_jobs: dict[Future[Any], RunningJob] = {}
 
-    def run(self, jobs: Iterable[ImportJob]) -> None:
+    def run(self, jobs: Iterable[ImportJob], on_poll: Callable[[], object]) -> None:
         # Largest first, so that no long recording starts when the other cores have finished.
         self._waiting_jobs.extend(sorted(jobs, key=lambda job: -job.size_bytes))
         try:
             while self._waiting_jobs or self._running_jobs:
+                on_poll()
                 finished_futures = self._pool.collect_finished(POLL_INTERVAL_SECONDS)
                 # Starting comes before storing, so that no core waits for the database.
                 self._start_jobs()

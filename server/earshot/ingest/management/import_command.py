@@ -1,6 +1,7 @@
 """The options, progress bar, report and exit status that the import commands share."""
 
 import os
+import sys
 import time
 from argparse import ArgumentTypeError
 from collections.abc import Iterable
@@ -22,6 +23,15 @@ from earshot.ingest.sources.batch import ItemBatch
 from earshot.ingest.sources.manifest import load_manifest
 
 PROGRESS_BAR_FORMAT = "{desc} {percentage:3.0f}%|{bar}| {elapsed}<{remaining}{postfix}"
+LOG_PROGRESS_INTERVAL_SECONDS = 10
+
+
+def build_progress_bar_options(verbosity: int) -> dict[str, Any]:
+    options = {"disable": verbosity == 0, "miniters": 0, "smoothing": 0}
+    if sys.stderr.isatty():
+        return options
+    # A log keeps every update, so it gets few, and none from a short run.
+    return options | dict.fromkeys(("delay", "mininterval"), LOG_PROGRESS_INTERVAL_SECONDS)
 
 
 class JobCommand(BaseCommand):
@@ -46,15 +56,15 @@ class JobCommand(BaseCommand):
     ) -> None:
         """Run or queue `jobs`, print the report, and raise CommandError if any item failed."""
         start_time = time.monotonic()
-        # None shows a bar on a terminal only.
-        disable_bar = True if options["verbosity"] == 0 else None
+        bar_options = build_progress_bar_options(options["verbosity"])
         if options["queue"]:
-            for job in tqdm(jobs, "Queueing", unit=" items", disable=disable_bar):
+            for job in tqdm(jobs, "Queueing", unit=" items", leave=False, **bar_options):
                 enqueue_job(job)
                 report.queued_count += 1
         else:
-            checked_jobs = list(tqdm(jobs, "Checking", unit=" items", disable=disable_bar))
-            self._run_locally(checked_jobs, report, options["workers"], disable_bar)
+            checked_jobs = list(tqdm(jobs, "Checking", unit=" items", leave=False, **bar_options))
+            if checked_jobs:
+                self._run_locally(checked_jobs, report, options["workers"], bar_options)
 
         for error in report.errors:
             self.stderr.write(f"Failed: {error}")
@@ -70,14 +80,14 @@ class JobCommand(BaseCommand):
         jobs: list[ImportJob],
         report: ImportReport,
         process_count: int,
-        disable_bar: bool | None,
+        bar_options: dict[str, Any],
     ) -> None:
         finished_job_ids = set()
         progress_bar = tqdm(
             desc="Importing",
             total=sum(job.size_bytes for job in jobs),
             bar_format=PROGRESS_BAR_FORMAT,
-            disable=disable_bar if jobs else True,
+            **bar_options,
         )
 
         def record_result(job: ImportJob, result: JobResult | None) -> None:
@@ -94,7 +104,7 @@ class JobCommand(BaseCommand):
             progress_bar.update(job.size_bytes)
 
         with progress_bar:
-            JobRunner(process_count, record_result).run(jobs)
+            JobRunner(process_count, record_result).run(jobs, lambda: progress_bar.update(0))
 
 
 class ImportCommand(JobCommand):

@@ -39,6 +39,9 @@ QUOTED_CELL_PATTERN = re.compile(r'"((?:[^"]|"")*)"')
 def load_common_voice(path: Path, defaults: dict[str, Any]) -> ItemBatch[RecordingItem]:
     batch = ItemBatch(RecordingItem)
     for line_number, row in read_common_voice_rows(path):
+        if not row["path"] or not row["sentence"]:
+            batch.errors.append(f"{path.name}, line {line_number}: path or sentence is empty")
+            continue
         name = Path(row["path"])
         language = row.get("locale") or defaults.get("lang") or _infer_language(name)
         speaker_id = row.get("client_id", "")[:SPEAKER_ID_LENGTH]
@@ -68,7 +71,7 @@ def read_common_voice_rows(path: Path) -> Iterator[tuple[int, dict[str, str]]]:
     for line_number, line in enumerate(lines, start=1):
         # Releases do not quote cells, so a CSV parser would join rows at an unmatched quote.
         cells = [_unquote_cell(cell.strip()) for cell in line.split("\t")]
-        names = [cell.lower() for cell in cells]
+        names = [cell.lower().replace(" ", "_") for cell in cells]
         if REQUIRED_COLUMNS.issubset(names):
             columns = names
         elif columns and any(cells):

@@ -2,11 +2,8 @@ import os
 import re
 import shutil
 import signal
-import subprocess
-import sys
-import time
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing, contextmanager
+from contextlib import closing
 from dataclasses import replace
 
 import psycopg
@@ -14,6 +11,7 @@ import pytest
 from django.conf import settings
 from django.db import connection
 
+from benchmarks.support.worker import run_celery_worker, wait_until
 from config.database import replace_database_name
 from earshot.clips.models import Clip, Recording
 from earshot.ingest import tasks
@@ -34,13 +32,6 @@ WAIT_TIMEOUT_SECONDS = 90
 
 def get_test_database_url():
     return replace_database_name(settings.DATABASE_URL, connection.settings_dict["NAME"])
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
-    while not condition():
-        assert time.monotonic() < deadline, "the condition was not met before the timeout"
-        time.sleep(0.02)
 
 
 def prepare_or_crash(item, work_directory):
@@ -149,27 +140,21 @@ def test_concurrent_imports_of_one_manifest_import_each_item_once(
 def test_the_job_of_a_killed_celery_worker_is_finished_by_the_next(
     manifest, media_root, other_session
 ):
-    @contextmanager
-    def run_worker():
-        command = [sys.executable, "-m", "celery", "-A", "config", "-q", "worker", "-c", "1"]
-        variables = {"DATABASE_URL": get_test_database_url(), "MEDIA_ROOT": str(media_root)}
-        environment = os.environ | variables | {"S3_BUCKET": ""}
-        with subprocess.Popen(
-            command, cwd=settings.BASE_DIR, env=environment, start_new_session=True
-        ) as worker:
-            try:
-                yield
-            finally:
-                os.killpg(worker.pid, signal.SIGKILL)
-
+    environment = {
+        "DATABASE_URL": get_test_database_url(),
+        "MEDIA_ROOT": str(media_root),
+        "S3_BUCKET": "",
+    }
     run_command("import_clips", manifest, "--queue")
     # The table lock holds the first worker after it has saved its files and before it commits.
     with other_session.transaction():
         other_session.execute(f"LOCK TABLE {Clip._meta.db_table}")
-        with run_worker():
-            wait_until(lambda: len(list_stored_files(media_root / "recordings")) == 2)
-    with run_worker():
-        wait_until(lambda: not list_stored_files(media_root / "staging"))
+        with run_celery_worker(environment):
+            wait_until(
+                lambda: len(list_stored_files(media_root / "recordings")) == 2, WAIT_TIMEOUT_SECONDS
+            )
+    with run_celery_worker(environment):
+        wait_until(lambda: not list_stored_files(media_root / "staging"), WAIT_TIMEOUT_SECONDS)
 
     assert ImportJob.objects.get().status == JobStatus.SUCCEEDED
     assert Clip.objects.count() == 1

@@ -134,6 +134,12 @@ def test_a_compound_word_timed_token_is_split_as_search_splits_it():
     ]
 
 
+def test_a_word_timed_elision_keeps_its_apostrophe():
+    [segment] = parse_segments(build_segment_json("L'homme dort.", 0))
+
+    assert [token.text for token in segment.tokens] == ["L'", "homme", "dort"]
+
+
 @pytest.mark.parametrize(
     ("overrides", "message"),
     [

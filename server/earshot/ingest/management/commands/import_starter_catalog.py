@@ -8,7 +8,7 @@ from django.core.management.base import CommandError, CommandParser
 from tqdm import tqdm
 
 from earshot.ingest.errors import IngestError
-from earshot.ingest.management.import_command import JobCommand
+from earshot.ingest.management.import_command import JobCommand, build_progress_bar_options
 from earshot.ingest.starter_catalog.catalog import Catalog, load_catalog
 from earshot.ingest.starter_catalog.download import Downloader, count_missing_bytes
 from earshot.ingest.starter_catalog.manifests import Entry, ManifestBuilder
@@ -47,8 +47,9 @@ class Command(JobCommand):
         if options["dry_run"]:
             return
 
+        bar_options = build_progress_bar_options(options["verbosity"])
         with tqdm(
-            desc="Downloading", total=missing_bytes, unit="B", unit_scale=True, disable=None
+            desc="Downloading", total=missing_bytes, unit="B", unit_scale=True, **bar_options
         ) as progress_bar:
             downloader = Downloader(directory, progress_bar.update)
             builder = ManifestBuilder(directory, downloader.download_files(catalog.list_files()))
