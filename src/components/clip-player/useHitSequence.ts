@@ -37,7 +37,9 @@ const PAGE_PREFETCH_DISTANCE = 3;
 export function useHitSequence(list: HitList, initialIndex: number): HitSequence {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const [index, setIndex] = useState(initialIndex);
+  const [requestedIndex, setIndex] = useState(initialIndex);
+  // `loadNextPage` resolves before its page is rendered, so the request can be ahead of `list`.
+  const index = Math.min(requestedIndex, list.hits.length - 1);
   const [retryCount, setRetryCount] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const lastDirection = useRef<Direction>(1);
