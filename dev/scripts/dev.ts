@@ -9,6 +9,7 @@ import {
   printAppAddresses,
   requireDevPorts,
   runServers,
+  startBackgroundCommand,
 } from "./lib/devServers";
 import { LOOPBACK_HOST, SERVER_DIRECTORY } from "./lib/environment";
 import { getServerEnvironment, prepareDatabase } from "./lib/python";
@@ -31,8 +32,10 @@ runScript(async () => {
   poetry -C server run python manage.py import_starter_catalog
 `);
 
-  // A failure here prints its own message and leaves the servers running.
-  const backgroundLoad = prepareDatabase(env, ["--steps", "background"], { reject: false });
+  const stopBackgroundLoad = startBackgroundCommand({
+    command: "python -m database --steps background",
+    env,
+  });
   try {
     await runServers([
       {
@@ -50,6 +53,6 @@ runScript(async () => {
       createExpoCommand(),
     ]);
   } finally {
-    backgroundLoad.kill();
+    stopBackgroundLoad();
   }
 });

@@ -53,6 +53,14 @@ Earshot is starting. The first load bundles the app for about a minute. Ctrl-C s
 `);
 }
 
+/** Starts a command whose exit stops nothing else. Returns a function that kills its processes. */
+export function startBackgroundCommand(commandInput: ConcurrentlyCommandInput): () => void {
+  const { commands, result } = concurrently([commandInput], { raw: true });
+  // A failed command has printed its own error.
+  result.catch(() => {});
+  return () => commands[0]?.kill();
+}
+
 /** Runs the commands until one of them exits or a signal arrives, then stops the others. */
 export async function runServers(commandInputs: ConcurrentlyCommandInput[]): Promise<void> {
   const { result } = concurrently(commandInputs, {
@@ -62,6 +70,6 @@ export async function runServers(commandInputs: ConcurrentlyCommandInput[]): Pro
     successCondition: "first",
   });
   await result.catch((closeEvents: CloseEvent[]) => {
-    throw new ScriptError(`${closeEvents[0]?.command.name} failed, so all servers were stopped.`);
+    throw new ScriptError(`${closeEvents[0]?.command.name} exited, so all servers were stopped.`);
   });
 }

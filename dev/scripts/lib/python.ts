@@ -29,10 +29,6 @@ export async function getServerEnvironment(): Promise<NodeJS.ProcessEnv> {
 }
 
 /** Creates, migrates and loads the database. `flags` go to dev/database/__main__.py. */
-export function prepareDatabase(
-  env: NodeJS.ProcessEnv,
-  flags: string[],
-  options?: execa.Options,
-): execa.ExecaChildProcess {
-  return execa("python", ["-m", "database", ...flags], { env, stdio: "inherit", ...options });
+export async function prepareDatabase(env: NodeJS.ProcessEnv, flags: string[]): Promise<void> {
+  await execa("python", ["-m", "database", ...flags], { env, stdio: "inherit" });
 }
