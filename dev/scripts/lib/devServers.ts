@@ -5,6 +5,8 @@ import { DEV_DIRECTORY, EXPO_ENVIRONMENT, getPorts, LOOPBACK_HOST } from "./envi
 import { requireFreePort } from "./prerequisites";
 import { ScriptError } from "./runScript";
 
+type CommandInput = Exclude<ConcurrentlyCommandInput, string>;
+
 const KILL_TIMEOUT_MS = 5000;
 
 export const DEV_PORTS = getPorts(8000, 8081);
@@ -23,7 +25,7 @@ export async function requireDevPorts(): Promise<void> {
   await requireFreePort(BIND_HOST, DEV_PORTS.webPort, "EARSHOT_WEB_PORT");
 }
 
-export function createExpoCommand(env: Record<string, string> = {}): ConcurrentlyCommandInput {
+export function createExpoCommand(env: Record<string, string> = {}): CommandInput {
   const hostFlag = IS_LAN ? "--lan" : "--localhost";
   return {
     name: "Expo",
@@ -54,7 +56,7 @@ Earshot is starting. The first load bundles the app for about a minute. Ctrl-C s
 }
 
 /** Starts a command whose exit stops nothing else. Returns a function that kills its processes. */
-export function startBackgroundCommand(commandInput: ConcurrentlyCommandInput): () => void {
+export function startBackgroundCommand(commandInput: CommandInput): () => void {
   const { commands, result } = concurrently([commandInput], { raw: true });
   // A failed command has printed its own error.
   result.catch(() => {});
@@ -62,7 +64,9 @@ export function startBackgroundCommand(commandInput: ConcurrentlyCommandInput): 
 }
 
 /** Runs the commands until one of them exits or a signal arrives, then stops the others. */
-export async function runServers(commandInputs: ConcurrentlyCommandInput[]): Promise<void> {
+export async function runServers(servers: CommandInput[]): Promise<void> {
+  // Without `exec` the shell would exit first, and a hung server would escape the kill timeout.
+  const commandInputs = servers.map((server) => ({ ...server, command: `exec ${server.command}` }));
   const { result } = concurrently(commandInputs, {
     raw: true,
     killOthersOn: ["success", "failure"],
