@@ -21,7 +21,7 @@ class Server:
     database_proxy: DatabaseProxy
 
 
-@pytest.fixture(scope="package")
+@pytest.fixture(scope="session")
 def server(django_db_setup, django_db_blocker, tmp_path_factory):
     directory = tmp_path_factory.mktemp("server")
     media_root, log_path = directory / "media", directory / "server.log"

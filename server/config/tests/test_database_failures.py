@@ -4,6 +4,8 @@ import pytest
 from django.db import connection
 from websockets.sync.client import connect
 
+pytestmark = pytest.mark.django_db
+
 EVENT_TIMEOUT_SECONDS = 15
 
 
@@ -36,7 +38,6 @@ def test_clients_are_told_to_refresh_after_a_database_restart(server):
         assert "catalog.changed" in client.recv(EVENT_TIMEOUT_SECONDS)
 
 
-@pytest.mark.django_db
 def test_blocked_statement_times_out_with_503(server):
     with connection.cursor() as cursor:
         cursor.execute("LOCK TABLE clips_posting")
@@ -44,7 +45,6 @@ def test_blocked_statement_times_out_with_503(server):
     assert server.client.get("/search?q=water").status_code == 503
 
 
-@pytest.mark.django_db
 def test_commands_and_workers_have_no_statement_timeout():
     with connection.cursor() as cursor:
         cursor.execute("SELECT source FROM pg_settings WHERE name = 'statement_timeout'")

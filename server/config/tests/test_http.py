@@ -1,5 +1,7 @@
 import pytest
 
+pytestmark = pytest.mark.django_db
+
 MEDIA_CONTENT = bytes(range(256)) * 8
 
 

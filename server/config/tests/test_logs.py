@@ -7,6 +7,7 @@ from websockets.sync.client import connect
 from earshot.api.logs import RedactingFormatter, RequestPathFilter
 
 
+@pytest.mark.django_db
 def test_requests_leave_no_term_and_no_address_in_the_log(server):
     log_offset = server.log_path.stat().st_size
 

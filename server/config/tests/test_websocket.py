@@ -6,6 +6,8 @@ from websockets.sync.client import connect
 
 from earshot.clips.tests.factories import create_recording
 
+pytestmark = pytest.mark.django_db
+
 EVENT_TIMEOUT_SECONDS = 15
 
 
