@@ -58,7 +58,7 @@ def align_transcript(
     limits = Interval(0, audio.duration_ms)
     windows = estimate_word_windows(words, word_indexes, anchors, cue_windows, limits)
 
-    aligner = ForcedAligner(audio, words, pronunciations)
+    aligner = ForcedAligner(audio, words, pronunciations, language)
     aligned_words: dict[int, AlignedWord] = {}
     for block in split_into_blocks(windows, anchors, limits):
         aligned_words |= _align_block(aligner, block, anchors)
@@ -102,10 +102,14 @@ def _select_candidates(words: Sequence[DocumentWord], anchors: Anchors) -> list[
 
 
 def _align_block(aligner: ForcedAligner, block: Block, anchors: Anchors) -> dict[int, AlignedWord]:
-    if block.window.duration_ms <= _MAX_PHONE_PASS_MS:
-        return aligner.align_phonemes(block, anchors)
-    intervals = aligner.align_words(block, anchors)
-    aligned_words: dict[int, AlignedWord] = {}
+    is_short = block.window.duration_ms <= _MAX_PHONE_PASS_MS
+    aligned_words = aligner.align_phonemes(block, anchors) if is_short else {}
+    if aligned_words:
+        return aligned_words
+    # A long block is divided at its words' times. If no path fits it, its anchors still hold.
+    intervals = aligner.align_words(block, anchors) or {
+        index: anchors[index] for index in block.word_indexes if index in anchors
+    }
     for part in split_into_blocks(intervals, intervals, block.window):
         aligned_words |= aligner.align_phonemes(part, intervals)
     return aligned_words

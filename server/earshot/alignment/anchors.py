@@ -5,7 +5,7 @@ from tempfile import NamedTemporaryFile
 
 from pocketsphinx import Decoder
 from pocketsphinx.lm import ArpaBoLM
-from rapidfuzz.distance import LCSseq
+from rapidfuzz.distance import Levenshtein
 
 from earshot.alignment.audio import FRAME_MS, Interval, PcmFile
 from earshot.alignment.decoding import (
@@ -35,7 +35,7 @@ _DECODER_SETTINGS = {
     # Halves the Gaussian evaluations; anchors need no frame accuracy.
     "ds": 2,
     # Bounds the work per frame, which would otherwise grow with the transcript's vocabulary.
-    "maxhmmpf": 1000,
+    "maxhmmpf": 500,
     "maxwpf": 10,
 }
 
@@ -55,7 +55,8 @@ def find_anchors(
     _load_language_model(decoder, word_ids)
 
     recognized = list(_recognize_words(decoder, audio))
-    runs = LCSseq.editops(word_ids, [word_id for word_id, _ in recognized]).as_matching_blocks()
+    recognized_ids = [word_id for word_id, _ in recognized]
+    runs = Levenshtein.editops(word_ids, recognized_ids).as_matching_blocks()
     return {
         run.a + offset: recognized[run.b + offset][1]
         for run in runs

@@ -14,6 +14,8 @@ _PADDING_MS = 500
 # How far an unanchored word can be from an anchor in its phrase.
 _REACH_BASE_MS = 3000
 _REACH_PER_WORD_MS = 1000
+# Bounds the audio that is searched for an unanchored word, and with it the decoder's memory.
+_MAX_WINDOW_MS = 90_000
 _MIN_PAUSE_MS = 100
 _MIN_BLOCK_MS = 5000
 _TARGET_BLOCK_MS = 12_000
@@ -69,7 +71,10 @@ def estimate_word_windows(
                 ):
                     reach_ms = _REACH_BASE_MS + _REACH_PER_WORD_MS * abs(neighbor - index)
                     window = _narrow(window, _expand(anchors[neighbor], reach_ms))
-            windows[index] = _narrow(window, cue_windows.get(index, window))
+            window = _narrow(window, cue_windows.get(index, window))
+            precedes_first_anchor = previous is None and following is not None
+            edge_ms = window.end_ms if precedes_first_anchor else window.start_ms
+            windows[index] = _intersect(window, _expand(Interval(edge_ms, edge_ms), _MAX_WINDOW_MS))
     return dict(sorted(windows.items()))
 
 

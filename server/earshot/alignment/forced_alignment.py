@@ -16,7 +16,7 @@ from earshot.alignment.decoding import (
 from earshot.alignment.document import DocumentWord
 from earshot.alignment.grammar import BlockGrammar
 from earshot.alignment.pronunciations import Pronunciation, Variants
-from earshot.text import TimedPhoneme
+from earshot.text import Language, TimedPhoneme
 
 _DECODER_SETTINGS = {
     "lw": 1,
@@ -40,8 +40,13 @@ class AlignedWord:
 
 class ForcedAligner:
     def __init__(
-        self, audio: PcmFile, words: Sequence[DocumentWord], pronunciations: Sequence[Variants]
+        self,
+        audio: PcmFile,
+        words: Sequence[DocumentWord],
+        pronunciations: Sequence[Variants],
+        language: Language,
     ) -> None:
+        self._language = language
         self._audio = audio
         self._words = words
         self._pronunciations = pronunciations
@@ -52,7 +57,7 @@ class ForcedAligner:
         for index in block.word_indexes:
             if self._decoder.lookup_word(format_entry_name(index)) is None:
                 add_dictionary_word(self._decoder, index, self._pronunciations[index])
-        grammar = BlockGrammar(self._words, block.word_indexes, anchors)
+        grammar = BlockGrammar(self._words, block.word_indexes, anchors, self._language)
         transitions = grammar.build_transitions()
         self._decoder.add_fsg(
             _SEARCH_NAME,

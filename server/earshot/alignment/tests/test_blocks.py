@@ -28,6 +28,12 @@ def test_unanchored_interjection_is_searched_near_its_cue():
     assert windows[3] == Interval(87_500, 93_500)
 
 
+def test_unanchored_word_without_a_cue_is_searched_near_the_last_anchor():
+    windows = estimate_word_windows(WORDS, range(4), build_anchors(1000), {}, LIMITS)
+
+    assert windows[3] == Interval(2500, 92_500)
+
+
 def test_cue_times_that_contradict_the_anchors_are_ignored():
     assert select_cue_windows(WORDS, build_anchors(30_000)) == {}
 
