@@ -1,8 +1,23 @@
+import json
 import os
+import runpy
 from pathlib import Path
 
 import pytest
+from django.core.files.storage import default_storage
 from hypothesis import settings as hypothesis_settings
+
+PUBLIC_READ_POLICY = {
+    "Statement": [
+        {
+            "Effect": "Allow",
+            "Principal": "*",
+            "Action": "s3:GetObject",
+            "Resource": "arn:aws:s3:::earshot-test/*",
+        }
+    ],
+    "Version": "2012-10-17",
+}
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -28,3 +43,36 @@ def corpus_directory():
     if not directory or not Path(directory).is_dir():
         pytest.skip("EARSHOT_CORPUS_DIR does not name a directory")
     return Path(directory)
+
+
+@pytest.fixture(scope="session")
+def s3_endpoint_url():
+    # Imported here because it takes a second, and few tests need it.
+    from moto.server import ThreadedMotoServer
+
+    server = ThreadedMotoServer("127.0.0.1", port=0, verbose=False)
+    server.start()
+    yield f"http://127.0.0.1:{server.get_host_and_port()[1]}"
+    server.stop()
+
+
+@pytest.fixture
+def s3_storage(media_root, s3_endpoint_url, settings, monkeypatch):
+    """Switch the default storage to an empty bucket of moto's server on loopback."""
+    environment = {
+        "S3_BUCKET": "earshot-test",
+        "S3_ENDPOINT_URL": s3_endpoint_url,
+        "S3_REGION": "us-east-1",
+        "S3_ACCESS_KEY_ID": "dummy",
+        "S3_SECRET_ACCESS_KEY": "dummy",
+        "S3_PUBLIC_URL": "",
+        "AWS_EC2_METADATA_DISABLED": "true",
+        "NO_PROXY": "127.0.0.1",
+    }
+    for name, value in environment.items():
+        monkeypatch.setenv(name, value)
+    settings.STORAGES = runpy.run_path(settings.BASE_DIR / "config/settings.py")["STORAGES"]
+    default_storage.bucket.create()
+    default_storage.bucket.Policy().put(Policy=json.dumps(PUBLIC_READ_POLICY))
+    yield default_storage
+    default_storage.bucket.objects.all().delete()

@@ -15,6 +15,8 @@ env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 MEDIA_CACHE_CONTROL = "public, max-age=31536000, immutable"
+# A larger S3 object is buffered on disk. By default, an opened object is held wholly in memory.
+S3_MAX_MEMORY_BYTES = 32 * 2**20
 
 DEBUG = env.bool("DJANGO_DEBUG", default=False)
 # Commands and workers sign nothing. The API process requires a key: see api_settings.py.
@@ -96,6 +98,7 @@ if S3_BUCKET:
             "url_protocol": f"{S3_PUBLIC_URL.scheme}:",
             # Signed URLs expire and differ per response, which defeats every cache.
             "querystring_auth": False,
+            "max_memory_size": S3_MAX_MEMORY_BYTES,
             "object_parameters": {"CacheControl": MEDIA_CACHE_CONTROL},
         },
     }
