@@ -55,7 +55,7 @@ function SearchResults({ navigation, route }: Props) {
       {list ? (
         <ScrollBody>
           {accent && <AccentChips value={accentFilter} onChange={setAccentFilter} />}
-          <NoClipsYet {...request} otherAccents={otherAccents} />
+          <NoClipsYet {...request} otherAccents={otherAccents} onSelectAccent={setAccentFilter} />
         </ScrollBody>
       ) : isError ? (
         <OfflineState onRetry={retry} />

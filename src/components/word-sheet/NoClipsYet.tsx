@@ -9,8 +9,7 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import type { AccentCount } from "@/data/generated/types.gen";
 import { isUnpronounceableError, usePronunciation } from "@/data/pronunciationQueries";
-import type { Accent, TargetLanguage } from "@/domain/languages";
-import { useSubmitSearch } from "@/hooks/useSubmitSearch";
+import type { Accent, AccentFilter, TargetLanguage } from "@/domain/languages";
 import { useWordAudio } from "@/hooks/useWordAudio";
 
 import { LabButton } from "./LabButton";
@@ -24,12 +23,12 @@ type Props = {
   accent?: Accent;
   /** The accents in which `term` does have clips. */
   otherAccents?: AccentCount[];
+  onSelectAccent: (accentFilter: AccentFilter) => void;
 };
 
 /** The result of a search without hits. The parent scrolls it. */
-export function NoClipsYet({ term, lang, accent, otherAccents = [] }: Props) {
+export function NoClipsYet({ term, lang, accent, otherAccents = [], onSelectAccent }: Props) {
   const { t } = useTranslation();
-  const submitSearch = useSubmitSearch();
   const request = { word: term, lang, accent };
   const { data: pronunciation, isPending, error } = usePronunciation(request);
   // A best hit here would be in an accent that the user has filtered out.
@@ -66,13 +65,13 @@ export function NoClipsYet({ term, lang, accent, otherAccents = [] }: Props) {
           <SectionHeader title={t("wordSheet.noClips.otherAccents")} />
           <ListGroup>
             {otherAccents.map(({ accent: clipAccent, count }) => {
-              const accentFilter = clipAccent === "none" ? undefined : clipAccent;
+              const accentFilter = clipAccent === "none" ? "all" : clipAccent;
               return (
                 <ListRow
                   key={clipAccent}
-                  title={t(`common.accentNames.${accentFilter ?? "all"}`)}
+                  title={t(`common.accentNames.${accentFilter}`)}
                   value={t("common.clipCount", { count })}
-                  onPress={() => submitSearch({ term, lang, accent: accentFilter })}
+                  onPress={() => onSelectAccent(accentFilter)}
                 />
               );
             })}

@@ -1,0 +1,46 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { FakeApi } from "@/testing/fakeApi";
+import { createPronunciation } from "@/testing/pronunciationFactory";
+import { renderScreen } from "@/testing/renderScreen";
+
+import { NoClipsYet } from "../NoClipsYet";
+
+function renderNoClips(onSelectAccent = jest.fn()) {
+  const api = new FakeApi({
+    "/pronunciation/en/shedule": createPronunciation({ isEstimated: true }),
+    "/suggestions": { results: [{ word: "schedule", clipCount: 3, suggestionKind: "spelling" }] },
+  });
+  const otherAccents = [{ accent: "UK" as const, count: 2 }];
+  return renderScreen(
+    () => (
+      <NoClipsYet
+        term="shedule"
+        lang="en"
+        accent="US"
+        otherAccents={otherAccents}
+        onSelectAccent={onSelectAccent}
+      />
+    ),
+    { services: { httpAdapter: api.adapter } },
+  );
+}
+
+it("marks a rule-based pronunciation as estimated", async () => {
+  await renderNoClips();
+  expect(await screen.findByText("Estimated from the spelling")).toBeOnTheScreen();
+});
+
+it("searches for a spelling correction", async () => {
+  const { navigations } = await renderNoClips();
+  fireEvent.press(await screen.findByRole("button", { name: "schedule, 3 clips" }));
+  expect(navigations).toMatchObject([{ name: "ClipPlayer", params: { term: "schedule" } }]);
+});
+
+it("offers the accents that have clips", async () => {
+  const onSelectAccent = jest.fn();
+  await renderNoClips(onSelectAccent);
+  await screen.findByText("Did you mean");
+  fireEvent.press(screen.getByRole("button", { name: "British, 2 clips" }));
+  expect(onSelectAccent).toHaveBeenCalledWith("UK");
+});
