@@ -18,6 +18,9 @@ const sharedOptions = {
     "^@/(.*)$": "<rootDir>/src/$1",
     // Jest does not resolve the entry of packages that export ES modules only.
     "^(p-queue)$": "<rootDir>/node_modules/$1/dist/index.js",
+    // Metro bundles this package from source. Worklets of its CommonJS build capture all of
+    // react-native, whose lazy getters throw in Node.
+    "^(@gorhom/bottom-sheet)$": "<rootDir>/node_modules/$1/src/index.ts",
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
