@@ -24,7 +24,7 @@ defineScene("lab-phrase", async ({ app, page, t }) => {
 defineScene("lab-rhymes", async ({ app, page, t }) => {
   await app.open({ subscription: "active", settings: { accent: "US" } });
   await openLab(page, t, "read");
-  await page.getByRole("radio", { name: t("lab.tabs.rhymes") }).click();
+  await page.getByRole("tab", { name: t("lab.tabs.rhymes") }).click();
   await page.mouse.wheel(0, 1000);
 });
 

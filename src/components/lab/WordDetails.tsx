@@ -1,10 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { LeftToRight } from "@/components/ui/LeftToRight";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { DefinitionList } from "@/components/word-sheet/DefinitionList";
@@ -12,19 +11,20 @@ import type { Pronunciation } from "@/data/generated/types.gen";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
+import { DetailTabs, type DetailTab } from "./DetailTabs";
+
 type Props = {
   pronunciation: Pronunciation;
   hasContext: boolean;
   onOpenWord: (word: string) => void;
 };
 
-const TABS = ["definitions", "synonyms", "rhymes", "soundAlikes"] as const;
 const COLLAPSED_DEFINITION_COUNT = 3;
 
 export function WordDetails({ pronunciation, hasContext, onOpenWord }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [tab, setTab] = useState<(typeof TABS)[number]>("definitions");
+  const [tab, setTab] = useState<DetailTab>("definitions");
 
   function renderTab() {
     if (tab === "definitions") {
@@ -59,19 +59,16 @@ export function WordDetails({ pronunciation, hasContext, onOpenWord }: Props) {
   }
 
   return (
-    <>
-      <SegmentedControl
-        label={t("lab.details")}
-        options={TABS.map((value) => ({ value, label: t(`lab.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-      <Card>{renderTab()}</Card>
-    </>
+    <Card style={styles.card}>
+      <DetailTabs selectedTab={tab} onSelect={setTab} />
+      <View style={styles.panel}>{renderTab()}</View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { padding: 0 },
+  panel: { padding: 16 },
   words: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   word: {
     flexShrink: 1,

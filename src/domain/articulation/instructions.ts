@@ -5,7 +5,7 @@ const HIGH_TONGUE_Y = 0.75;
 const LOW_TONGUE_Y = 0.25;
 const ROUNDED_LIPS = 0.5;
 const SPREAD_LIPS = 0.5;
-const WIDE_JAW = 0.7;
+const WIDE_JAW = 0.8;
 const HALF_OPEN_JAW = 0.45;
 
 const LENGTH_MARK = "ː";

@@ -130,7 +130,7 @@ it("says that Australian English shows the British form", async () => {
 
 it("opens a synonym in another Lab", async () => {
   const { navigations } = await renderLab(createPronunciation());
-  await press("radio", "Synonyms");
+  await press("tab", "Synonyms");
   await press("button", "agenda");
   expect(navigations).toMatchObject([{ name: "Lab", params: { word: "agenda", lang: "en" } }]);
 });
