@@ -1,3 +1,4 @@
+import type { SearchPage } from "../src/data/generated";
 import { API_URL, expect, test } from "./support/fixtures";
 import {
   fetchSearchPage,
@@ -95,4 +96,32 @@ test("practice: Every speaker plays just the word of each hit", async ({
     const lastPause = pauses.filter((event) => event.url === hit.clip.videoUrl).at(-1)!;
     expect(Math.abs(lastPause.positionMs - hit.endMs)).toBeLessThanOrEqual(MAX_START_ERROR_MS);
   }
+});
+
+test("the transcript follows playback until it is scrolled away", async ({ app, page, t }) => {
+  await page.route(`${API_URL}/search?*`, async (route) => {
+    const response = await route.fetch();
+    const json: SearchPage = await response.json();
+    // One sentence per word makes a sample clip's transcript several screens long.
+    const { clip } = json.results[0]!;
+    clip.transcript = clip.transcript
+      .flatMap((segment) => segment.tokens)
+      .map((token) => ({ ...token, startsParagraph: false, tokens: [token] }));
+    await route.fulfill({ response, json });
+  });
+  await app.open({ path: "/search?q=schedule" });
+  await page.getByRole("button", { name: t("wordSheet.wordOnly") }).click();
+  await expect(page.getByRole("button", { name: t("player.play"), exact: true })).toBeVisible();
+  const activeSentence = page.getByTestId("active-sentence");
+  await expect(activeSentence).toBeInViewport();
+
+  const followButton = page.getByRole("button", { name: t("transcript.follow") });
+  await page.getByTestId("transcript").hover();
+  let wheelDistance = 2000;
+  await expect(async () => {
+    await page.mouse.wheel(0, (wheelDistance *= -1));
+    await expect(followButton).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await followButton.click();
+  await expect(activeSentence).toBeInViewport();
 });

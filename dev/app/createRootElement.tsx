@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
 import { DesktopFrame } from "./browser/DesktopFrame";
+import { ignoreInterruptedPlayback } from "./browser/ignoreInterruptedPlayback";
 import { syncDevStore } from "./browser/syncDevStore";
 import { createDevServices } from "./createDevServices";
 import { DevApp } from "./DevApp";
@@ -14,6 +15,7 @@ export async function createRootElement(): Promise<ReactElement> {
   await devStore.persist.rehydrate();
   if (Platform.OS === "web") {
     syncDevStore();
+    ignoreInterruptedPlayback();
     if (window.innerWidth >= DESKTOP_MIN_WIDTH) {
       return <DesktopFrame />;
     }

@@ -47,7 +47,7 @@ export function Transcript({
   const listRef = useRef<FlashListRef<Segment>>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [initialIndex] = useState(() => findSegmentIndex(segments, player.state.positionMs));
-  const { isFollowing, startFollowing, stopFollowing } = useFollowPlayback(
+  const { isFollowing, startFollowing, stopFollowing, handleScroll } = useFollowPlayback(
     listRef,
     player,
     segments,
@@ -66,6 +66,7 @@ export function Transcript({
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}
         onLoad={() => setIsLaidOut(true)}
+        onScroll={handleScroll}
         onScrollBeginDrag={stopFollowing}
         renderItem={({ item, index }) => (
           <LeftToRight>

@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useState, type RefObject } from "react";
+import { useEffect, useRef, useState, type RefObject } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { findSegmentIndex, findTokenIndex, type Segment } from "@/domain/transcript";
@@ -11,12 +11,16 @@ const RESTING_VIEW_POSITION = 0.3;
 const LONG_SENTENCE_TOKEN_COUNT = 30;
 const TOKENS_PER_STEP = 8;
 
+/** Scroll events this soon after an automatic scroll belong to it. */
+const AUTO_SCROLL_DURATION_MS = 800;
+
 type ScrollTarget = { index: number; viewPosition: number };
 
 type FollowControls = {
   isFollowing: boolean;
   startFollowing: () => void;
   stopFollowing: () => void;
+  handleScroll: () => void;
 };
 
 /** Scrolls the list to the active sentence, without a render, until `stopFollowing` is called. */
@@ -27,6 +31,7 @@ export function useFollowPlayback(
   isEnabled: boolean,
 ): FollowControls {
   const [isFollowing, setIsFollowing] = useState(true);
+  const autoScrolledAt = useRef(0);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -38,14 +43,28 @@ export function useFollowPlayback(
       if (target.index === current?.index && target.viewPosition === current.viewPosition) return;
       const isAdjacent = current !== undefined && Math.abs(target.index - current.index) <= 1;
       current = target;
-      void listRef.current?.scrollToIndex({ ...target, animated: isAdjacent && !isMotionReduced });
+      autoScrolledAt.current = Infinity;
+      void listRef.current
+        ?.scrollToIndex({ ...target, animated: isAdjacent && !isMotionReduced })
+        .then(() => (autoScrolledAt.current = Date.now()));
     }
 
     scrollToPosition(player.state.positionMs);
     return player.store.subscribe((state) => scrollToPosition(state.positionMs));
   }, [listRef, player, segments, isEnabled, isFollowing, isMotionReduced]);
 
+  /** A screen reader or a mouse wheel scrolls without a drag; that shows as a hidden sentence. */
+  function handleScroll(): void {
+    const list = listRef.current;
+    if (!list || !isEnabled || Date.now() - autoScrolledAt.current < AUTO_SCROLL_DURATION_MS)
+      return;
+    const index = findSegmentIndex(segments, player.state.positionMs);
+    const { startIndex, endIndex } = list.computeVisibleIndices();
+    if (index < startIndex || index > endIndex) setIsFollowing(false);
+  }
+
   return {
+    handleScroll,
     isFollowing,
     startFollowing: () => setIsFollowing(true),
     stopFollowing: () => setIsFollowing(false),
