@@ -38,7 +38,7 @@ class ImportJob(models.Model):
 
     class Meta:
         constraints = [
-            models.UniqueConstraint(fields=["kind", "source_id"], name="import_job_source"),
+            models.UniqueConstraint(fields=["source_id", "kind"], name="import_job_source"),
         ]
         indexes = [
             models.Index(

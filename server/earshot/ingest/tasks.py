@@ -2,7 +2,7 @@
 
 The PostgreSQL transport delivers about one message a second to a process, and loses the message
 of a worker that is killed. So a message names no job: it tells one process to take jobs from the
-job table, and every worker sends more messages while it has idle processes and jobs are left.
+job table, and every worker sends more messages while it has room for them and jobs are left.
 """
 
 import logging
@@ -20,6 +20,8 @@ from earshot.ingest.jobs.queue import claim_next_job, list_available_jobs, run_q
 # A task returns after this long, so that a worker can shut down between jobs.
 TASK_TIME_SLICE_SECONDS = 30
 QUEUE_POLL_INTERVAL_SECONDS = 2
+# One running and one prefetched, so that a process does not wait between time slices.
+TASKS_PER_PROCESS = 2
 
 logger = logging.getLogger(__name__)
 
@@ -29,18 +31,14 @@ def run_queued_jobs() -> int:
     """Run jobs until none is left or the time slice ends, and return how many ran."""
     deadline = time.monotonic() + TASK_TIME_SLICE_SECONDS
     job_count = 0
-    while job := claim_next_job():
+    while time.monotonic() < deadline and (job := claim_next_job()):
         run_queued_job(job)
         job_count += 1
-        if time.monotonic() > deadline:
-            run_queued_jobs.delay()
-            break
     return job_count
 
 
-def request_workers(idle_process_count: int) -> None:
-    """Send one message for each idle process that can have a job."""
-    for _ in range(list_available_jobs()[:idle_process_count].count()):
+def send_task_messages(max_count: int) -> None:
+    for _ in range(list_available_jobs()[:max_count].count()):
         run_queued_jobs.delay()
 
 
@@ -59,7 +57,8 @@ def start_queue_monitor(sender: Any, **_: Any) -> None:
 def _monitor_queue(process_count: int) -> None:
     while True:
         try:
-            request_workers(max(process_count - len(worker_state.reserved_requests), 0))
+            missing_count = process_count * TASKS_PER_PROCESS - len(worker_state.reserved_requests)
+            send_task_messages(max(missing_count, 0))
             purge_consumed_messages()
         except Exception as error:
             # The thread must outlive a database restart.

@@ -71,7 +71,7 @@ def finish_job(job: ImportJob, get_prepared_item: GetPreparedItem) -> JobResult 
         id=job.id, fingerprint=job.fingerprint, status__in=UNFINISHED_STATUSES
     )
     result = None
-    if current_job := current_jobs.first():
+    if current_jobs.exists():
         result = _store_output(job, get_prepared_item)
         is_updated = current_jobs.update(
             status=JobStatus.FAILED if result.error else JobStatus.SUCCEEDED,
@@ -79,7 +79,7 @@ def finish_job(job: ImportJob, get_prepared_item: GetPreparedItem) -> JobResult 
             is_queued=False,
             updated_at=timezone.now(),
         )
-        if is_updated and current_job.is_queued:
+        if is_updated:
             delete_staged_files(job)
     release_job_lock(job.id)
     return result

@@ -9,6 +9,7 @@ from typing import Any
 
 from django.db import transaction
 
+from earshot.ingest.errors import IngestError
 from earshot.ingest.items import Item, list_paths, map_paths
 from earshot.ingest.jobs.database import retry_on_disconnect
 from earshot.ingest.jobs.kind import AnyJobKind
@@ -31,7 +32,7 @@ def submit_jobs(
             for item, future in zip(batch, futures, strict=True):
                 try:
                     job = _save_job(kind.name, item.id, future.result(), force)
-                except (OSError, ValueError) as error:
+                except (IngestError, OSError, ValueError) as error:
                     report.errors.append(f"{item.id}: {error}")
                     continue
                 if job.status == JobStatus.SUCCEEDED:
@@ -55,6 +56,10 @@ def _build_job_fields(item: Item) -> dict[str, Any]:
 @retry_on_disconnect
 @transaction.atomic
 def _save_job(kind_name: str, source_id: str, fields: dict[str, Any], force: bool) -> ImportJob:
+    # All kinds share one set of recording ids, so this job would replace the other's recording.
+    other_jobs = ImportJob.objects.filter(source_id=source_id).exclude(kind=kind_name)
+    if other_job := other_jobs.exclude(status=JobStatus.FAILED).first():
+        raise IngestError(f"the id is already used by an import of {other_job.kind}")
     job, _ = ImportJob.objects.select_for_update().get_or_create(
         kind=kind_name, source_id=source_id, defaults=fields
     )

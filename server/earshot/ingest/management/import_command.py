@@ -9,6 +9,7 @@ from pathlib import Path
 from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError, CommandParser
+from django.db import DatabaseError
 from tqdm import tqdm
 
 from earshot.ingest.errors import IngestError
@@ -50,6 +51,15 @@ class JobCommand(BaseCommand):
             default=_count_usable_cores(),
             help="number of processes without --queue (default: one for each core)",
         )
+
+    def execute(self, *args: Any, **options: Any) -> Any:
+        # Later queries wait for a lost database; a wrong setting must fail at once.
+        try:
+            ImportJob.objects.exists()
+        except DatabaseError as error:
+            reason = str(error).partition("\n")[0]
+            raise CommandError(f"Check DATABASE_URL and run migrate: {reason}") from error
+        return super().execute(*args, **options)
 
     def run_jobs(
         self, jobs: Iterable[ImportJob], report: ImportReport, options: dict[str, Any]

@@ -31,7 +31,7 @@ class Migration(migrations.Migration):
             ],
             options={
                 'indexes': [models.Index(condition=models.Q(('is_queued', True)), fields=['-size_bytes'], name='import_job_queue')],
-                'constraints': [models.UniqueConstraint(fields=('kind', 'source_id'), name='import_job_source')],
+                'constraints': [models.UniqueConstraint(fields=('source_id', 'kind'), name='import_job_source')],
             },
         ),
     ]

@@ -171,3 +171,17 @@ def test_retry_imports_a_corrected_file(tmp_path, create_audio):
 
     assert run_command("retry_import_jobs")[0]
     assert "1 succeeded, 0 failed" in run_command("print_import_progress")[1]
+
+
+def test_an_unusable_database_is_reported_at_once(monkeypatch):
+    monkeypatch.setattr(ImportJob._meta, "db_table", "table_without_migration")
+
+    assert "Check DATABASE_URL and run migrate" in run_command("import_clips", "talks")[1]
+
+
+def test_an_id_of_another_kind_of_import_is_refused(imported_manifest):
+    ImportJob.objects.update(kind="stories")
+
+    assert (
+        "already used by an import of stories" in run_command("import_clips", imported_manifest)[1]
+    )

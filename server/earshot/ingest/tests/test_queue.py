@@ -9,6 +9,7 @@ from dataclasses import replace
 import psycopg
 import pytest
 from django.conf import settings
+from django.core.files.storage import default_storage
 from django.db import connection
 
 from benchmarks.support.worker import run_celery_worker, wait_until
@@ -58,6 +59,18 @@ def test_a_worker_needs_only_the_database_and_media_storage(db, manifest, media_
     assert tasks.run_queued_jobs() == 1
     assert Recording.objects.get().id == "talk"
     assert list_stored_files(media_root / "staging") == []
+
+
+def test_a_queued_import_and_its_removal_work_on_s3(db, manifest, s3_storage):
+    def list_object_names():
+        return {stored_object.key for stored_object in default_storage.bucket.objects.all()}
+
+    run_command("import_clips", manifest, "--queue")
+    tasks.run_queued_jobs()
+
+    assert list_object_names() == set(Clip.objects.values_list("media_name", "thumbnail_name")[0])
+    run_command("remove_recording", "talk")
+    assert list_object_names() == set()
 
 
 def test_a_failed_queued_job_keeps_its_error_and_no_files(db, manifest, media_root):

@@ -83,6 +83,8 @@ def test_a_repeated_cue_is_kept_when_captions_do_not_roll():
         ("♪ la la la ♪\nGood morning", "Good morning"),
         (">> ANN: Good morning", "Good morning"),
         ("Ann Lee: Good morning. Narrator: She left.", "Good morning. She left."),
+        ("Ann: Good morning", "Good morning"),
+        ("Result: nothing moved.", "Result: nothing moved."),
         ("- Good morning.\n- Hello.", "Good morning. Hello."),
         ("Wear glasses (not sunglasses).", "Wear glasses (not sunglasses)."),
         ("Remember: it is *very* hot at 11:59.", "Remember: it is very hot at 11:59."),
@@ -95,7 +97,13 @@ def test_only_spoken_text_remains(text, expected):
 def test_german_nouns_before_a_colon_are_spoken():
     text = "Großes Problem: Es regnet."
 
-    assert parse_texts(text, language=Language.GERMAN) == [text]
+    assert parse_texts(build_webvtt(text), language=Language.GERMAN) == [text]
+
+
+def test_a_title_with_a_colon_is_spoken_in_plain_text():
+    text = "Blue Planet: Oceans was filmed here."
+
+    assert parse_texts(text) == [text]
 
 
 def test_book_text_becomes_clean_paragraphs():

@@ -42,12 +42,23 @@ def remove_annotations(cues: list[Cue], language: Language) -> list[Cue]:
     """Return the cues with only their spoken text, each on one line."""
     texts = [_remove_sound_descriptions(cue) for cue in cues]
     label_counts = Counter(m["label"] for text in texts for m in LABEL_PATTERN.finditer(text))
-    speaker_labels = {
-        label for label, count in label_counts.items() if _is_speaker_label(label, count, language)
-    }
+    # In prose, a capitalized phrase before a colon is usually a title; in German, any noun.
+    is_name_enough = language != Language.GERMAN and any(cue.end_ms is not None for cue in cues)
+
+    def replace_label(match: re.Match[str]) -> str:
+        label = match["label"]
+        starts_sentence = match.string[match.end() :].lstrip()[:1].isupper()
+        is_speaker = (
+            label.isupper()
+            or label_counts[label] > 1
+            or ROLE_PATTERN.fullmatch(label)
+            or (is_name_enough and (starts_sentence or " " in label))
+        )
+        return " " if is_speaker and not SPOKEN_LEAD_PATTERN.match(label) else match[0]
+
     spoken_cues = []
     for cue, text in zip(cues, texts, strict=True):
-        text = LABEL_PATTERN.sub(lambda m: " " if m["label"] in speaker_labels else m[0], text)
+        text = LABEL_PATTERN.sub(replace_label, text)
         if any(character.isalnum() for character in text):
             spoken_cues.append(replace(cue, text=" ".join(text.split())))
     return spoken_cues
@@ -65,16 +76,3 @@ def _remove_sound_descriptions(cue: Cue) -> str:
         return match[0] if match[1] else content
 
     return ENCLOSED_PATTERN.sub(replace_enclosed_text, text)
-
-
-def _is_speaker_label(label: str, occurrence_count: int, language: Language) -> bool:
-    if SPOKEN_LEAD_PATTERN.match(label):
-        return False
-    # German capitalizes every noun, so two capitalized words do not indicate a name.
-    is_full_name = " " in label and language != Language.GERMAN
-    return (
-        label.isupper()
-        or is_full_name
-        or occurrence_count > 1
-        or ROLE_PATTERN.fullmatch(label) is not None
-    )

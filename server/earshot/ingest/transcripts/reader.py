@@ -17,8 +17,9 @@ from earshot.ingest.transcripts.subtitles import (
 from earshot.ingest.transcripts.word_timed import parse_word_timed_json
 from earshot.text import Cue, Language, Segment
 
-# In order of preference, when a media file has several transcripts beside it.
-TRANSCRIPT_SUFFIXES = (".json", ".vtt", ".srt", ".ass", ".ssa", ".txt")
+# In order of preference, when a media file has several transcripts beside it. JSON is last,
+# because speech recognizers write JSON of their own beside their subtitles.
+TRANSCRIPT_SUFFIXES = (".vtt", ".srt", ".ass", ".ssa", ".txt", ".json")
 ASS_HEADER_PATTERN = re.compile(r"^ *\[(?:Script Info|Events)\]", re.MULTILINE)
 TIMING_ARROW_PATTERN = re.compile(r"\d *--> *\d")
 
