@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from earshot.lessons.views import books
+
+urlpatterns = [
+    path("audiobooks", books.AudiobookListView.as_view(), name="audiobooks"),
+    path("chapters/<path:id>", books.ChapterView.as_view(), name="chapter"),
+]
