@@ -5,6 +5,83 @@ info:
   description: 'Read-only content: clips, pronunciations, stories, audiobooks and
     guides.'
 paths:
+  /audiobooks:
+    get:
+      operationId: listAudiobooks
+      description: Every book with its chapters. Real voices come first.
+      tags:
+      - audiobooks
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Audiobook'
+          description: ''
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+  /chapters/{id}:
+    get:
+      operationId: getChapter
+      description: All that a chapter needs offline, except the audio file.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - chapters
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Chapter'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
   /clips:
     get:
       operationId: getClips
@@ -722,6 +799,137 @@ components:
       required:
       - accent
       - count
+    Audiobook:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        author:
+          type: string
+          description: Empty if unknown.
+        lang:
+          $ref: '#/components/schemas/Language'
+        voice:
+          $ref: '#/components/schemas/Accent'
+        coverUrl:
+          type: string
+          format: uri
+        color:
+          type: string
+          description: A dark background for white text.
+          pattern: ^#[0-9a-f]{6}$
+        isRetold:
+          type: boolean
+        isSynthetic:
+          type: boolean
+        source:
+          $ref: '#/components/schemas/LessonSource'
+        chapters:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChapterSummary'
+          description: At least one, in order.
+      required:
+      - author
+      - chapters
+      - color
+      - coverUrl
+      - id
+      - isRetold
+      - isSynthetic
+      - lang
+      - source
+      - title
+      - voice
+    Chapter:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        durationMs:
+          type: integer
+        index:
+          type: integer
+          description: The chapter's number in its book.
+        audioUrl:
+          type: string
+          format: uri
+        audioBytes:
+          type: integer
+        lang:
+          $ref: '#/components/schemas/Language'
+        accent:
+          $ref: '#/components/schemas/Accent'
+        isSynthetic:
+          type: boolean
+        source:
+          $ref: '#/components/schemas/LessonSource'
+        transcript:
+          type: array
+          items:
+            $ref: '#/components/schemas/Segment'
+        quiz:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+        vocab:
+          type: array
+          items:
+            type: string
+          description: The words of `vocabulary`.
+        vocabulary:
+          type: array
+          items:
+            $ref: '#/components/schemas/VocabularyItem'
+        bookId:
+          type: string
+      required:
+      - accent
+      - audioBytes
+      - audioUrl
+      - bookId
+      - durationMs
+      - id
+      - index
+      - isSynthetic
+      - lang
+      - quiz
+      - source
+      - title
+      - transcript
+      - vocab
+      - vocabulary
+    ChapterSummary:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        durationMs:
+          type: integer
+        index:
+          type: integer
+          description: The chapter's number in its book.
+        audioUrl:
+          type: string
+          format: uri
+        audioBytes:
+          type: integer
+      required:
+      - audioBytes
+      - audioUrl
+      - durationMs
+      - id
+      - index
+      - title
     Clip:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -953,6 +1161,29 @@ components:
       - fr
       - de
       type: string
+    LessonSource:
+      type: object
+      description: The credits of a Recording.
+      properties:
+        title:
+          type: string
+        speaker:
+          type: string
+          description: Empty if unknown.
+        license:
+          type: string
+        attribution:
+          type: string
+          description: Empty if unknown.
+        url:
+          type: string
+          description: Empty if unknown.
+      required:
+      - attribution
+      - license
+      - speaker
+      - title
+      - url
     LetterCount:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -1177,6 +1408,46 @@ components:
       - synonyms
       - variants
       - word
+    Question:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        prompt:
+          type: string
+          description: Complete; in English if the question is generated.
+        options:
+          type: array
+          items:
+            type: string
+        correctIndex:
+          type: integer
+        questionKind:
+          $ref: '#/components/schemas/QuestionKind'
+        excerpt:
+          type: string
+          nullable: true
+          description: The text to show under a translated instruction.
+        startMs:
+          type: integer
+          nullable: true
+          description: Where the answer is spoken.
+        endMs:
+          type: integer
+          nullable: true
+      required:
+      - correctIndex
+      - endMs
+      - excerpt
+      - options
+      - prompt
+      - questionKind
+      - startMs
+    QuestionKind:
+      enum:
+      - authored
+      - missingWord
+      - heardPhrase
+      type: string
     SearchPage:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
@@ -1451,6 +1722,33 @@ components:
       - oh
       - oo
       type: string
+    VocabularyItem:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        word:
+          type: string
+        ipa:
+          type: string
+          nullable: true
+          description: Without slashes.
+        meaning:
+          type: string
+          nullable: true
+        sentence:
+          type: string
+        startMs:
+          type: integer
+          description: Where the word is spoken.
+        endMs:
+          type: integer
+      required:
+      - endMs
+      - ipa
+      - meaning
+      - sentence
+      - startMs
+      - word
     WordCount:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
