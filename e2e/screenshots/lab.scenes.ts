@@ -1,6 +1,7 @@
-import { expect } from "../support/fixtures";
+import { API_URL, expect } from "../support/fixtures";
 import { getPhonemeChips, openLab, openWordSheet } from "../support/lab";
 import { defineScene } from "../support/scene";
+import { submitSearch } from "../support/search";
 
 defineScene("lab", async ({ app, page, t }) => {
   await app.open({ subscription: "active", settings: { accent: "UK" } });
@@ -72,4 +73,18 @@ defineScene("dictionary-offline", async ({ app, page, t }) => {
   await app.failRequests("/dictionary");
   await page.getByRole("button", { name: t("search.dictionary") }).click();
   await expect(page.getByText(t("common.offlineTitle"))).toBeVisible();
+});
+
+defineScene("dictionary-empty", async ({ app, page, t }) => {
+  await app.open();
+  const emptyPage = { count: 0, next: null, previous: null, letters: [], results: [] };
+  await page.route(`${API_URL}/dictionary?*`, (route) => route.fulfill({ json: emptyPage }));
+  await page.getByRole("button", { name: t("search.dictionary") }).click();
+  await expect(page.getByText(t("dictionary.emptyTitle"))).toBeVisible();
+});
+
+defineScene("no-clips-suggestions", async ({ app, page, t }) => {
+  await app.open();
+  await submitSearch(page, t, "wether");
+  await expect(page.getByRole("button", { name: /^weather/ })).toBeVisible();
 });
