@@ -6,16 +6,35 @@ import { submitSearch } from "./support/search";
 
 /** What Chromium itself sends. None of these differs between two installs. */
 const STANDARD_HEADER_PATTERN =
-  /^(accept.*|cache-control|connection|content-.*|host|if-.*|origin|pragma|range|referer|sec-.*|user-agent)$/;
-const CONTENT_PARAMETERS = ["q", "lang", "accent", "page", "date", "context", "ids", "level", "letter", "preferGuide"];
+  /^(accept.*|cache-control|connection|content-.*|host|if-.*|origin|pragma|range|referer|sec-.*|upgrade-insecure-requests|user-agent)$/;
+const CONTENT_PARAMETERS = [
+  "q",
+  "lang",
+  "accent",
+  "page",
+  "date",
+  "context",
+  "ids",
+  "level",
+  "letter",
+  "preferGuide",
+];
 
-test("a whole visit sends no identifier and contacts only the API", async ({ app, page, t, baseURL }) => {
+test("a whole visit sends no identifier and contacts only the API", async ({
+  app,
+  page,
+  t,
+  baseURL,
+}) => {
   const requests: Request[] = [];
   const headerNames = new Set<string>();
   const socketUrls: string[] = [];
   page.on("request", (request) => requests.push(request));
   page.on("response", async (response) => {
-    const headers = await response.request().allHeaders().catch(() => ({}));
+    const headers = await response
+      .request()
+      .allHeaders()
+      .catch(() => ({}));
     Object.keys(headers).forEach((name) => headerNames.add(name));
   });
   page.on("websocket", (socket) => socketUrls.push(socket.url()));
@@ -38,7 +57,9 @@ test("a whole visit sends no identifier and contacts only the API", async ({ app
     .map((url) => new URL(url))
     .filter(({ host }) => host !== "" && host !== new URL(baseURL!).host);
   expect(new Set(urls.map(({ host }) => host))).toEqual(new Set([new URL(API_URL).host]));
-  expect(CONTENT_PARAMETERS).toEqual(expect.arrayContaining(urls.flatMap((url) => [...url.searchParams.keys()])));
+  expect(CONTENT_PARAMETERS).toEqual(
+    expect.arrayContaining(urls.flatMap((url) => [...url.searchParams.keys()])),
+  );
   expect([...headerNames].filter((name) => !STANDARD_HEADER_PATTERN.test(name))).toEqual([]);
   expect(requests.filter((request) => request.postData() !== null)).toEqual([]);
 });
