@@ -1,24 +1,22 @@
-import type { TimeRange } from "./transcript";
+import type { Segment, TimeRange } from "./transcript";
 
-/** The sentence of the recording that answers a question. */
-export type QuizEvidence = TimeRange & { text: string };
-
-export type QuizQuestion = {
-  prompt: string;
-  options: string[];
-  correctIndex: number;
-  evidence: QuizEvidence | null;
-};
-
-export type QuizResult = { score: number; total: number };
+export type QuizScore = { correctCount: number; questionCount: number };
 
 /** `answers[i]` is the index of the option that was chosen for `questions[i]`. */
 export function scoreQuiz(
-  questions: readonly QuizQuestion[],
+  questions: readonly { correctIndex: number }[],
   answers: readonly number[],
-): QuizResult {
+): QuizScore {
   const correctQuestions = questions.filter(
     ({ correctIndex }, index) => answers[index] === correctIndex,
   );
-  return { score: correctQuestions.length, total: questions.length };
+  return { correctCount: correctQuestions.length, questionCount: questions.length };
+}
+
+/** Returns the text of the sentences that overlap `range`. */
+export function quoteTranscript(segments: readonly Segment[], range: TimeRange): string {
+  return segments
+    .filter(({ startMs, endMs }) => startMs < range.endMs && endMs > range.startMs)
+    .map((segment) => segment.text)
+    .join(" ");
 }

@@ -21,8 +21,8 @@ class ReadingEaseFormula:
 READING_EASE_FORMULAS = {
     # Flesch (1948)
     Language.ENGLISH: ReadingEaseFormula(206.835, 1.015, 84.6),
-    # Fernández Huerta (1959), with words per sentence as corrected by Law (2011)
-    Language.SPANISH: ReadingEaseFormula(206.84, 1.02, 60.0),
+    # Szigriszt Pazos (1993)
+    Language.SPANISH: ReadingEaseFormula(206.835, 1.0, 62.3),
     # Kandel and Moles (1958)
     Language.FRENCH: ReadingEaseFormula(207.0, 1.015, 73.6),
     # Amstad (1978)

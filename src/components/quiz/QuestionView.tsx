@@ -4,25 +4,37 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
-import type { QuizQuestion } from "@/domain/quiz";
+import type { Question } from "@/data/generated";
+import { quoteTranscript } from "@/domain/quiz";
+import type { Segment } from "@/domain/transcript";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { AnswerOption, type OptionState } from "./AnswerOption";
-import { EvidenceCard } from "./EvidenceCard";
+import { ListenCard } from "./ListenCard";
 
 type Props = {
   title: string;
-  question: QuizQuestion;
+  question: Question;
+  transcript: readonly Segment[];
   mediaUrl: string;
   /** Absent until the question is answered. */
   chosenIndex: number | undefined;
   onAnswer: (optionIndex: number) => void;
 };
 
-export function QuestionView({ title, question, mediaUrl, chosenIndex, onAnswer }: Props) {
+export function QuestionView({
+  title,
+  question,
+  transcript,
+  mediaUrl,
+  chosenIndex,
+  onAnswer,
+}: Props) {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
-  const { prompt, options, correctIndex, evidence } = question;
+  const { prompt, options, correctIndex, questionKind, excerpt, startMs, endMs } = question;
+  const range = startMs === null || endMs === null ? null : { startMs, endMs };
+  const isAuthored = questionKind === "authored";
   const isAnswered = chosenIndex !== undefined;
   const isCorrect = chosenIndex === correctIndex;
 
@@ -43,10 +55,20 @@ export function QuestionView({ title, question, mediaUrl, chosenIndex, onAnswer 
         <Text isTargetLanguage variant="eyebrow" color="textSecondary">
           {title}
         </Text>
-        <Text isTargetLanguage role="heading" variant="title">
-          {prompt}
-        </Text>
+        {isAuthored && (
+          <Text isTargetLanguage role="heading" variant="title">
+            {prompt}
+          </Text>
+        )}
       </LeftToRight>
+      {!isAuthored && (
+        <Text role="heading" variant="title">
+          {t(`quiz.instructions.${questionKind}`)}
+        </Text>
+      )}
+      {!isAuthored && range && (
+        <ListenCard title={t("quiz.listen")} quote={excerpt} mediaUrl={mediaUrl} range={range} />
+      )}
       <LeftToRight style={styles.group}>
         {options.map((option, index) => (
           <AnswerOption
@@ -67,7 +89,14 @@ export function QuestionView({ title, question, mediaUrl, chosenIndex, onAnswer 
           >
             {t(isCorrect ? "quiz.correct" : "quiz.incorrect")}
           </Text>
-          {evidence && <EvidenceCard evidence={evidence} mediaUrl={mediaUrl} />}
+          {isAuthored && range && (
+            <ListenCard
+              title={t("quiz.hearAnswer")}
+              quote={quoteTranscript(transcript, range)}
+              mediaUrl={mediaUrl}
+              range={range}
+            />
+          )}
         </View>
       )}
     </ScrollView>

@@ -5,27 +5,28 @@ import { BottomBar } from "@/components/ui/BottomBar";
 import { Button } from "@/components/ui/Button";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { StepHeader } from "@/components/ui/StepHeader";
-import { type QuizQuestion, type QuizResult, scoreQuiz } from "@/domain/quiz";
+import type { Chapter } from "@/data/generated";
+import { type QuizScore, scoreQuiz } from "@/domain/quiz";
 import { playResultHaptic } from "@/utils/haptics";
 
 import { QuestionView } from "./QuestionView";
 import { QuizSummary } from "./QuizSummary";
 
 type Props = {
-  /** The title of the story or chapter. */
-  title: string;
-  questions: readonly QuizQuestion[];
-  /** The remote or local file in which each question's evidence is spoken. */
+  /** A story or a chapter. */
+  lesson: Pick<Chapter, "title" | "quiz" | "transcript">;
+  /** The lesson's recording: a remote or a local file. */
   mediaUrl: string;
   /** Called when the last question is answered, so that closing the screen loses no score. */
-  onSubmit: (result: QuizResult) => void;
+  onSubmit: (score: QuizScore) => void;
   /** The main button of the summary. */
   nextAction: { label: string; onPress: () => void };
 };
 
 /** The whole content of a `<Screen hasBottomInset={false}>`, header included. */
-export function Quiz({ title, questions, mediaUrl, onSubmit, nextAction }: Props) {
+export function Quiz({ lesson, mediaUrl, onSubmit, nextAction }: Props) {
   const { t } = useTranslation();
+  const { title, quiz: questions, transcript } = lesson;
   const [answers, setAnswers] = useState<number[]>([]);
   const [questionIndex, setQuestionIndex] = useState(0);
   const question = questions[questionIndex];
@@ -65,6 +66,7 @@ export function Quiz({ title, questions, mediaUrl, onSubmit, nextAction }: Props
         key={questionIndex}
         title={title}
         question={question}
+        transcript={transcript}
         mediaUrl={mediaUrl}
         chosenIndex={chosenIndex}
         onAnswer={answerQuestion}

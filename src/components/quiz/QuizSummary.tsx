@@ -6,37 +6,43 @@ import { Icon } from "@/components/ui/Icon";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Text } from "@/components/ui/Text";
-import { type QuizQuestion, type QuizResult, scoreQuiz } from "@/domain/quiz";
+import type { Question } from "@/data/generated";
+import { type QuizScore, scoreQuiz } from "@/domain/quiz";
 
 import { ScoreRing } from "./ScoreRing";
 
-type Props = { title: string; questions: readonly QuizQuestion[]; answers: readonly number[] };
+type Props = { title: string; questions: readonly Question[]; answers: readonly number[] };
 
 const GOOD_SCORE_SHARE = 0.6;
 
-function getVerdict({ score, total }: QuizResult): "perfect" | "good" | "low" {
-  if (score === total) return "perfect";
-  return score / total >= GOOD_SCORE_SHARE ? "good" : "low";
+function getVerdict({ correctCount, questionCount }: QuizScore): "perfect" | "good" | "low" {
+  if (correctCount === questionCount) return "perfect";
+  return correctCount / questionCount >= GOOD_SCORE_SHARE ? "good" : "low";
 }
 
 /** The score, and each question with its correct answer. */
 export function QuizSummary({ title, questions, answers }: Props) {
   const { t } = useTranslation();
-  const result = scoreQuiz(questions, answers);
+  const score = scoreQuiz(questions, answers);
 
   return (
     <ScrollBody>
       <View style={styles.heading}>
-        <ScoreRing {...result} />
+        <ScoreRing {...score} />
         <Text isCentered role="heading" variant="title">
-          {t(`quiz.verdict.${getVerdict(result)}`)}
+          {t(`quiz.verdict.${getVerdict(score)}`)}
         </Text>
         <Text isTargetLanguage isCentered color="textSecondary">
           {title}
         </Text>
       </View>
       <Card style={styles.review}>
-        {questions.map(({ prompt, options, correctIndex }, index) => {
+        {questions.map((question, index) => {
+          const { options, correctIndex, questionKind, excerpt } = question;
+          const prompt =
+            questionKind === "authored"
+              ? question.prompt
+              : (excerpt ?? t(`quiz.instructions.${questionKind}`));
           const isCorrect = answers[index] === correctIndex;
           const answer = options[correctIndex];
           return (

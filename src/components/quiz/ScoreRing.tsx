@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { Text } from "@/components/ui/Text";
-import type { QuizResult } from "@/domain/quiz";
+import type { QuizScore } from "@/domain/quiz";
 import { useTheme } from "@/theme/ThemeContext";
 
 const SIZE = 132;
@@ -12,7 +12,7 @@ const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: "none" };
 
-export function ScoreRing({ score, total }: QuizResult) {
+export function ScoreRing({ correctCount, questionCount }: QuizScore) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -20,22 +20,22 @@ export function ScoreRing({ score, total }: QuizResult) {
     <View
       accessible
       role="img"
-      aria-label={t("quiz.scoreLabel", { score, total })}
+      aria-label={t("quiz.scoreLabel", { correctCount, questionCount })}
       style={styles.ring}
     >
       <Svg width={SIZE} height={SIZE} style={styles.arc}>
         <Circle {...CIRCLE} stroke={colors.surfaceMuted} />
-        {score > 0 && (
+        {correctCount > 0 && (
           <Circle
             {...CIRCLE}
             stroke={colors.primary}
             strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * score) / total, CIRCUMFERENCE]}
+            strokeDasharray={[(CIRCUMFERENCE * correctCount) / questionCount, CIRCUMFERENCE]}
           />
         )}
       </Svg>
       <Text variant="display" maxFontSizeMultiplier={1}>
-        {t("quiz.score", { score, total })}
+        {t("quiz.score", { correctCount, questionCount })}
       </Text>
     </View>
   );

@@ -5,21 +5,20 @@ import { Icon } from "@/components/ui/Icon";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import type { QuizEvidence } from "@/domain/quiz";
-import { getWordRange } from "@/domain/transcript";
+import { getWordRange, type TimeRange } from "@/domain/transcript";
 import { usePauseOnBlur } from "@/hooks/playback/usePauseOnBlur";
 import { usePlayer, usePlayerState } from "@/hooks/playback/usePlayer";
 import { CORNER_RADIUS, MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
-type Props = { evidence: QuizEvidence; mediaUrl: string };
+type Props = { title: string; quote: string | null; mediaUrl: string; range: TimeRange };
 
-/** Shows the sentence that answers a question, and plays it from the recording. */
-export function EvidenceCard({ evidence, mediaUrl }: Props) {
+/** Plays `range` of a recording, and quotes its words. */
+export function ListenCard({ title, quote, mediaUrl, range }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const range = getWordRange(evidence);
-  const player = usePlayer({ kind: "audio", url: mediaUrl, startMs: range.startMs });
+  const playedRange = getWordRange(range);
+  const player = usePlayer({ kind: "audio", url: mediaUrl, startMs: playedRange.startMs });
   const isPlaying = usePlayerState(player, (state) => state.isPlaying);
   const hasFailed = usePlayerState(player, (state) => state.status === "error");
   usePauseOnBlur(player);
@@ -27,7 +26,7 @@ export function EvidenceCard({ evidence, mediaUrl }: Props) {
   function togglePlayback(): void {
     if (isPlaying) return player.pause();
     if (hasFailed) player.reload();
-    void player.playRange(range);
+    void player.playRange(playedRange);
   }
 
   return (
@@ -40,13 +39,15 @@ export function EvidenceCard({ evidence, mediaUrl }: Props) {
       </View>
       <View style={styles.texts}>
         <Text variant="bodyStrong" color="onPrimaryContainer">
-          {t("quiz.hearAnswer")}
+          {title}
         </Text>
-        <LeftToRight>
-          <Text isTargetLanguage variant="label" weight="400" color="onPrimaryContainer">
-            {evidence.text}
-          </Text>
-        </LeftToRight>
+        {quote !== null && (
+          <LeftToRight>
+            <Text isTargetLanguage variant="label" weight="400" color="onPrimaryContainer">
+              {quote}
+            </Text>
+          </LeftToRight>
+        )}
         {hasFailed && (
           <Text variant="caption" color="danger">
             {t("quiz.audioFailed")}
