@@ -6,7 +6,6 @@ import { ClipCaption } from "@/components/playback/ClipCaption";
 import { ClipStage } from "@/components/playback/ClipStage";
 import { StageMessage } from "@/components/playback/StageMessage";
 import { useClipWordLookup } from "@/components/playback/useClipWordLookup";
-import { Transcript } from "@/components/transcript/Transcript";
 import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { PronunciationRow } from "@/components/word-sheet/PronunciationRow";
@@ -18,6 +17,7 @@ import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { ClipControls } from "./ClipControls";
 import { ClipPlayerHeader } from "./ClipPlayerHeader";
+import { ClipTranscript } from "./ClipTranscript";
 import { EverySpeakerButton } from "./EverySpeakerButton";
 import { SwipeArea } from "./SwipeArea";
 import { useHitPlayback } from "./useHitPlayback";
@@ -108,14 +108,10 @@ export function HitPlayer({ term, list, initialIndex, accentMenu }: Props) {
         </ClipStage>
       </SwipeArea>
       {isCaptionFixed && caption}
-      <Transcript
-        key={hit.clipId}
-        segments={clip.transcript}
+      <ClipTranscript
+        term={term}
+        clip={clip}
         player={player}
-        lang={clip.lang}
-        termTokens={termTokens}
-        hasLoopButtons={false}
-        followsPlayback={isCaptionFixed}
         header={isCaptionFixed ? undefined : caption}
         onWordPress={handleWordPress}
       />
