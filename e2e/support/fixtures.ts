@@ -28,7 +28,7 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
     page.on("pageerror", (error) => uncaughtErrors.push(error));
     await use(new AppDriver(page, { uiLang: interfaceLanguage, isFirstRunDone: true }));
     expect(
-      uncaughtErrors.map(({ stack }) => stack),
+      uncaughtErrors.map(({ name, message, stack }) => stack || `${name}: ${message}`),
       "uncaught errors in the page",
     ).toEqual([]);
   },
