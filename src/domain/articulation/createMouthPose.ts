@@ -62,6 +62,7 @@ export function createMouthPose(articulation: Articulation): MouthPose {
   const lipGap = interpolatePoint(getUpperLipEdge(lips), getLowerLipEdge(lips), 0.5);
   const airway = getOpenAirway(tongue, velumOpening, lipGap);
   const isMouthBlocked = manner === "plosive" || manner === "nasal";
+  const isGlottalStop = place === "glottal" && manner === "plosive";
 
   return {
     ...lips,
@@ -69,6 +70,7 @@ export function createMouthPose(articulation: Articulation): MouthPose {
     mouthShadow: lipRounding ** 6,
     velumOpening,
     voicing: Number(articulation.isVoiced),
+    glottisOpening: Number(!articulation.isVoiced && !isGlottalStop),
     oralAirflow: Number(!isMouthBlocked),
     tongue,
     airway: isMouthBlocked ? truncateAirway(airway, constriction) : airway,

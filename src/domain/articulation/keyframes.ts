@@ -18,6 +18,7 @@ export function interpolatePose(from: MouthPose, to: MouthPose, fraction: number
     mouthShadow: interpolateNumber(from.mouthShadow, to.mouthShadow, fraction),
     velumOpening: interpolateNumber(from.velumOpening, to.velumOpening, fraction),
     voicing: interpolateNumber(from.voicing, to.voicing, fraction),
+    glottisOpening: interpolateNumber(from.glottisOpening, to.glottisOpening, fraction),
     oralAirflow: interpolateNumber(from.oralAirflow, to.oralAirflow, fraction),
     tongue: interpolatePoints(from.tongue, to.tongue, fraction),
     airway: interpolatePoints(from.airway, to.airway, fraction),

@@ -119,10 +119,9 @@ export function buildAirwayArrow(pose: MouthPose): string {
   return `M${formatPoints([x + 5, y - 6], [x - 2, y], [x + 5, y + 6])}`;
 }
 
-/** The vocal folds meet for voicing and part for breath. */
 export function buildVocalFolds(pose: MouthPose): string {
   const [x, y] = PLACE_POINTS.glottal;
-  const halfGap = 7 - 6 * pose.voicing;
+  const halfGap = 7 * pose.glottisOpening;
   return (
     `${buildCurve([
       [169, y - 8],

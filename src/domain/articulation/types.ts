@@ -45,6 +45,8 @@ export type MouthPose = {
   /** 1 lowers the soft palate, which lets air into the nose. */
   velumOpening: number;
   voicing: number;
+  /** 1 parts the vocal folds for breath. They meet for voicing and for a glottal stop. */
+  glottisOpening: number;
   /** 1 when air leaves through the lips. */
   oralAirflow: number;
   /** Upper surface of the tongue in the side view, from under the tip to the root. */

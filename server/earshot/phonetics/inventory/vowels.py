@@ -44,6 +44,12 @@ _POSES: Final = {
 # An r-coloured vowel raises the tongue tip as /ɹ/ does.
 _RHOTIC_POSE: Final = Pose(Viseme.R, Place.POSTALVEOLAR, Manner.VOWEL, 0.55, 0.45)
 
+# In a diphthong, /e/ starts more open and /ʊ/ has tighter lips than either vowel on its own.
+_DIPHTHONG_POSES: Final = _POSES | {
+    "e": replace(_POSES["e"], viseme=Viseme.EH),
+    "ʊ": replace(_POSES["ʊ"], viseme=Viseme.OO),
+}
+
 _SHORT_SYMBOLS: Final = [symbol for symbol in _POSES if symbol != "ɜ"]
 _LONG_SYMBOLS: Final = "iyeøɛaɜɑɔou"
 _NASAL_SYMBOLS: Final = "ɑɛɔœ"
@@ -67,7 +73,9 @@ VOWELS: Final = (
         for symbol in _NASAL_SYMBOLS
     ),
     *(
-        _build_vowel(symbol, DIPHTHONG_DURATION_MS, _POSES[symbol[0]], _POSES[symbol[1]])
+        _build_vowel(
+            symbol, DIPHTHONG_DURATION_MS, _DIPHTHONG_POSES[symbol[0]], _DIPHTHONG_POSES[symbol[1]]
+        )
         for symbol in _DIPHTHONG_SYMBOLS
     ),
     # The nasal vowel of German loanwords, as in "Restaurant".

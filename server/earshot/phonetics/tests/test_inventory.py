@@ -38,6 +38,11 @@ def test_diphthong_moves_between_its_two_vowels():
     assert PHONEMES["ɔɪ"].poses == PHONEMES["ɔ"].poses + PHONEMES["ɪ"].poses
 
 
+def test_every_diphthong_moves_the_lips():
+    diphthongs = [PHONEMES[symbol] for symbol in VOWELS if len(PHONEMES[symbol].poses) == 2]
+    assert all(vowel.poses[0].viseme != vowel.poses[1].viseme for vowel in diphthongs)
+
+
 def test_voiceless_phonemes_match_the_ipa_chart():
     voiceless = {symbol for symbol, phoneme in PHONEMES.items() if not phoneme.poses[0].is_voiced}
     assert voiceless == {*"ptkʔfθsʃçxh", "tʃ", "ts", "pf"}

@@ -105,6 +105,10 @@ describe("consonants", () => {
     expect(getPose("θ").tongue[2]![0]).toBeLessThan(PLACE_POINTS.dental[0]);
   });
 
+  it("closes the vocal folds for /ʔ/ and parts them for /h/", () => {
+    expect([getPose("ʔ").glottisOpening, getPose("h").glottisOpening]).toEqual([0, 1]);
+  });
+
   it("ends the air stream at the closure of /k/", () => {
     expect(getPose("k").airway.at(-1)).toEqual(PLACE_POINTS.velar);
   });
