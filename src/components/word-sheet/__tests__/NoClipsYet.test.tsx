@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { FakeApi } from "@/testing/fakeApi";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { createPronunciation } from "@/testing/pronunciationFactory";
 import { renderScreen } from "@/testing/renderScreen";
 
@@ -25,6 +26,8 @@ function renderNoClips(onSelectAccent = jest.fn()) {
     { services: { httpAdapter: api.adapter } },
   );
 }
+
+installFakeTimers();
 
 it("marks a rule-based pronunciation as estimated", async () => {
   await renderNoClips();
