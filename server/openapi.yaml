@@ -630,6 +630,126 @@ paths:
                     type: string
                 required:
                 - detail
+  /stories:
+    get:
+      operationId: listStories
+      description: Story summaries, from A1 to B2.
+      parameters:
+      - in: query
+        name: lang
+        schema:
+          enum:
+          - en
+          - es
+          - fr
+          - de
+          type: string
+          minLength: 1
+        description: Absent means every language.
+      - in: query
+        name: level
+        schema:
+          enum:
+          - A1
+          - A2
+          - B1
+          - B2
+          type: string
+          minLength: 1
+      tags:
+      - stories
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StorySummary'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+  /stories/{id}:
+    get:
+      operationId: getStory
+      description: A story with its transcript, quiz, vocabulary and level insights.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - stories
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Story'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
   /suggestions:
     get:
       operationId: getSuggestions
@@ -1195,6 +1315,37 @@ components:
       required:
       - letter
       - wordCount
+    Level:
+      enum:
+      - A1
+      - A2
+      - B1
+      - B2
+      type: string
+    LevelInsights:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        wordCount:
+          type: integer
+        wordsPerSentence:
+          type: number
+          format: double
+        everydayWordShare:
+          type: number
+          format: double
+          nullable: true
+          description: From 0 to 1. Null until the lexicon is loaded.
+        hardestWords:
+          type: array
+          items:
+            type: string
+          description: Rarest first.
+      required:
+      - everydayWordShare
+      - hardestWords
+      - wordCount
+      - wordsPerSentence
     Manner:
       enum:
       - plosive
@@ -1503,6 +1654,119 @@ components:
       - startsParagraph
       - text
       - tokens
+    Story:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        durationMs:
+          type: integer
+        lang:
+          $ref: '#/components/schemas/Language'
+        accent:
+          $ref: '#/components/schemas/Accent'
+        isSynthetic:
+          type: boolean
+        level:
+          $ref: '#/components/schemas/Level'
+        thumbnailUrl:
+          type: string
+          format: uri
+        wpm:
+          type: integer
+          description: Per speaking minute.
+        readingEase:
+          type: number
+          format: double
+          description: Higher is easier. It may exceed 100.
+        source:
+          $ref: '#/components/schemas/LessonSource'
+        transcript:
+          type: array
+          items:
+            $ref: '#/components/schemas/Segment'
+        quiz:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+        vocab:
+          type: array
+          items:
+            type: string
+          description: The words of `vocabulary`.
+        vocabulary:
+          type: array
+          items:
+            $ref: '#/components/schemas/VocabularyItem'
+        videoUrl:
+          type: string
+          format: uri
+          description: Audio only if hasVideo is false.
+        hasVideo:
+          type: boolean
+        insights:
+          $ref: '#/components/schemas/LevelInsights'
+      required:
+      - accent
+      - durationMs
+      - hasVideo
+      - id
+      - insights
+      - isSynthetic
+      - lang
+      - level
+      - quiz
+      - readingEase
+      - source
+      - thumbnailUrl
+      - title
+      - transcript
+      - videoUrl
+      - vocab
+      - vocabulary
+      - wpm
+    StorySummary:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        durationMs:
+          type: integer
+        lang:
+          $ref: '#/components/schemas/Language'
+        accent:
+          $ref: '#/components/schemas/Accent'
+        isSynthetic:
+          type: boolean
+        level:
+          $ref: '#/components/schemas/Level'
+        thumbnailUrl:
+          type: string
+          format: uri
+        wpm:
+          type: integer
+          description: Per speaking minute.
+        readingEase:
+          type: number
+          format: double
+          description: Higher is easier. It may exceed 100.
+      required:
+      - accent
+      - durationMs
+      - id
+      - isSynthetic
+      - lang
+      - level
+      - readingEase
+      - thumbnailUrl
+      - title
+      - wpm
     Stress:
       enum:
       - none

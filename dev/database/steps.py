@@ -16,5 +16,6 @@ class LoadStep:
 
 LOAD_STEPS = [
     LoadStep("sample clips", "import_clips", "dev/samples/clips"),
+    LoadStep("stories", "import_stories", "content/stories"),
     LoadStep("lexicon", "load_lexicon", "server/earshot/lexicon/sources", is_background=True),
 ]

@@ -39,11 +39,19 @@ class PreparedClips:
         }
 
 
-def prepare_clips(recording: AlignedRecording, work_directory: Path) -> PreparedClips:
+def prepare_clips(
+    recording: AlignedRecording, work_directory: Path, *, allow_stream_copy: bool = False
+) -> PreparedClips:
     clips = []
     for index, clip_range in enumerate(cut_clips(recording.segments, recording.media.duration_ms)):
         output_stem = work_directory / f"clip-{index}"
-        files = transcode_range(recording, clip_range.start_ms, clip_range.end_ms, output_stem)
+        files = transcode_range(
+            recording,
+            clip_range.start_ms,
+            clip_range.end_ms,
+            output_stem,
+            allow_stream_copy=allow_stream_copy,
+        )
         clips.append(PreparedClip(clip_range, files))
     return PreparedClips(recording.media.duration_ms, clips)
 

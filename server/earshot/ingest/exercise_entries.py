@@ -3,9 +3,17 @@
 from collections.abc import Sequence
 from typing import Annotated, Any, Self
 
-from pydantic import AliasChoices, BaseModel, ConfigDict, Field, model_validator
+from pydantic import (
+    AliasChoices,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidationError,
+    model_validator,
+)
 
-from earshot.ingest.errors import IngestError
+from earshot.ingest.errors import IngestError, describe_validation_error
 from earshot.ingest.items import RequiredText, Text
 from earshot.lessons.exercises import KeyWord, Question
 from earshot.text import Segment, Token, normalize_phrase
@@ -50,7 +58,27 @@ class VocabularyEntry(BaseModel):
         return {"word": value} if isinstance(value, str) else value
 
 
-QuizEntries = Annotated[list[QuestionEntry], Field(max_length=MAX_ENTRY_COUNT)]
+def _name_question(number: int, prompt: object) -> str:
+    return f"question {number} ({prompt!r:.80})" if prompt else f"question {number}"
+
+
+def _parse_questions(entries: Any) -> Any:
+    """Validate each entry separately, so that an error names its question as an author would."""
+    if not isinstance(entries, list):
+        return entries
+    questions = []
+    for number, entry in enumerate(entries, start=1):
+        try:
+            questions.append(QuestionEntry.model_validate(entry))
+        except ValidationError as error:
+            name = _name_question(number, entry.get("prompt") if isinstance(entry, dict) else None)
+            raise ValueError(f"{name}: {describe_validation_error(error)}") from error
+    return questions
+
+
+QuizEntries = Annotated[
+    list[QuestionEntry], Field(max_length=MAX_ENTRY_COUNT), BeforeValidator(_parse_questions)
+]
 VocabularyEntries = Annotated[list[VocabularyEntry], Field(max_length=MAX_ENTRY_COUNT)]
 
 
@@ -59,10 +87,11 @@ def locate_questions(
 ) -> list[Question]:
     """Raise IngestError if an entry's evidence is not spoken."""
     questions = []
-    for entry in entries:
+    for number, entry in enumerate(entries, start=1):
         start_ms = end_ms = None
         if entry.evidence:
-            matches = _find_phrase(entry.evidence, segments, "quiz evidence")
+            field_name = f"quiz: {_name_question(number, entry.prompt)}: evidence"
+            matches = _find_phrase(entry.evidence, segments, field_name)
             start_ms, end_ms = matches[0][0].start_ms, matches[-1][0].end_ms
         questions.append(
             Question(entry.prompt, entry.options, entry.correct_index, start_ms, end_ms)

@@ -57,8 +57,16 @@ def transcode_range(
     output_stem: Path,
     *,
     keep_video: bool = True,
+    allow_stream_copy: bool = False,
 ) -> DeliveryFiles:
-    encoded = encode_range(recording.media, start_ms, end_ms, output_stem, keep_video=keep_video)
+    encoded = encode_range(
+        recording.media,
+        start_ms,
+        end_ms,
+        output_stem,
+        keep_video=keep_video,
+        allow_stream_copy=allow_stream_copy,
+    )
     thumbnail_path = output_stem.with_suffix(".jpg")
     if encoded.frame_path is None:
         pcm_path = recording.media.alignment_pcm_path

@@ -43,11 +43,18 @@ class EncodedMedia:
 
 
 def encode_range(
-    media: DecodedMedia, start_ms: int, end_ms: int, output_stem: Path, *, keep_video: bool = True
+    media: DecodedMedia,
+    start_ms: int,
+    end_ms: int,
+    output_stem: Path,
+    *,
+    keep_video: bool = True,
+    allow_stream_copy: bool = False,
 ) -> EncodedMedia:
     """Write `output_stem` plus `.mp4` or `.m4a`, whose time 0 is `start_ms` of the recording.
 
-    A whole recording that is already in the delivery format is copied.
+    A whole recording that is already in the delivery format is copied. With `allow_stream_copy`,
+    so is the video track of a part of it.
     """
     video = media.info.video if keep_video else None
     output = EncodedMedia(
@@ -58,14 +65,21 @@ def encode_range(
     if is_whole and is_delivery_format(media):
         shutil.copyfile(media.info.path, output.path)
         if video:
-            _extract_frame(media, video, output)
+            _extract_frame(media, video, end_ms // 3, output)
         return output
 
     arguments = _build_audio_input(media, start_ms)
     filter_graph = _build_audio_filter(media, start_ms, end_ms)
     output_arguments = ["-map", "[audio]", "-c:a", "aac", "-aac_coder", "fast"]
     output_arguments += ["-b:a", AUDIO_BIT_RATE, "-map_metadata", "-1", "-map_chapters", "-1"]
-    if video:
+    is_video_copied = allow_stream_copy and is_delivery_format(media)
+    if video and is_video_copied:
+        # The packets start at the previous keyframe; an edit list hides those before start_ms.
+        arguments += ["-ss", f"{start_ms}ms", *build_input_arguments(media.info.path)]
+        output_arguments += ["-map", f"1:{video.index}", "-c:v", "copy"]
+        output_arguments += ["-t", f"{end_ms - start_ms}ms"]
+        _extract_frame(media, video, start_ms + (end_ms - start_ms) // 3, output)
+    elif video:
         arguments += _build_video_input(media, start_ms)
         filter_graph += (
             f";[1:{video.index}]{_build_video_filter(video, end_ms - start_ms)},split[video][copy];"
@@ -73,7 +87,7 @@ def encode_range(
         )
         output_arguments += ["-map", "[video]", *_build_video_codec_arguments(video)]
     output_arguments += ["-movflags", "+faststart", "-fflags", "+bitexact", output.path.name]
-    if output.frame_path:
+    if output.frame_path and not is_video_copied:
         output_arguments += ["-map", "[frame]", "-frames:v", "1", output.frame_path.name]
     run_ffmpeg(
         [*arguments, "-filter_complex", filter_graph, *output_arguments],
@@ -139,10 +153,13 @@ def _build_video_codec_arguments(video: VideoStream) -> list[str]:
     ]
 
 
-def _extract_frame(media: DecodedMedia, video: VideoStream, output: EncodedMedia) -> None:
+def _extract_frame(
+    media: DecodedMedia, video: VideoStream, time_ms: int, output: EncodedMedia
+) -> None:
+    """Write the keyframe at or before `time_ms`."""
     run_ffmpeg(
         [
-            *("-noaccurate_seek", "-ss", f"{media.duration_ms // 3}ms"),
+            *("-noaccurate_seek", "-ss", f"{time_ms}ms"),
             *build_input_arguments(media.info.path),
             *("-map", f"0:{video.index}", "-vf", f"setpts=0,{SCALE_FILTER}", "-frames:v", "1"),
             output.path.with_suffix(".ppm").name,
