@@ -6,6 +6,7 @@ import { ChapterScreen } from "@/components/chapter/ChapterScreen";
 import { ChapterVocabScreen } from "@/components/chapter/ChapterVocabScreen";
 import { ClipPlayerScreen } from "@/components/clip-player/ClipPlayerScreen";
 import { ClipQueueScreen } from "@/components/clip-queue/ClipQueueScreen";
+import { CompareScreen } from "@/components/compare/CompareScreen";
 import { DictionaryScreen } from "@/components/dictionary/DictionaryScreen";
 import { GuideEntryScreen } from "@/components/guides/GuideEntryScreen";
 import { GuideScreen } from "@/components/guides/GuideScreen";
@@ -49,6 +50,7 @@ export function RootStack() {
       {/* Not native modals, which would cover the app's sheets and toasts on iOS. */}
       <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
         <Stack.Screen name="Chapter" component={ChapterScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Group>
     </Stack.Navigator>

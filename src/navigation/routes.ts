@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { ComparisonTarget } from "@/domain/comparison";
 import type { Accent, TargetLanguage } from "@/domain/languages";
 import type { DrillOptions, QueueItem } from "@/domain/queuePlan";
 import type { PaywallReason } from "@/domain/quota";
@@ -36,6 +37,8 @@ export type RootStackParamList = {
     drill?: DrillOptions;
   };
   Lab: { word: string; lang: TargetLanguage; accent?: Accent; context?: string };
+  Compare: ComparisonTarget;
+  Rehearse: undefined;
   Dictionary: undefined;
   Story: { storyId: string };
   StoryQuiz: { storyId: string };

@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { unavailableBilling } from "./billing";
 import { openWebSocket } from "./catalogSocket";
 import { systemClock } from "./clock";
+import { expoRecorder } from "./expoRecorder";
 import { phoneKeepAwake } from "./keepAwake";
 import { phoneNetworkStatus } from "./networkStatus";
 import { expoMediaBackend } from "./playback/expoMediaBackend";
@@ -21,6 +22,7 @@ export function createPhoneServices(apiUrl: string): Services {
     keyValueStore: AsyncStorage,
     networkStatus: phoneNetworkStatus,
     playback: createPlaybackService(expoMediaBackend),
+    recorder: expoRecorder,
     speech: phoneSpeech,
     openSocket: openWebSocket,
     openSqlConnection: openPhoneSqlConnection,

@@ -7,6 +7,7 @@ import type { KeepAwake } from "./keepAwake";
 import type { KeyValueStore } from "./keyValueStore";
 import type { NetworkStatus } from "./networkStatus";
 import type { PlaybackService } from "./playback/playbackService";
+import type { Recorder } from "./recorder";
 import type { Speech } from "./speech";
 import type { SqlConnection } from "./sqlConnection";
 
@@ -22,6 +23,7 @@ export type Services = {
   keyValueStore: KeyValueStore;
   networkStatus: NetworkStatus;
   playback: PlaybackService;
+  recorder: Recorder;
   speech: Speech;
   openSocket: OpenSocket;
   openSqlConnection(): Promise<SqlConnection>;

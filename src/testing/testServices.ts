@@ -1,3 +1,4 @@
+import { FakeRecorder } from "@/services/__tests__/fakeRecorder";
 import { FakeSocket } from "@/services/__tests__/fakeSocket";
 import { type BillingStatus, unavailableBilling } from "@/services/billing";
 import type { Clock } from "@/services/clock";
@@ -49,6 +50,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     keyValueStore: createMemoryKeyValueStore(),
     networkStatus: { isOnWifi: async () => true, subscribe: () => () => undefined },
     playback: createPlaybackService(new FakeMediaBackend()),
+    recorder: new FakeRecorder(),
     speech: { speak: jest.fn(async () => undefined), stop: jest.fn() },
     openSocket: (url) => new FakeSocket(url),
     openSqlConnection: () => connectionPromise,

@@ -1,6 +1,7 @@
 import type { Services } from "@/services/services";
 
 import type { DevStore } from "../devStore";
+import { createBrowserRecorder } from "../fakes/browserRecorder";
 import { setSubscription } from "../fakes/fakeBilling";
 import { advanceClock } from "../fakes/fakeClock";
 import { createFakeKeepAwake } from "../fakes/fakeKeepAwake";
@@ -11,6 +12,7 @@ import { requestReinstall } from "../reinstall";
 /** Returns fakes for what a browser lacks, and publishes their controls as `earshotDev`. */
 export function createBrowserServices(store: DevStore): Partial<Services> {
   const spokenTexts: string[] = [];
+  const recordingUrls: string[] = [];
   const keepAwakeTags = new Set<string>();
 
   globalThis.earshotDev = {
@@ -19,12 +21,14 @@ export function createBrowserServices(store: DevStore): Partial<Services> {
     advanceClock: (durationMs) => advanceClock(store, durationMs),
     requestReinstall: () => requestReinstall(store),
     spokenTexts,
+    recordingUrls,
     keepAwakeTags,
   };
 
   return {
     keepAwake: createFakeKeepAwake(keepAwakeTags),
     networkStatus: createFakeNetworkStatus(store),
+    recorder: createBrowserRecorder(recordingUrls),
     speech: createFakeSpeech(spokenTexts),
   };
 }

@@ -16,6 +16,7 @@ export type DevBridge = {
   setSubscription(subscription: SubscriptionState): void;
   advanceClock(durationMs: number): void;
   requestReinstall(): void;
+  recordingUrls: string[];
   spokenTexts: string[];
   keepAwakeTags: Set<string>;
 };

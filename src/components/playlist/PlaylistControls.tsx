@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DrillButton } from "@/components/drill/DrillButton";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { usePlaylistActions } from "@/hooks/usePlaylists";
@@ -24,6 +25,7 @@ export function PlaylistControls({ playlist, items }: Props) {
         onPress={() => playFrom(0)}
         style={styles.playAll}
       />
+      {items[0] && <DrillButton title={playlist.name} lang={items[0].lang} items={items} />}
       <IconButton
         icon="repeat"
         size={52}
@@ -37,6 +39,6 @@ export function PlaylistControls({ playlist, items }: Props) {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: "row", alignItems: "center", gap: 10 },
-  playAll: { flex: 1 },
+  controls: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
+  playAll: { flexGrow: 1 },
 });

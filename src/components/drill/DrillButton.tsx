@@ -1,0 +1,97 @@
+import { useMutation } from "@tanstack/react-query";
+import { type ComponentProps, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProToolPitch } from "@/components/practice/ProToolPitch";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import type { TargetLanguage } from "@/domain/languages";
+import type { DrillOptions, QueueItem } from "@/domain/queuePlan";
+import { useQuota } from "@/hooks/useQuota";
+import { useQuotaGate } from "@/hooks/useQuotaGate";
+import { useAppNavigation } from "@/navigation/routes";
+
+import { DrillOptionFields } from "./DrillOptionFields";
+import { useDrillOptions } from "./useDrillOptions";
+
+type Props = Pick<ComponentProps<typeof Button>, "variant" | "size" | "isDisabled" | "style"> & {
+  /** The list's name. */
+  title: string;
+  lang: TargetLanguage;
+  /** The items, or a function that loads them when the drill starts. */
+  items: QueueItem[] | ((options: DrillOptions) => Promise<QueueItem[]>);
+  /** Shown below the options. */
+  footnote?: string;
+};
+
+/** Opens the drill options for a list, and then plays the drill. */
+export function DrillButton({ title, lang, items, footnote, ...buttonProps }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isLocked = useQuota().isToolLocked("practice");
+  const { requireProTool } = useQuotaGate();
+  const [options, updateOptions] = useDrillOptions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const itemLoading = useMutation({
+    networkMode: "always",
+    mutationFn: async () => (Array.isArray(items) ? items : items(options)),
+  });
+
+  function closeSheet() {
+    // Also detaches the `onSuccess` of a pending load, so that a dismissed drill does not start.
+    itemLoading.reset();
+    setIsSheetOpen(false);
+  }
+
+  function startDrill() {
+    // The sheet would cover Paywall.
+    if (isLocked) closeSheet();
+    requireProTool("practice", () =>
+      itemLoading.mutate(undefined, {
+        onSuccess: (loadedItems) => {
+          setIsSheetOpen(false);
+          navigation.navigate("ClipQueue", { title, lang, items: loadedItems, drill: options });
+        },
+        // After a purchase the sheet is closed, and it must open again to show the error.
+        onError: () => setIsSheetOpen(true),
+      }),
+    );
+  }
+
+  return (
+    <>
+      <Button
+        variant="tonal"
+        icon="barbell"
+        {...buttonProps}
+        label={t("practice.drill.title")}
+        isBusy={itemLoading.isPending}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={t("practice.drill.title")} onClose={closeSheet}>
+          {isLocked ? (
+            <ProToolPitch message={t("practice.drill.pitch")} />
+          ) : (
+            <Text color="textSecondary">{t("practice.drill.pitch")}</Text>
+          )}
+          <DrillOptionFields options={options} onChange={updateOptions} />
+          {footnote !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {footnote}
+            </Text>
+          )}
+          {itemLoading.isError && <Notice isError message={t("practice.drill.loadFailed")} />}
+          <Button
+            icon={isLocked ? "lock-closed" : "play"}
+            label={t("practice.drill.start")}
+            isBusy={itemLoading.isPending}
+            onPress={startDrill}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
