@@ -3,6 +3,9 @@ CREATE TABLE story_progress (
   story_id TEXT PRIMARY KEY,
   completed INTEGER NOT NULL DEFAULT 0,
   quiz_score INTEGER,
-  vocab_known INTEGER NOT NULL DEFAULT 0
+  quiz_total INTEGER,
+  vocab_known INTEGER NOT NULL DEFAULT 0,
+  position_ms INTEGER NOT NULL DEFAULT 0,
+  played_at_ms INTEGER NOT NULL DEFAULT 0
 );
 `;

@@ -1,0 +1,140 @@
+import type { APIRequestContext, Page } from "@playwright/test";
+import type { TFunction } from "i18next";
+
+import type { AppDriver } from "../support/AppDriver";
+import { API_URL, expect } from "../support/fixtures";
+import { defineScene } from "../support/scene";
+import {
+  answerQuestion,
+  completeQuiz,
+  fetchStory,
+  getStoryCard,
+  openStoriesTab,
+  playStory,
+  seekToEnd,
+  tapSentence,
+} from "../support/stories";
+
+type Fixtures = { app: AppDriver; page: Page; t: TFunction; request: APIRequestContext };
+
+const STORY_INDEX = 2;
+
+async function openList({ app, page, t, request }: Fixtures) {
+  const story = await fetchStory(request, STORY_INDEX);
+  await app.open();
+  await openStoriesTab(page, t);
+  return story;
+}
+
+async function openPlayer(fixtures: Fixtures) {
+  const story = await openList(fixtures);
+  await playStory(fixtures.page, fixtures.t, story);
+  return story;
+}
+
+async function pressButton(page: Page, name: string) {
+  await page.getByRole("button", { name, exact: true }).last().click();
+}
+
+async function openQuiz(fixtures: Fixtures) {
+  const story = await openPlayer(fixtures);
+  await pressButton(fixtures.page, fixtures.t("quiz.title"));
+  return story;
+}
+
+defineScene("stories", async ({ app, page, t, request }) => {
+  await expect(getStoryCard(page, await openList({ app, page, t, request }))).toBeVisible();
+});
+
+defineScene("stories-locked", async ({ app, page, t, request }) => {
+  const [doneStory, story] = [await fetchStory(request, 0), await fetchStory(request, STORY_INDEX)];
+  await app.open({
+    sql: [
+      `INSERT INTO story_progress (story_id, completed, quiz_score, quiz_total, position_ms)
+       VALUES ('${doneStory.id}', 1, 4, 5, 0), ('${story.id}', 0, NULL, NULL, 20000)`,
+    ],
+  });
+  await playStory(page, t, story);
+  await expect(page.getByRole("button", { name: t("quiz.title"), exact: true })).toBeEnabled();
+  await pressButton(page, t("common.back"));
+  await expect(getStoryCard(page, doneStory)).toBeVisible();
+});
+
+defineScene("stories-loading", async ({ app, page, t, request }) => {
+  await app.stallRequests("/stories");
+  await openList({ app, page, t, request });
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
+});
+
+defineScene("stories-offline", async ({ app, page, t, request }) => {
+  await app.failRequests("/stories");
+  await openList({ app, page, t, request });
+  await expect(page.getByText(t("common.offlineTitle"))).toBeVisible();
+});
+
+defineScene("stories-empty", async ({ app, page, t, request }) => {
+  await page.route(`${API_URL}/stories?*`, (route) => route.fulfill({ json: [] }));
+  await openList({ app, page, t, request });
+  await expect(page.getByText(t("stories.empty"))).toBeVisible();
+});
+
+defineScene("story", async ({ app, page, t, request }) => {
+  await tapSentence(page, await openPlayer({ app, page, t, request }), 1);
+});
+
+defineScene("story-loading", async ({ app, page, t, request }) => {
+  await app.stallRequests("/stories/");
+  await getStoryCard(page, await openList({ app, page, t, request })).click();
+  await expect(page.getByRole("progressbar", { name: t("common.loading") })).toBeVisible();
+});
+
+defineScene("story-offline", async ({ app, page, t, request }) => {
+  await app.failRequests("/stories/");
+  await getStoryCard(page, await openList({ app, page, t, request })).click();
+  await expect(page.getByText(t("common.offlineTitle"))).toBeVisible();
+});
+
+defineScene("story-unplayable", async ({ app, page, t, request }) => {
+  await page.route("**/*.mp4", (route) => route.fulfill({ status: 500 }));
+  await getStoryCard(page, await openList({ app, page, t, request })).click();
+  await expect(page.getByText(t("stories.unplayable"))).toBeVisible();
+});
+
+defineScene("story-shadowing", async ({ app, page, t, request }) => {
+  await openPlayer({ app, page, t, request });
+  await page.getByRole("switch", { name: t("stories.shadowing") }).click();
+  await page.getByText(t("player.queue.yourTurn")).waitFor();
+});
+
+defineScene("story-insights", async ({ app, page, t, request }) => {
+  await openPlayer({ app, page, t, request });
+  await pressButton(page, t("stories.insights"));
+  await expect(page.getByText(t("stories.hardestWords"))).toBeInViewport();
+});
+
+defineScene("story-ended", async ({ app, page, t, request }) => {
+  await openPlayer({ app, page, t, request });
+  await seekToEnd(page, t);
+});
+
+defineScene("quiz-question", async ({ app, page, t, request }) => {
+  const story = await openQuiz({ app, page, t, request });
+  await expect(page.getByText(story.quiz[0]!.prompt)).toBeVisible();
+});
+
+defineScene("quiz-feedback", async ({ app, page, t, request }) => {
+  await answerQuestion(page, await openQuiz({ app, page, t, request }), 0, false);
+  await expect(page.getByText(t("quiz.hearAnswer"))).toBeInViewport();
+});
+
+defineScene("quiz-score", async ({ app, page, t, request }) => {
+  await completeQuiz(page, t, await openQuiz({ app, page, t, request }));
+  await expect(page.getByText(t("quiz.verdict.good"))).toBeVisible();
+});
+
+defineScene("story-vocabulary", async ({ app, page, t, request }) => {
+  await completeQuiz(page, t, await openQuiz({ app, page, t, request }));
+  await pressButton(page, t("quiz.practiseWords"));
+  await pressButton(page, t("flashcards.reveal"));
+  await expect(page.getByText(t("flashcards.knew"))).toBeVisible();
+});

@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SourceSheet } from "@/components/playback/SourceSheet";
+import { LevelBadge } from "@/components/stories/LevelBadge";
+import { Transcript } from "@/components/transcript/Transcript";
+import { IconButton } from "@/components/ui/IconButton";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import type { Story } from "@/data/generated";
+import { getSpeakerAccent } from "@/domain/speakerAccent";
+import type { StoryProgress } from "@/domain/stories";
+import { useWordSheet } from "@/hooks/useWordSheet";
+import { useAppNavigation } from "@/navigation/routes";
+
+import { InsightsSheet } from "./InsightsSheet";
+import { InsightsStrip } from "./InsightsStrip";
+import { StoryControls } from "./StoryControls";
+import { StoryExercises } from "./StoryExercises";
+import { StoryStage } from "./StoryStage";
+import { useShadowing } from "./useShadowing";
+import { useStoryPlayback } from "./useStoryPlayback";
+
+type Props = { story: Story; progress: StoryProgress | undefined };
+
+export function StoryPlayer({ story, progress }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openWordSheet = useWordSheet();
+  const { player, hasLoaded } = useStoryPlayback(story, progress?.positionMs ?? 0);
+  const shadowing = useShadowing(player, story.transcript);
+  const [openSheet, setOpenSheet] = useState<"insights" | "source" | null>(null);
+  const openQuiz = () => navigation.navigate("StoryQuiz", { storyId: story.id });
+
+  function lookUpWord(word: string, context: string | undefined): void {
+    const keyWord = story.vocabulary.find((item) => item.word.toLowerCase() === word.toLowerCase());
+    shadowing.cancelGap();
+    openWordSheet({
+      word,
+      lang: story.lang,
+      accent: getSpeakerAccent(story.accent),
+      context,
+      gloss: keyWord?.meaning ?? undefined,
+    });
+  }
+
+  function lookUpHardWord(word: string): void {
+    const sentence = story.transcript.find(({ tokens }) =>
+      tokens.some(({ text }) => text === word),
+    );
+    setOpenSheet(null);
+    lookUpWord(word, sentence?.text);
+  }
+
+  return (
+    <>
+      <ScreenHeader title={story.title} isTargetLanguage>
+        <LevelBadge level={story.level} />
+        <IconButton
+          icon="information-circle-outline"
+          label={t("player.source.heading")}
+          color="textSecondary"
+          onPress={() => setOpenSheet("source")}
+        />
+      </ScreenHeader>
+      <StoryStage story={story} player={player} gapMs={shadowing.gapMs} onQuizPress={openQuiz} />
+      <Transcript
+        segments={story.transcript}
+        player={player}
+        lang={story.lang}
+        onWordPress={(token, segment) => lookUpWord(token.text, segment.text)}
+        header={<InsightsStrip story={story} onPress={() => setOpenSheet("insights")} />}
+        footer={hasLoaded ? <StoryExercises story={story} progress={progress} /> : undefined}
+      />
+      <StoryControls
+        story={story}
+        player={player}
+        shadowing={shadowing}
+        onQuizPress={hasLoaded ? openQuiz : undefined}
+      />
+      {openSheet === "insights" && (
+        <InsightsSheet
+          story={story}
+          onWordPress={lookUpHardWord}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === "source" && (
+        <SourceSheet source={story.source} onClose={() => setOpenSheet(null)} />
+      )}
+    </>
+  );
+}
