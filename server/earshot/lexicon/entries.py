@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable
+from operator import itemgetter
 
 from earshot.api.database import fetch_rows
 from earshot.lexicon.records import EntryRecord, EntrySource, Sense
@@ -23,12 +24,11 @@ _UNRANKED = float("inf")
 # The columns after `senses` are in the order of the fields of EntryRecord.
 _SELECT_ENTRIES = """
     SELECT
-        norm, senses,
+        id, norm, senses,
         spelling, source, frequency_rank, cefr_level, pronunciations, uk_pronunciations, lemmas,
         synonyms
     FROM lexicon_entry
     WHERE language = %(language)s AND norm = ANY(%(norms)s::text[])
-    ORDER BY id
 """
 
 
@@ -101,7 +101,7 @@ class EntrySet:
         precedence = _ENGLISH_SOURCE_PRECEDENCE if is_english else _SOURCE_PRECEDENCE
         rows = fetch_rows(_SELECT_ENTRIES, {"language": str(self.language), "norms": list(norms)})
         records = []
-        for norm, senses, *columns in rows:
+        for _, norm, senses, *columns in sorted(rows, key=itemgetter(0)):
             record = EntryRecord(*columns)
             record.senses = [Sense(*sense) for sense in senses or ()]
             self._records_by_norm[norm].append(record)

@@ -87,6 +87,7 @@ def replace_language(
         entry_counts = _copy_records((language, record) for record in records)
         for sound_index in sound_indexes:
             sound_index.save()
+    _update_statistics()
     return entry_counts[language]
 
 
@@ -116,10 +117,12 @@ def load_wiktextract(lines: Iterable[bytes], fingerprint: str) -> Counter[Langua
         loads.filter(fingerprint__in=replaced_loads.values("fingerprint")).delete()
         for language in entry_counts:
             _record_load(language, EntrySource.WIKTEXTRACT, fingerprint)
+    _update_statistics()
     return entry_counts
 
 
-def update_statistics() -> None:
+def _update_statistics() -> None:
+    """This also discards the plans that a running API prepared while the table was empty."""
     with connection.cursor() as cursor:
         cursor.execute(f"ANALYZE {Entry._meta.db_table} (language, norm)")
 

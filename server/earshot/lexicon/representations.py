@@ -4,8 +4,9 @@ A pronunciation has about 300 nested fields, and serializers take several millis
 The classes in `serializers` document these bodies, and the API tests validate against them.
 """
 
-from functools import cache
-from typing import Any
+from functools import cache, lru_cache
+from typing import Any, NamedTuple
+from urllib.parse import urljoin
 
 from rest_framework.request import Request
 
@@ -21,6 +22,8 @@ from earshot.phonetics.symbols import Variety, get_variety
 from earshot.text import Accent, Language
 
 JsonObject = dict[str, Any]
+
+MAX_CACHED_ORIGIN_COUNT = 8
 
 _SHOWN_ACCENTS = {Variety.ENGLISH_US: Accent.US, Variety.ENGLISH_UK: Accent.UK}
 _SOUND_FIELD_NAMES = ("ipa", "syllables", "phonemes", "isEstimated", "audioUrl")
@@ -50,8 +53,6 @@ def represent_pronunciation(
 def represent_summaries(
     descriptions: dict[str, TermDescription], hits: dict[str, Hit], request: Request
 ) -> list[JsonObject]:
-    serialized_hits = HitSerializer(list(hits.values()), many=True, context={"request": request})
-    hits_by_term = dict(zip(hits, serialized_hits.data, strict=True))
     summaries = []
     for term, description in descriptions.items():
         variant = description.variants[0] if description.variants else None
@@ -63,7 +64,7 @@ def represent_summaries(
                 "isEstimated": variant.is_estimated if variant else True,
                 "audioUrl": _build_audio_url(variant, request) if variant else None,
                 "definition": represent_definition(definitions[0]) if definitions else None,
-                "bestHit": hits_by_term.get(term),
+                "bestHit": represent_hit(hits.get(term), request),
             }
         )
     return summaries
@@ -76,6 +77,27 @@ def represent_definition(definition: Definition) -> JsonObject:
         "example": definition.example,
         "lemma": definition.lemma,
     }
+
+
+def represent_hit(hit: Hit | None, request: Request) -> JsonObject | None:
+    if hit is None:
+        return None
+    return _get_hit_serializer(_Origin(request.build_absolute_uri("/"))).to_representation(hit)
+
+
+class _Origin(NamedTuple):
+    """The part of a request that `MediaUrlField` uses, as a cache key."""
+
+    url: str
+
+    def build_absolute_uri(self, location: str) -> str:
+        return urljoin(self.url, location)
+
+
+@lru_cache(maxsize=MAX_CACHED_ORIGIN_COUNT)
+def _get_hit_serializer(origin: _Origin) -> HitSerializer:
+    """Building the nested fields takes over a millisecond, and using them changes no state."""
+    return HitSerializer(context={"request": origin})
 
 
 def _build_audio_url(variant: Variant, request: Request) -> str | None:

@@ -11,15 +11,23 @@ from rest_framework.views import APIView
 from earshot.api.serializers import parse_query
 from earshot.clips.results import Hit
 from earshot.clips.selectors import count_clips, find_best_hits
-from earshot.clips.serializers import HitSerializer, TermQuerySerializer
+from earshot.clips.serializers import TermQuerySerializer
 from earshot.lexicon import selectors, serializers
-from earshot.lexicon.representations import represent_pronunciation, represent_summaries
+from earshot.lexicon.representations import (
+    represent_hit,
+    represent_pronunciation,
+    represent_summaries,
+)
 from earshot.lexicon.suggestions import suggest_terms
 from earshot.lexicon.word_of_the_day import choose_word_of_the_day
 from earshot.text import Accent, Language
 
 MAX_BATCH_BODY_BYTES = 256 * 1024
 COMMON_WORDS_MAX_AGE_SECONDS = 24 * 60 * 60
+
+# Shared between requests, because building a serializer's fields costs more than validating.
+_PATH_SERIALIZER = serializers.PronunciationPathSerializer()
+_QUERY_SERIALIZER = serializers.PronunciationQuerySerializer()
 
 
 def _find_hits_preferring_accent(
@@ -41,10 +49,9 @@ class PronunciationView(APIView):
     )
     def get(self, request: Request, lang: str, word: str) -> Response:
         """Any word, name or phrase. One that no dictionary has gets an estimate."""
-        path = serializers.PronunciationPathSerializer(data={"lang": lang, "word": word})
-        path.is_valid(raise_exception=True)
-        language, term = path.validated_data["lang"], path.validated_data["word"]
-        query = parse_query(serializers.PronunciationQuerySerializer, request)
+        path = _PATH_SERIALIZER.run_validation({"lang": lang, "word": word})
+        query = _QUERY_SERIALIZER.run_validation(request.query_params)
+        language, term = path["lang"], path["word"]
         accent = query.get("accent", Accent.NONE)
         description = selectors.describe_terms(
             [term], language, accent, context=query["context"], prefer_guide=query["prefer_guide"]
@@ -55,8 +62,7 @@ class PronunciationView(APIView):
         clip_count = count_clips([term], language)[term]
         spoken_terms = [description.term] if clip_count else []
         hits = _find_hits_preferring_accent(spoken_terms, language, query.get("accent"))
-        hit = hits.get(description.term)
-        best_hit = HitSerializer(hit, context={"request": request}).data if hit else None
+        best_hit = represent_hit(hits.get(description.term), request)
         return Response({**body, "clipCount": clip_count, "bestHit": best_hit})
 
 

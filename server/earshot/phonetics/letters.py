@@ -18,7 +18,7 @@ p:pb b:bv β:bv t:tdc d:dgj ð:dt k:kcqxg ɡ:gx ɣ:g f:fpvg v:vwfu θ:tcz s:scxz
 o:oae ʊ:uo u:uoew ʌ:uo ə:eaoiuy ɜ:eiuoa y:uy ʏ:uy ø:eoœ œ:eoœu
 """
 _INITIAL_LETTERS = dict(item.split(":") for item in _INITIAL_LETTER_TABLE.split())
-_AFFRICATE_LETTERS = {"tʃ": "ct", "dʒ": "gjd", "ts": "ztc"}
+_WHOLE_SYMBOL_LETTERS = {"tʃ": "ct", "dʒ": "gjd", "ts": "ztc", "ɔʏ": "eao"}
 _USUAL_LETTER_SCORE = 4
 _OTHER_LETTER_SCORE = 3
 # Two phonemes may share a letter (`x`, the `u` of `music`), but distinct letters are likelier.
@@ -72,7 +72,7 @@ def _align_letters(letters: Sequence[str], phonemes: Phonemes) -> list[int]:
 
 
 def _score_letters(letters: Sequence[str], phoneme: Phoneme) -> list[int]:
-    initials = _AFFRICATE_LETTERS.get(phoneme.symbol) or _INITIAL_LETTERS[phoneme.symbol[0]]
+    initials = _WHOLE_SYMBOL_LETTERS.get(phoneme.symbol) or _INITIAL_LETTERS[phoneme.symbol[0]]
     if phoneme.symbol == "ə":
         return [_OTHER_LETTER_SCORE * (letter in initials) for letter in letters]
     return [

@@ -1,5 +1,6 @@
 """English: CMUdict's pronunciations, WordNet's senses and synonyms, and CEFR levels."""
 
+import re
 from collections.abc import Iterator
 from functools import cache
 
@@ -19,6 +20,9 @@ _IPA_BY_ARPABET = dict(item.split(":") for item in _ARPABET_TABLE.split())
 _STRESS_MARKS = {"1": "ˈ", "2": "ˌ"}
 # CMUdict marks a secondary stress on these when they end a word unreduced: `tomato`, `happy`.
 _WEAK_FINAL_VOWELS = {"OW2": "OW0", "IY2": "IY0"}
+# CMUdict writes a w that the spelling lacks in `graduate` and `individual`.
+_HIATUS_SPELLING = re.compile(r"^[^wq]*[dtn]u[aeio][^wq]*$")
+_INSERTED_GLIDE = re.compile(r"(?:AH0|UW0) W\b")
 
 
 def read_english_records() -> RecordTable:
@@ -43,7 +47,10 @@ def add_cefr_levels(records: RecordTable) -> None:
 def _read_cmudict() -> Iterator[tuple[str, str]]:
     path = locate_package_file("cmudict", "cmudict/data/cmudict.dict")
     for line in path.read_text(encoding="utf-8").splitlines():
-        headword, *phones = line.partition(" #")[0].split()
+        headword, _, transcription = line.partition(" #")[0].partition(" ")
+        if _HIATUS_SPELLING.search(headword):
+            transcription = _INSERTED_GLIDE.sub("UW0", transcription)
+        phones = transcription.split()
         phones[-1] = _WEAK_FINAL_VOWELS.get(phones[-1], phones[-1])
         # Spaces keep `t ʃ` in `nutshell` apart from the affricate.
         yield headword.partition("(")[0], " ".join(map(_convert_arpabet, phones))

@@ -84,7 +84,6 @@ class Command(BaseCommand):
                     self.stdout.write(f"{futures[future]}: {future.result():,} entries")
                     self.stdout.flush()
                     progress.update()
-        loading.update_statistics()
 
     def _load_extract(self, path: Path, *, is_forced: bool) -> None:
         try:
@@ -98,6 +97,5 @@ class Command(BaseCommand):
                 entry_counts = loading.load_wiktextract(progress, fingerprint)
         except (InvalidExtractError, OSError, EOFError, zlib.error) as error:
             raise CommandError(f"{path}: {error}. No entry was changed.") from error
-        loading.update_statistics()
         for language, entry_count in entry_counts.items():
             self.stdout.write(f"{language}: {entry_count:,} entries from {path.name}")
