@@ -6,7 +6,7 @@ from pathlib import Path
 from earshot.lexicon.models import SoundIndex
 from earshot.lexicon.records import EntryRecord, EntrySource, PartOfSpeech
 from earshot.lexicon.sources.english import add_cefr_levels, read_english_records
-from earshot.lexicon.sources.french import merge_ligature_spellings, read_french_records
+from earshot.lexicon.sources.french import merge_misspellings, read_french_records
 from earshot.lexicon.sources.german import read_german_records
 from earshot.lexicon.sources.record_table import RecordTable
 from earshot.lexicon.sources.spanish import read_spanish_records
@@ -36,7 +36,7 @@ def build_records(language: Language, thesaurus_path: Path | None) -> RecordTabl
     if language == Language.ENGLISH:
         add_cefr_levels(records)
     if language == Language.FRENCH:
-        merge_ligature_spellings(records)
+        merge_misspellings(records)
     if thesaurus_path:
         _add_thesaurus_synonyms(records, thesaurus_path, language)
     _filter_synonyms(records, language)

@@ -10,8 +10,9 @@ from earshot.text import Language, normalize_phrase
 MAX_DEFINITION_COUNT = 16
 MAX_SENSES_PER_GROUP = 6
 MAX_SYNONYM_COUNT = 20
-# An inflected form accounts for only part of its lemma's count.
+# WordNet counts lemmas. An inflected form, or a verb's base form, is only part of that count.
 INFLECTION_WEIGHT_RATIO = 0.2
+BASE_VERB_WEIGHT_RATIO = 0.3
 # The first three senses hold the right one nine times in ten; shared words only reorder those.
 RERANKED_SENSE_COUNT = 3
 MIN_CONTENT_WORD_LENGTH = 4
@@ -65,7 +66,9 @@ def _get_weight(group: SenseGroup, language: Language) -> float:
     if group.record.source == EntrySource.WIKTEXTRACT:
         return -1 if language == Language.ENGLISH else float("inf")
     count = 1 + sum(sense.weight for sense in group.senses)
-    return count * INFLECTION_WEIGHT_RATIO if group.is_inflection else count
+    if group.is_inflection:
+        return count * INFLECTION_WEIGHT_RATIO
+    return count * BASE_VERB_WEIGHT_RATIO if group.part_of_speech == PartOfSpeech.VERB else count
 
 
 def build_definitions(

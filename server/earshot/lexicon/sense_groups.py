@@ -1,14 +1,17 @@
 """Collect the senses of a term: its own, its lemmas', and those that its affixes suggest."""
 
+import math
 from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 
-from earshot.lexicon.entries import EntrySet
+from earshot.lexicon.entries import EntrySet, get_frequency_rank
 from earshot.lexicon.morphology import guess_lemmas, split_compound
 from earshot.lexicon.records import EntryRecord, PartOfSpeech, Sense
 from earshot.lexicon.word_lists import get_function_words
 from earshot.text import Language, normalize_spelling
+
+MAX_LEMMA_RANK_RATIO = 10
 
 
 @dataclass(frozen=True, slots=True)
@@ -52,7 +55,7 @@ def _group_senses(record: EntryRecord) -> Iterator[tuple[str | None, list[Sense]
 
 
 def _collect_groups(record: EntryRecord, entries: EntrySet) -> list[SenseGroup]:
-    """Return the groups of the lemmas of `record`, which are the likelier reading, and its own."""
+    """Return the groups of `record` and of its lemmas, the likelier reading first."""
     lemma_groups = [
         SenseGroup(
             lemma_record,
@@ -66,7 +69,17 @@ def _collect_groups(record: EntryRecord, entries: EntrySet) -> list[SenseGroup]:
         for part_of_speech, senses in _group_senses(lemma_record)
         if _can_inflect(record.spelling, part_of_speech, entries.language)
     ]
-    return lemma_groups + [SenseGroup(record, *group) for group in _group_senses(record)]
+    own_groups = [SenseGroup(record, *group) for group in _group_senses(record)]
+    if _has_common_lemma(record, entries):
+        return lemma_groups + own_groups
+    return own_groups + lemma_groups
+
+
+def _has_common_lemma(record: EntryRecord, entries: EntrySet) -> bool:
+    """`belle` is mostly a form of `beau`, but `école` is seldom one of the rare `écoler`."""
+    ranks = (get_frequency_rank(entries.get_exact(lemma)) for lemma in record.lemmas)
+    max_rank = MAX_LEMMA_RANK_RATIO * (record.frequency_rank or math.inf)
+    return any(rank is not None and rank <= max_rank for rank in ranks)
 
 
 def _get_part_of_speech(spelling: str, entries: EntrySet) -> str | None:

@@ -91,8 +91,14 @@ def _adjust_cut(letters: Sequence[str], cut: int, phoneme: Phoneme, variety: Var
     if starts_with_vowel and before.endswith("h") and not is_english:
         # A silent h opens its syllable: `ge-hen`, `a-ho-ra`.
         return cut - (before[-2:-1] not in ("c", "p", "t", "s"))
+    if after[1:2] == "-":
+        return cut + 2  # `peut-être`
+    if after.startswith("x") and (is_english or after[1:2] not in _VOWEL_LETTERS):
+        return cut + 1  # `ex-pand`
     if variety == Variety.SPANISH:
         return cut
+    if is_english and before[-1] in "cst" and after.startswith(("io", "ia", "ie")):
+        return cut - 1  # `spe-cial`
     if variety == Variety.GERMAN:
         if before.endswith("c") and after.startswith("k"):
             return cut - 1  # `Zu-cker`

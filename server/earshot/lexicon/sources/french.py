@@ -9,10 +9,12 @@ from earshot.lexicon.records import PartOfSpeech, Sense
 from earshot.lexicon.sources.glosses import split_glosses
 from earshot.lexicon.sources.package_files import locate_package_file, read_gzip_table
 from earshot.lexicon.sources.record_table import RecordTable
+from earshot.text import normalize_word
 
 # gruut's first two variants leave the third for Lexique's.
 MAX_GRUUT_VARIANT_COUNT = 2
 
+_MISSPELLING_GLOSSES = ("Variante typo", "Mauvaise orthographe")
 _IPA_BY_LEXIQUE_CODE = str.maketrans(
     dict(zip("AEO29°8NRSZGg", "ɑɛɔøœəɥɲʁʃʒŋɡ", strict=True))
     | {"@": "ɑ̃", "5": "ɛ̃", "1": "œ̃", "§": "ɔ̃"}
@@ -41,7 +43,20 @@ def read_french_pronunciations() -> Iterator[tuple[str, str]]:
         yield spelling, _SILENT_SCHWA.sub("", code).translate(_IPA_BY_LEXIQUE_CODE)
 
 
-def merge_ligature_spellings(records: RecordTable) -> None:
+def merge_misspellings(records: RecordTable) -> None:
+    """Remove the spellings without a ligature or accents, so that a lookup finds the real one."""
+    _merge_ligature_spellings(records)
+    accented_norms = {
+        normalize_word(spelling)
+        for spelling, record in records.items()
+        if record.frequency_rank and record.has_meaning and not spelling.isascii()
+    }
+    for spelling in accented_norms & records.keys():
+        if not records[spelling].has_meaning:
+            del records[spelling]
+
+
+def _merge_ligature_spellings(records: RecordTable) -> None:
     """Move the data of `coeur` to `cœur`; several sources write the ligature as two letters."""
     for spelling in [spelling for spelling in records if "œ" in spelling]:
         record, plain_record = records[spelling], records.pop(spelling.replace("œ", "oe"), None)
@@ -77,7 +92,9 @@ def _add_senses(records: RecordTable) -> None:
         spelling = headword.replace("’", "'")
         is_name = spelling[0].isupper()
         # Two fifths of the file are villages and surnames; keep the names that are in use.
-        if (is_name and spelling.lower() not in records) or column.startswith("Variante typo"):
+        is_unused_name = is_name and spelling.lower() not in records
+        is_affix = spelling != spelling.strip("-")
+        if is_unused_name or is_affix or column.startswith(_MISSPELLING_GLOSSES):
             continue
         part_of_speech = PartOfSpeech.NAME if is_name else None
         records[spelling].senses += [Sense(text, part_of_speech) for text in split_glosses(column)]

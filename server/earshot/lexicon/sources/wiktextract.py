@@ -133,8 +133,10 @@ def _add_sound(record: EntryRecord, sound: _Sound, language: Language) -> None:
     if not ipa or is_fragment:
         return
     if language != Language.ENGLISH:
-        if _STANDARD_TAGS.issuperset(sound.tags):
-            record.pronunciations.append(ipa)
+        # Spanish has each form twice, and only the one in brackets shows [β ð ɣ].
+        is_repeat = language == Language.SPANISH and not sound.ipa.startswith("[")
+        if _STANDARD_TAGS.issuperset(sound.tags) and not is_repeat:
+            record.pronunciations.append(ipa.removesuffix("(ə)"))
         return
     if not _US_TAGS.isdisjoint(sound.tags) or not (sound.tags or _BRITISH_SOUND.search(ipa)):
         record.pronunciations.append(ipa)

@@ -5,6 +5,7 @@ import json
 
 from simplemma.strategies.dictionaries import DefaultDictionaryFactory
 
+from earshot.lexicon.records import PartOfSpeech
 from earshot.lexicon.sources.package_files import locate_package_file
 from earshot.lexicon.sources.record_table import RecordTable
 from earshot.lexicon.word_lists import get_function_words
@@ -19,11 +20,16 @@ NOUN_SENSE_RATIO = 2
 def add_lemmas(records: RecordTable, language: Language) -> None:
     """Link each inflected form to its lemma, if that lemma has a definition."""
     function_words = get_function_words(language)
+    # simplemma groups pronouns and determiners in ways that mislead: `mon` under `son`.
+    uninflected_words = {
+        word
+        for word, senses in function_words.items()
+        if all(sense.part_of_speech != PartOfSpeech.VERB for sense in senses)
+    }
     for form, lemma in DefaultDictionaryFactory().get_dictionary(language).items():
         is_defined = records.has_senses(lemma) or lemma in function_words
-        # French capitals lose their accent, so the list has misspellings such as `ecole`.
-        is_misspelled = lemma[0] == "é" and form[0] in "eE" and form not in records
-        if form != lemma and is_defined and not is_misspelled:
+        is_grouped = form in uninflected_words and lemma in uninflected_words
+        if form != lemma and is_defined and not is_grouped:
             lemmas = records[form].lemmas
             if lemma not in lemmas:
                 lemmas.append(lemma)

@@ -92,6 +92,10 @@ class TestFrench:
             build_record("homme", "Être humain.", part_of_speech=None, pronunciations=["ɔm"]),
             build_record("porte", "Ouverture.", part_of_speech=None),
             build_record("porter", "Soutenir.", part_of_speech=None),
+            build_record(
+                "école", "Lieu.", part_of_speech=None, lemmas=["écoler"], frequency_rank=2
+            ),
+            build_record("écoler", "Instruire.", part_of_speech=None),
             build_record("pari", "Gageure.", part_of_speech=None),
             build_record("paris", lemmas=["pari"], frequency_rank=1),
             build_record("Paris", "Capitale.", part_of_speech="name"),
@@ -109,6 +113,9 @@ class TestFrench:
     )
     def test_context_selects_the_homograph(self, word, context, expected):
         assert get_first_definition(word, Language.FRENCH, context).text.startswith(expected)
+
+    def test_rare_lemma_follows_the_common_word(self):
+        assert describe_term("école", Language.FRENCH).lemma == "école"
 
     def test_elided_word_is_not_read_as_a_letter(self):
         description = describe_term("l’", Language.FRENCH)

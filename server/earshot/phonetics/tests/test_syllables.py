@@ -22,6 +22,8 @@ def split_word(spelling, ipa, variety):
         (Variety.ENGLISH_US, "in-struct", "ɪn-stɹʌkt"),
         (Variety.ENGLISH_UK, "hap-py", "hæp-i"),
         (Variety.ENGLISH_UK, "na-tion", "neɪ-ʃən"),
+        (Variety.ENGLISH_UK, "spe-cial", "spɛʃ-əl"),
+        (Variety.ENGLISH_UK, "ex-pand", "ɪk-spænd"),
         (Variety.ENGLISH_UK, "B-B-C", "biː-biː-siː"),
         (Variety.SPANISH, "gue-rra", "ɡe-ra"),
         (Variety.SPANISH, "a-ho-ra", "a-o-ɾa"),
