@@ -56,11 +56,7 @@ class EntrySet:
         """
         candidates = self._get_by_norm(spelling)
         lower_spelling = normalize_spelling(spelling)
-        if not any(
-            record.spelling.lower() == lower_spelling
-            and (record.has_meaning or record.pronunciations)
-            for record in candidates
-        ):
+        if not any(_is_entry_for(record, spelling) for record in candidates):
             lower_spelling = self._resolve_spelling(lower_spelling, candidates)
         matches = [record for record in candidates if record.spelling.lower() == lower_spelling]
         usual_spellings = {record.spelling for record in matches if record.frequency_rank}
@@ -109,6 +105,14 @@ class EntrySet:
         for norm in norms:
             self._records_by_norm[norm].sort(key=lambda record: precedence.index(record.source))
         return records
+
+
+def _is_entry_for(record: EntryRecord, spelling: str) -> bool:
+    """An acronym counts only if it is typed as one: `ete` is `été`, not `ETE`."""
+    if record.spelling.isupper() and not spelling.isupper():
+        return False
+    has_content = record.has_meaning or bool(record.pronunciations)
+    return has_content and record.spelling.lower() == normalize_spelling(spelling)
 
 
 def get_frequency_rank(records: Iterable[EntryRecord]) -> int | None:

@@ -13,9 +13,11 @@ from earshot.lexicon.records import (
     PartOfSpeech,
     PronunciationSource,
     Variant,
+    VariantUsage,
 )
 from earshot.lexicon.variants import MAX_VARIANT_COUNT
 from earshot.phonetics.ipa import parse_variety_ipa
+from earshot.phonetics.regional import convert_to_latin_american
 from earshot.phonetics.stress import assign_stress
 from earshot.phonetics.symbols import Variety, get_variety
 from earshot.text import Accent, Language, normalize_spelling, normalize_word, tokenize_text
@@ -57,6 +59,15 @@ def _rank_override(override: OverrideDraft, term: str, variety: Variety) -> tupl
     )
 
 
+def is_other_word(override: OverrideDraft, records: list[EntryRecord]) -> bool:
+    """Outside English, a diacritic makes another word: `Väter` is not the guide's `Vater`."""
+    return (
+        override.language != Language.ENGLISH
+        and any(record.has_meaning for record in records)
+        and records[0].spelling.lower() != normalize_spelling(override.term)
+    )
+
+
 def is_shadowed(override: OverrideDraft, records: list[EntryRecord]) -> bool:
     """Return whether `records` are an everyday word that is not the term of `override`.
 
@@ -73,10 +84,10 @@ def is_shadowed(override: OverrideDraft, records: list[EntryRecord]) -> bool:
 def apply_override(
     override: OverrideDraft, variants: list[Variant], variety: Variety, *, is_first: bool
 ) -> list[Variant]:
-    """Return the guide's form alone if `is_first`, else `variants` with it as the last."""
+    """Return the guide's form in place of `variants` if `is_first`, else after them."""
     guide_variant = _build_guide_variant(override, variety)
     if is_first:
-        return [guide_variant]
+        return [guide_variant, *_derive_latin_american_variants(guide_variant, variety)]
     if not override.term.islower():
         guide_variant = replace(guide_variant, part_of_speech=PartOfSpeech.NAME)
     main_variant, *other_variants = variants
@@ -84,6 +95,17 @@ def apply_override(
         return variants
     other_variants = [variant for variant in other_variants if variant.ipa != guide_variant.ipa]
     return [main_variant, *other_variants[: MAX_VARIANT_COUNT - 2], guide_variant]
+
+
+def _derive_latin_american_variants(variant: Variant, variety: Variety) -> list[Variant]:
+    if variety != Variety.SPANISH:
+        return []
+    words = tuple(
+        tuple(replace(item, phonemes=convert_to_latin_american(item.phonemes)) for item in word)
+        for word in variant.words
+    )
+    converted = Variant(words, variant.source, usage=VariantUsage.LATIN_AMERICA)
+    return [converted] if words != variant.words else []
 
 
 def _build_guide_variant(override: OverrideDraft, variety: Variety) -> Variant:

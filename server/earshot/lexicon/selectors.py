@@ -11,7 +11,7 @@ from earshot.lexicon.definitions import (
 )
 from earshot.lexicon.entries import EntrySet, get_frequency_rank
 from earshot.lexicon.models import PronunciationOverride
-from earshot.lexicon.overrides import apply_override, fetch_overrides, is_shadowed
+from earshot.lexicon.overrides import apply_override, fetch_overrides, is_other_word, is_shadowed
 from earshot.lexicon.pronunciations import list_variants
 from earshot.lexicon.records import Definition, Variant
 from earshot.lexicon.sense_groups import list_related_spellings
@@ -86,7 +86,8 @@ def describe_terms(
             term_context = replace(term_context, expected_parts_of_speech=expected)
         variants = list_variants(term, entries, variety, term_context)
         records = entries.find(term.text)
-        if override := overrides.get(term.text):
+        override = overrides.get(term.text)
+        if override and not is_other_word(override, records):
             is_guide_first = prefer_guide or not is_shadowed(override, records)
             variants = apply_override(override, variants, variety, is_first=is_guide_first)
         descriptions[raw_text] = TermDescription(

@@ -76,7 +76,7 @@ def _collect_groups(record: EntryRecord, entries: EntrySet) -> list[SenseGroup]:
 
 
 def _has_common_lemma(record: EntryRecord, entries: EntrySet) -> bool:
-    """`belle` is mostly a form of `beau`, but `école` is seldom one of the rare `écoler`."""
+    """`belle` is mostly a form of `beau`, but `copine` is seldom one of the rare `copiner`."""
     ranks = (get_frequency_rank(entries.get_exact(lemma)) for lemma in record.lemmas)
     max_rank = MAX_LEMMA_RANK_RATIO * (record.frequency_rank or math.inf)
     return any(rank is not None and rank <= max_rank for rank in ranks)

@@ -53,7 +53,12 @@ def _choose_usual_spelling(word: str, records: RecordTable, language: Language) 
         return word
     lower_count = _count_senses(word, records)
     capitalized_count = _count_senses(word.capitalize(), records)
-    if language == Language.GERMAN:
+    if language == Language.GERMAN and records.has_senses(word):
+        # Any word can be used as a noun (`die Zwei`), so only the noun's own senses count.
+        noun = records.get(word.capitalize())
+        own_count = len(records[word].senses)
+        is_capitalized = noun is not None and len(noun.senses) > NOUN_SENSE_RATIO * own_count
+    elif language == Language.GERMAN:
         # A form that has only a pronunciation (`näher`) still outweighs a noun of one sense.
         is_capitalized = capitalized_count > max(NOUN_SENSE_RATIO * lower_count, word in records)
     else:

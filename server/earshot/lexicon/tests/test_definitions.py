@@ -1,8 +1,9 @@
 import pytest
 
 from earshot.lexicon.selectors import describe_terms
+from earshot.lexicon.services import OverrideDraft, replace_overrides
 from earshot.lexicon.tests.factories import build_record, create_lexicon
-from earshot.text import Language
+from earshot.text import Accent, Language
 
 pytestmark = pytest.mark.django_db
 
@@ -79,6 +80,16 @@ class TestSpanish:
         variant = describe_term("canción", Language.SPANISH).variants[1]
         assert (variant.ipa, variant.usage) == ("kanˈsjon", "latinAmerica")
 
+    def test_guide_entry_keeps_the_latin_american_variant(self):
+        replace_overrides([OverrideDraft("calle", Language.SPANISH, Accent.NONE, "ˈkaʎe")])
+        variants = describe_term("calle", Language.SPANISH).variants
+        assert [variant.ipa for variant in variants] == ["ˈkaʎe", "ˈkaʝe"]
+
+    def test_guide_entry_does_not_apply_to_a_word_with_other_diacritics(self):
+        replace_overrides([OverrideDraft("año", Language.SPANISH, Accent.NONE, "ˈaɲo")])
+        variants = describe_term("ano", Language.SPANISH).variants
+        assert [variant.ipa for variant in variants] == ["ˈano"]
+
     def test_verb_with_clitics_finds_its_lemma(self):
         assert describe_term("decirle", Language.SPANISH).lemma == "decir"
 
@@ -93,9 +104,9 @@ class TestFrench:
             build_record("porte", "Ouverture.", part_of_speech=None),
             build_record("porter", "Soutenir.", part_of_speech=None),
             build_record(
-                "école", "Lieu.", part_of_speech=None, lemmas=["écoler"], frequency_rank=2
+                "copine", "Amie.", part_of_speech=None, lemmas=["copiner"], frequency_rank=2
             ),
-            build_record("écoler", "Instruire.", part_of_speech=None),
+            build_record("copiner", "Être ami.", part_of_speech=None),
             build_record("pari", "Gageure.", part_of_speech=None),
             build_record("paris", lemmas=["pari"], frequency_rank=1),
             build_record("Paris", "Capitale.", part_of_speech="name"),
@@ -115,7 +126,7 @@ class TestFrench:
         assert get_first_definition(word, Language.FRENCH, context).text.startswith(expected)
 
     def test_rare_lemma_follows_the_common_word(self):
-        assert describe_term("école", Language.FRENCH).lemma == "école"
+        assert describe_term("copine", Language.FRENCH).lemma == "copine"
 
     def test_elided_word_is_not_read_as_a_letter(self):
         description = describe_term("l’", Language.FRENCH)
