@@ -16,6 +16,7 @@ from earshot.alignment.blocks import (
 from earshot.alignment.document import DocumentWord, build_document
 from earshot.alignment.errors import AlignmentError
 from earshot.alignment.forced_alignment import AlignedWord, ForcedAligner
+from earshot.alignment.onsets import correct_onsets
 from earshot.alignment.pronunciations import build_pronunciations
 from earshot.alignment.segments import SegmentBuilder
 from earshot.alignment.verification import Verifier, compute_frame_score
@@ -63,7 +64,8 @@ def align_transcript(
     for block in split_into_blocks(windows, anchors, limits):
         aligned_words |= _align_block(aligner, block, anchors)
     verifier = Verifier(audio, aligned_words, anchors, language)
-    segments = SegmentBuilder(document, aligned_words, verifier).build_segments()
+    timed_words = correct_onsets(audio, aligned_words)
+    segments = SegmentBuilder(document, timed_words, verifier).build_segments()
     if not any(segment.is_verified for segment in segments):
         _check_unverified_alignment(list(aligned_words.values()), len(words))
     return segments

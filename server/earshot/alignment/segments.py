@@ -80,6 +80,7 @@ class SegmentBuilder:
     def _build_segment(self, part: range, starts_paragraph: bool) -> Segment:
         spoken = {index: self.aligned_words[index] for index in part if index in self.aligned_words}
         is_verified = self.verifier.is_sentence_verified(part)
+        verified_indexes = self.verifier.select_verified_words(part) if is_verified else set()
         tokens = tuple(
             Token(
                 text=self.document.words[index].text,
@@ -87,7 +88,7 @@ class SegmentBuilder:
                 start_ms=word.interval.start_ms,
                 end_ms=word.interval.end_ms,
                 phonemes=word.phonemes,
-                is_verified=is_verified and self.verifier.is_word_verified(index),
+                is_verified=index in verified_indexes,
             )
             for index, word in spoken.items()
         )

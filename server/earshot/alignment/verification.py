@@ -4,6 +4,7 @@ A wrong sentence usually aligns too. It then matches poorly, or leaves speech un
 """
 
 from collections.abc import Sequence
+from statistics import median
 
 import numpy as np
 
@@ -28,6 +29,8 @@ _NOISE_FLOOR_MARGIN = 2
 _CLEAR_SENTENCE_MIN_MS = 1500
 _CLEAR_SENTENCE_MIN_SCORE = -33
 _MIN_WORD_SCORE = -55
+# A word that stands in for another is often anchored, but scores below its sentence's median.
+_MAX_WORD_SCORE_DEFICIT = 20
 _MAX_PHONEME_MS = 300
 
 
@@ -53,9 +56,7 @@ class Verifier:
             self._is_frame_in_word[_get_frames(word.interval)] = True
 
     def is_sentence_verified(self, word_indexes: range) -> bool:
-        words = [
-            self._aligned_words[index] for index in word_indexes if index in self._aligned_words
-        ]
+        words = list(self._get_spoken_words(word_indexes).values())
         if len(words) < _MIN_ALIGNED_SHARE * len(word_indexes):
             return False
         score = compute_frame_score(words)
@@ -65,13 +66,25 @@ class Verifier:
         penalty = _UNEXPLAINED_SOUND_PENALTY * self._measure_unexplained_share(words)
         return score - penalty >= self._min_sentence_score
 
-    def is_word_verified(self, index: int) -> bool:
-        word = self._aligned_words[index]
-        return (
-            index in self._anchors
-            and compute_frame_score([word]) >= _MIN_WORD_SCORE
+    def select_verified_words(self, word_indexes: range) -> set[int]:
+        """Return the indexes of the words of one sentence that pass the stricter test."""
+        words = self._get_spoken_words(word_indexes)
+        scores = {index: compute_frame_score([word]) for index, word in words.items()}
+        min_score = max(_MIN_WORD_SCORE, median(scores.values()) - _MAX_WORD_SCORE_DEFICIT)
+        return {
+            index
+            for index, word in words.items()
+            if index in self._anchors
+            and scores[index] >= min_score
             and word.interval.duration_ms <= _MAX_PHONEME_MS * len(word.phonemes)
-        )
+        }
+
+    def _get_spoken_words(self, word_indexes: range) -> dict[int, AlignedWord]:
+        return {
+            index: self._aligned_words[index]
+            for index in word_indexes
+            if index in self._aligned_words
+        }
 
     def _measure_unexplained_share(self, words: Sequence[AlignedWord]) -> float:
         """Return the share of the sound in and around `words` that lies outside every word."""

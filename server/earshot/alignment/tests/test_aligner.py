@@ -117,6 +117,13 @@ def test_unspoken_word_stays_in_the_text_without_a_token(align):
     assert [token.norm for token in segment.tokens] == normalize_phrase(HARBOR)
 
 
+@pytest.mark.parametrize(("spoken_word", "written_word"), [("quiet", "crowded"), ("storm", "snow")])
+def test_word_in_place_of_another_is_the_only_unverified_one(align, spoken_word, written_word):
+    tokens = list_tokens(align(["harbor"], HARBOR.replace(spoken_word, written_word)))
+
+    assert [token.text for token in tokens if not token.is_verified] == [written_word]
+
+
 def test_words_after_the_first_chunk_keep_their_times(align):
     segments = align(["museum", 30_000, "harbor"], f"{MUSEUM} {HARBOR}")
 

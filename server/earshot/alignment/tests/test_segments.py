@@ -20,8 +20,8 @@ class AcceptingVerifier(Verifier):
     def is_sentence_verified(self, word_indexes):
         return True
 
-    def is_word_verified(self, index):
-        return True
+    def select_verified_words(self, word_indexes):
+        return set(word_indexes)
 
 
 def build_segments(cues, pauses_ms=None, unspoken_indexes=()):
