@@ -17,10 +17,15 @@ MAX_PADDING_MS = 500
 # Costs are relative to a clip of twice, or none of, the target duration, which costs 1.
 SHORT_CLIP_COST = 2.0
 MIXED_VERIFICATION_COST = 0.5
-UNFINISHED_SENTENCE_COST = 1.0
+# Search cannot find a phrase that a cut divides, so this outweighs two short clips.
+UNFINISHED_SENTENCE_COST = 5.0
+# Where the text has no sentence ends, as in automatic captions, a pause is the best sign of one.
+CUT_WITHOUT_PAUSE_COST = 1.0
+SENTENCE_PAUSE_MS = 600
 INNER_SILENCE_COST_PER_MS = 1 / 2_000
 FREE_INNER_SILENCE_MS = 2_000
 SENTENCE_END_MARKS = (".", "!", "?", "…")
+CLOSING_MARKS = "\"'”’“»«) \u00a0"
 
 
 @dataclass(frozen=True)
@@ -68,13 +73,14 @@ def _find_cheapest_partition(
     """Return (first, stop) index pairs. `best[n]` is the cost and last cut of the first n."""
     best = [(0.0, 0)]
     for stop in range(1, len(segments) + 1):
+        cut_cost = _compute_cut_cost(*segments[stop - 1 : stop + 1]) if stop < len(segments) else 0
         candidates: list[tuple[float, int]] = []
         for first in reversed(range(stop)):
             clip_ms = end_times[stop - 1] - start_times[first]
             if clip_ms > MAX_CLIP_MS and candidates:
                 break
             cost = best[first][0] + _compute_clip_cost(segments[first:stop], clip_ms)
-            candidates.append((cost, first))
+            candidates.append((cost + cut_cost, first))
         best.append(min(candidates))
 
     index_ranges = []
@@ -93,10 +99,16 @@ def _compute_clip_cost(segments: Sequence[Segment], clip_ms: int) -> float:
     # One unverified sentence makes its whole clip unverified.
     if len({segment.is_verified for segment in segments}) > 1:
         cost += MIXED_VERIFICATION_COST
-    # The aligner splits a very long sentence into several segments.
-    if not segments[-1].text.rstrip("\"'”’“»«) \u00a0").endswith(SENTENCE_END_MARKS):
-        cost += UNFINISHED_SENTENCE_COST
     for previous, segment in pairwise(segments):
         silence_ms = segment.start_ms - previous.end_ms
         cost += max(silence_ms - FREE_INNER_SILENCE_MS, 0) * INNER_SILENCE_COST_PER_MS
     return cost
+
+
+def _compute_cut_cost(previous: Segment, following: Segment) -> float:
+    """A cut can fall inside a sentence, since the aligner splits a long one into segments."""
+    ends_sentence = previous.text.rstrip(CLOSING_MARKS).endswith(SENTENCE_END_MARKS)
+    if ends_sentence or following.starts_paragraph:
+        return 0
+    pause_share = min((following.start_ms - previous.end_ms) / SENTENCE_PAUSE_MS, 1)
+    return UNFINISHED_SENTENCE_COST + CUT_WITHOUT_PAUSE_COST * (1 - pause_share)

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -69,3 +71,18 @@ def test_unverified_sentences_are_kept_apart_from_verified_ones():
     segments = build_segments([(0, 5_000)] * 6, unverified_indexes={0, 1})
 
     assert [len(clip.segments) for clip in cut_segments(segments)] == [2, 4]
+
+
+def test_a_sentence_of_several_segments_stays_in_one_clip():
+    segments = build_segments([(0, 4_000), (200, 11_000), (200, 11_000), (200, 4_000)])
+    segments[1] = replace(segments[1], text="Word,")
+
+    assert [len(clip.segments) for clip in cut_segments(segments)] == [1, 2, 1]
+
+
+def test_unpunctuated_speech_is_cut_at_its_longest_pause():
+    segments = build_segments([(0, 10_000), (500, 5_000), (0, 5_000), (0, 8_000)])
+
+    clips = cut_segments([replace(segment, text="word") for segment in segments])
+
+    assert [len(clip.segments) for clip in clips] == [1, 3]
