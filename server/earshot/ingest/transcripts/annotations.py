@@ -16,6 +16,11 @@ SOUND_PATTERN = re.compile(
     re.IGNORECASE,
 )
 MAX_SOUND_DESCRIPTION_WORDS = 4
+# A subtitle line such as `<i>Laughs</i>` or `MUSIC PLAYING`. A spoken word that is alone on its
+# line either continues a sentence, in lower case, or is one, with punctuation.
+BARE_SOUND_LINE_PATTERN = re.compile(
+    rf"^(?=[A-ZÀ-Þ])(?i:{SOUND_PATTERN.pattern}(?: play(?:s|ing))?)$", re.MULTILINE
+)
 
 SPEAKER_CHANGE_PATTERN = re.compile(r">{2,}|^\s*[-–]+(?!\d)", re.MULTILINE)
 CAPITALIZED_WORD = r"[A-ZÀ-Þ][\w'’-]*"
@@ -66,7 +71,10 @@ def remove_annotations(cues: list[Cue], language: Language) -> list[Cue]:
 
 def _remove_sound_descriptions(cue: Cue) -> str:
     text = SPEAKER_CHANGE_PATTERN.sub("", BRACKETED_PATTERN.sub("", cue.text))
-    subtitle_lines = {line.strip() for line in text.split("\n")} if cue.end_ms is not None else {}
+    subtitle_lines = set()
+    if cue.end_ms is not None:
+        text = BARE_SOUND_LINE_PATTERN.sub("", text)
+        subtitle_lines = {line.strip() for line in text.split("\n")}
 
     def replace_enclosed_text(match: re.Match[str]) -> str:
         content = match[1] or match[2]
