@@ -40,6 +40,12 @@ def _clean_text(text: str) -> str:
     return " ".join(text.replace("\0", "").split())
 
 
+def _check_not_blank(text: str) -> str:
+    if not text:
+        raise ValueError("must not be blank")
+    return text
+
+
 def _check_url(url: str) -> str:
     if url and not url.lower().startswith(("https://", "http://")):
         raise ValueError("expected an http or https URL")
@@ -61,7 +67,7 @@ def _parse_accent(name: object) -> object:
 MediaPath = Annotated[Path, _build_path_validator(MAX_MEDIA_BYTES)]
 TranscriptPath = Annotated[Path, _build_path_validator(MAX_TRANSCRIPT_BYTES)]
 Text = Annotated[str, StringConstraints(max_length=MAX_TEXT_LENGTH), AfterValidator(_clean_text)]
-RequiredText = Annotated[Text, StringConstraints(min_length=1)]
+RequiredText = Annotated[Text, AfterValidator(_check_not_blank)]
 SourceUrl = Annotated[Text, AfterValidator(_check_url)]
 LanguageTag = Annotated[Language, BeforeValidator(parse_language_tag)]
 AccentName = Annotated[Accent, BeforeValidator(_parse_accent)]

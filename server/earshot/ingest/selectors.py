@@ -1,10 +1,10 @@
-"""Reads for the operator's reports."""
+"""Reads of import jobs, and the figures of the operator's reports."""
 
 from dataclasses import dataclass
 
 from django.db.models import Count, Exists, F, Func, IntegerField, OuterRef, Q, QuerySet, Sum
 
-from earshot.clips.models import Clip, NormCount
+from earshot.clips.models import Clip, NormCount, Recording
 from earshot.ingest.jobs.database import LOCKED_JOB_IDS
 from earshot.ingest.models import UNFINISHED_STATUSES, ImportJob, JobStatus
 from earshot.lexicon.models import Entry
@@ -68,6 +68,12 @@ def list_frequent_words_without_clips(language: Language, limit: int) -> list[st
 
 def list_failed_jobs() -> QuerySet[ImportJob]:
     return ImportJob.objects.filter(status=JobStatus.FAILED).order_by("kind", "source_id")
+
+
+def list_id_owning_jobs() -> QuerySet[ImportJob]:
+    """Jobs whose `source_id` is taken. A failed job keeps it if an earlier version is stored."""
+    has_recording = Exists(Recording.objects.filter(id=OuterRef("source_id")))
+    return ImportJob.objects.filter(~Q(status=JobStatus.FAILED) | has_recording)
 
 
 def list_retryable_jobs() -> QuerySet[ImportJob]:

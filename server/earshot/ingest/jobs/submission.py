@@ -15,6 +15,7 @@ from earshot.ingest.jobs.database import retry_on_disconnect
 from earshot.ingest.jobs.kind import AnyJobKind
 from earshot.ingest.jobs.report import ImportReport
 from earshot.ingest.models import UNFINISHED_STATUSES, ImportJob, JobStatus
+from earshot.ingest.selectors import list_id_owning_jobs
 from earshot.ingest.storage import compute_file_digest, has_stored_files
 
 HASHING_THREAD_COUNT = 4
@@ -57,8 +58,8 @@ def _build_job_fields(item: Item) -> dict[str, Any]:
 @transaction.atomic
 def _save_job(kind_name: str, source_id: str, fields: dict[str, Any], force: bool) -> ImportJob:
     # All kinds share one set of recording ids, so this job would replace the other's recording.
-    other_jobs = ImportJob.objects.filter(source_id=source_id).exclude(kind=kind_name)
-    if other_job := other_jobs.exclude(status=JobStatus.FAILED).first():
+    other_jobs = list_id_owning_jobs().filter(source_id=source_id).exclude(kind=kind_name)
+    if other_job := other_jobs.first():
         raise IngestError(f"the id is already used by an import of {other_job.kind}")
     job, _ = ImportJob.objects.select_for_update().get_or_create(
         kind=kind_name, source_id=source_id, defaults=fields

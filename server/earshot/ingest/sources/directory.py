@@ -17,6 +17,8 @@ VIDEO_SUFFIXES = ".mp4 .m4v .mov .mkv .webm .avi .mpg .mpeg .ts .mts .m2ts .ogv 
 AUDIO_SUFFIXES = ".wav .flac .aif .aiff .caf .m4a .m4b .mka .opus .ogg .oga .mp3 .aac .wma .amr .au"
 # In order of preference, when one recording is there in several formats.
 MEDIA_SUFFIXES = (*VIDEO_SUFFIXES.split(), *AUDIO_SUFFIXES.split())
+# Fields that the command's options must supply, unless a file name or an `.info.json` does.
+REQUIRED_DEFAULTS = ("lang", "license")
 LANGUAGE_TAG_PATTERN = re.compile(r"[a-z]{2}(?:[-_][\w-]+)?", re.IGNORECASE)
 
 
@@ -66,7 +68,11 @@ def _load_media_files(
             {"media": path, "transcript": sidecar.path, "lang": sidecar.language},
             info,
         )
-        batch.add_item(fill_defaults(fields, defaults), Path(), str(relative_path))
+        fields = fill_defaults(fields, defaults)
+        if options := [f"--{name}" for name in REQUIRED_DEFAULTS if name not in fields]:
+            batch.errors.append(f"{relative_path}: {' and '.join(options)} must be given")
+        else:
+            batch.add_item(fields, Path(), str(relative_path))
     return batch
 
 

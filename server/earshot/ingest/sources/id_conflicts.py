@@ -1,7 +1,7 @@
 from dataclasses import replace
 
 from earshot.ingest.items import RecordingItem
-from earshot.ingest.models import ImportJob, JobStatus
+from earshot.ingest.selectors import list_id_owning_jobs
 from earshot.ingest.sources.batch import ItemBatch
 from earshot.ingest.storage import compute_file_digest
 
@@ -17,8 +17,7 @@ def resolve_id_conflicts(
     same path, content or source URL counts as the same recording.
     """
     items = dict(batch.items)
-    jobs = ImportJob.objects.filter(kind=kind_name, source_id__in=list(items))
-    for job in jobs.exclude(status=JobStatus.FAILED):
+    for job in list_id_owning_jobs().filter(kind=kind_name, source_id__in=list(items)):
         item = items[job.source_id]
         is_same_url = item.source_url and item.source_url == job.item["source_url"]
         if is_same_url or str(item.media) in job.file_digests:

@@ -136,6 +136,12 @@ def test_a_bare_file_name_is_neither_an_option_nor_a_protocol(
     assert Recording.objects.get().id == name.removesuffix(".wav")
 
 
+def test_a_media_file_without_language_and_licence_names_the_options(create_audio):
+    build_entry(path := create_audio("talk.wav"))
+
+    assert "talk.wav: --lang and --license must be given" in run_command("import_clips", path)[1]
+
+
 def test_an_id_cannot_place_files_outside_storage(tmp_path, create_audio, media_root):
     entry = build_entry(create_audio("talk.wav"), id="../../outside")
 
@@ -151,6 +157,19 @@ def test_another_recording_with_the_same_file_name_does_not_replace_the_first(cr
         run_command("import_clips", path.parent, *DEFAULT_OPTIONS)
 
     assert Recording.objects.count() == 2
+
+
+def test_a_recording_keeps_its_id_after_a_failed_reimport(create_audio, search):
+    first_path, second_path = create_audio("march/talk.wav"), create_audio("april/talk.wav", 880)
+    build_entry(first_path)
+    build_entry(second_path, "Goodbye.")
+    run_command("import_clips", first_path, *DEFAULT_OPTIONS)
+    first_path.write_bytes(b"not audio")
+    run_command("import_clips", first_path, *DEFAULT_OPTIONS)
+
+    run_command("import_clips", second_path, *DEFAULT_OPTIONS)
+
+    assert (len(search("hello")), len(search("goodbye"))) == (1, 1)
 
 
 def test_remove_recording_deletes_rows_and_files(imported_manifest, media_root):

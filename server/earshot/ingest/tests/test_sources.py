@@ -23,7 +23,7 @@ def create_files(directory, *names):
 @pytest.mark.parametrize(
     ("overrides", "message"),
     [
-        ({"license": " "}, "license:"),
+        ({"license": " "}, "license: must not be blank"),
         ({"license": None}, "license: Field required"),
         ({"lang": "it"}, "lang: Input should be 'en', 'es', 'fr' or 'de' (got 'it')"),
         ({"lang": "es"}, "accent US applies to English"),
