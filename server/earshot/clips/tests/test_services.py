@@ -1,9 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 
 import pytest
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
-from django.db import IntegrityError, connection
+from django.db import IntegrityError, connection, transaction
 
 from earshot.clips.models import Clip, NormCount, Posting, Recording, Word
 from earshot.clips.search.candidates import find_matches
@@ -101,16 +102,56 @@ def test_concurrent_imports_neither_duplicate_nor_deadlock():
 
     def store_version(number):
         text = " ".join(words if number % 2 else reversed(words))
-        try:
+        with closing(connection):
             create_recording(text, id=f"talk-{number % 3}")
-        finally:
-            connection.close()
 
     with ThreadPoolExecutor(6) as executor:
         list(executor.map(store_version, range(12)))
 
     assert set(count_clips(words, Language.ENGLISH).values()) == {3}
     assert search_clips("word7", Language.ENGLISH).count == 3
+
+
+@pytest.mark.django_db(transaction=True)
+def test_search_returns_the_previous_version_until_an_import_commits():
+    def search_in_other_session():
+        with closing(connection):
+            return [
+                [hit.token_index for hit in search_clips(term, Language.ENGLISH).hits]
+                for term in ("water", "cold", "hot", "a glass of cold water")
+            ]
+
+    create_recording("a glass of cold water", id="talk")
+
+    with ThreadPoolExecutor(1) as executor:
+        with transaction.atomic():
+            create_recording("hot water", "water", id="talk")
+            results_before_commit = executor.submit(search_in_other_session).result()
+        results_after_commit = executor.submit(search_in_other_session).result()
+
+    assert results_before_commit == [[4], [3], [], [0]]
+    assert results_after_commit == [[1, 0], [], [0], []]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_every_hit_is_the_term_while_recordings_are_replaced():
+    def replace_recordings():
+        with closing(connection):
+            for number in range(30):
+                create_recording("very " * number + "cold water", id=f"talk-{number % 3}")
+
+    with ThreadPoolExecutor(1) as executor:
+        replacement = executor.submit(replace_recordings)
+        pages = [search_clips("water", Language.ENGLISH)]
+        while not replacement.done():
+            pages.append(search_clips("water", Language.ENGLISH))
+        replacement.result()
+    pages.append(search_clips("water", Language.ENGLISH))
+
+    for page in pages:
+        assert len({hit.clip.source.id for hit in page.hits}) == len(page.hits)
+        assert all([phoneme.symbol for phoneme in hit.phonemes] == [*"water"] for hit in page.hits)
+    assert len(pages[-1].hits) == 3
 
 
 def test_search_finds_a_clip_that_is_replaced_while_it_runs(monkeypatch):
