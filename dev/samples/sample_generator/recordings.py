@@ -7,7 +7,7 @@ import tempfile
 from dataclasses import dataclass
 from pathlib import Path
 
-from earshot.text import Segment, serialize_phoneme
+from earshot.text import Segment
 from sample_generator.animation import compute_poses
 from sample_generator.characters import Character
 from sample_generator.encoding import encode_audio, encode_video
@@ -84,7 +84,10 @@ def _serialize_timed_segment(segment: Segment) -> dict[str, object]:
                 "text": token.text,
                 "startMs": token.start_ms,
                 "endMs": token.end_ms,
-                "phonemes": [serialize_phoneme(phoneme) for phoneme in token.phonemes],
+                "phonemes": [
+                    {"symbol": phoneme.symbol, "startMs": phoneme.start_ms, "endMs": phoneme.end_ms}
+                    for phoneme in token.phonemes
+                ],
             }
             for token in segment.tokens
         ],

@@ -3,14 +3,6 @@
 from earshot.text.languages import Accent, Language
 from earshot.text.normalization import normalize_spelling, normalize_word
 from earshot.text.sentences import find_sentence_starts, split_sentences
-from earshot.text.serialization import (
-    PhonemeJson,
-    SegmentJson,
-    TokenJson,
-    parse_segment,
-    serialize_phoneme,
-    serialize_segment,
-)
 from earshot.text.timing import shift_segment
 from earshot.text.tokenization import Word, normalize_phrase, tokenize_text
 from earshot.text.transcript import Cue, Segment, TimedPhoneme, Token
@@ -19,20 +11,14 @@ __all__ = [
     "Accent",
     "Cue",
     "Language",
-    "PhonemeJson",
     "Segment",
-    "SegmentJson",
     "TimedPhoneme",
     "Token",
-    "TokenJson",
     "Word",
     "find_sentence_starts",
     "normalize_phrase",
     "normalize_spelling",
     "normalize_word",
-    "parse_segment",
-    "serialize_phoneme",
-    "serialize_segment",
     "shift_segment",
     "split_sentences",
     "tokenize_text",
