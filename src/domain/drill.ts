@@ -2,7 +2,9 @@ import { z } from "zod";
 
 import type { TermSummary } from "@/data/generated";
 
+import type { Accent, TargetLanguage } from "./languages";
 import type { DrillOptions, QueueItem } from "./queuePlan";
+import { getSpeechLocale } from "./wordAudio";
 
 export const DRILL_UNITS = ["word", "sentence"] as const;
 export const REPEAT_COUNTS = [1, 2, 3, 4, 5] as const;
@@ -26,12 +28,19 @@ export const drillOptionsSchema: z.ZodType<DrillOptions> = z.object({
   isShuffled: z.boolean(),
 });
 
-/** Each term plays from its best clip, else from a guide's audio. */
-export function createDrillItems(summaries: TermSummary[]): QueueItem[] {
-  return summaries.flatMap(({ term, bestHit, audioUrl }): QueueItem[] => {
-    if (bestHit) {
-      return [{ term, clipId: bestHit.clipId, startMs: bestHit.startMs, endMs: bestHit.endMs }];
-    }
-    return audioUrl ? [{ term, audioUrl, isSynthetic: true }] : [];
-  });
+/** Each pronounceable term plays from its best clip, else a guide's audio, else the phone's voice. */
+export function createDrillItems(
+  summaries: TermSummary[],
+  lang: TargetLanguage,
+  accent: Accent | undefined,
+): QueueItem[] {
+  return summaries
+    .filter(({ ipa }) => ipa !== null)
+    .map(({ term, bestHit, audioUrl }) => {
+      if (bestHit) {
+        return { term, clipId: bestHit.clipId, startMs: bestHit.startMs, endMs: bestHit.endMs };
+      }
+      if (audioUrl) return { term, audioUrl, isSynthetic: true };
+      return { term, locale: getSpeechLocale(lang, accent) };
+    });
 }

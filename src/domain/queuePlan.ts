@@ -6,7 +6,10 @@ export type ClipQueueItem = TimeRange & { term: string; clipId: string };
 /** A term that has no clip, only an audio file that is played whole. */
 export type AudioQueueItem = { term: string; audioUrl: string; isSynthetic: boolean };
 
-export type QueueItem = ClipQueueItem | AudioQueueItem;
+/** A term that has no recording, which the phone's voice for `locale` speaks. */
+export type SpeechQueueItem = { term: string; locale: string };
+
+export type QueueItem = ClipQueueItem | AudioQueueItem | SpeechQueueItem;
 
 export type DrillOptions = {
   unit: "word" | "sentence";
@@ -39,6 +42,10 @@ const MIN_GAP_MS = 1000;
 
 export function isClipItem(item: QueueItem): item is ClipQueueItem {
   return "clipId" in item;
+}
+
+export function isSpeechItem(item: QueueItem): item is SpeechQueueItem {
+  return "locale" in item;
 }
 
 /** `getRandom` returns a number in [0, 1), as `Math.random` does. */

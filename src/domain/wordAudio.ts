@@ -22,16 +22,19 @@ export type WordAudioSource =
 const ACCENT_LOCALES: Record<Accent, string> = { US: "en-US", UK: "en-GB", AU: "en-AU" };
 const LANGUAGE_LOCALES = { es: "es-ES", fr: "fr-FR", de: "de-DE" };
 
+export function getSpeechLocale(lang: TargetLanguage, accent: Accent = "US"): string {
+  return lang === "en" ? ACCENT_LOCALES[accent] : LANGUAGE_LOCALES[lang];
+}
+
 /** Returns the sources of a term's sound in order of preference; each is the next one's fallback. */
 export function listAudioSources(term: SpokenTerm): WordAudioSource[] {
-  const { word, lang, accent = "US", bestHit, audioUrl } = term;
+  const { word, lang, accent, bestHit, audioUrl } = term;
   const sources: WordAudioSource[] = [];
   if (bestHit) {
     sources.push({ kind: "clip", url: bestHit.clip.videoUrl, range: getWordRange(bestHit) });
   }
   if (audioUrl) sources.push({ kind: "file", url: audioUrl });
-  const locale = lang === "en" ? ACCENT_LOCALES[accent] : LANGUAGE_LOCALES[lang];
-  return [...sources, { kind: "speech", text: word, locale }];
+  return [...sources, { kind: "speech", text: word, locale: getSpeechLocale(lang, accent) }];
 }
 
 /** Returns the accent whose transcription describes `accent`. No Australian lexicon exists. */

@@ -13,6 +13,7 @@ import { GuideScreen } from "@/components/guides/GuideScreen";
 import { LabScreen } from "@/components/lab/LabScreen";
 import { PaywallScreen } from "@/components/paywall/PaywallScreen";
 import { PlaylistScreen } from "@/components/playlist/PlaylistScreen";
+import { RehearseScreen } from "@/components/rehearse/RehearseScreen";
 import { BookmarkReviewScreen } from "@/components/saved/BookmarkReviewScreen";
 import { CreditsScreen } from "@/components/settings/CreditsScreen";
 import { PrivacyScreen } from "@/components/settings/PrivacyScreen";
@@ -34,6 +35,7 @@ export function RootStack() {
       <Stack.Screen name="ClipQueue" component={ClipQueueScreen} />
       <Stack.Screen name="Lab" component={LabScreen} />
       <Stack.Screen name="Dictionary" component={DictionaryScreen} />
+      <Stack.Screen name="Rehearse" component={RehearseScreen} />
       <Stack.Screen name="Story" component={StoryScreen} />
       <Stack.Screen name="StoryQuiz" component={StoryQuizScreen} />
       <Stack.Screen name="StoryVocab" component={StoryVocabScreen} />

@@ -6,7 +6,7 @@ import { StageMessage } from "@/components/playback/StageMessage";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { isClipItem } from "@/domain/queuePlan";
+import { isClipItem, isSpeechItem } from "@/domain/queuePlan";
 import { useTheme } from "@/theme/ThemeContext";
 
 import type { ClipQueue } from "./useClipQueue";
@@ -65,7 +65,9 @@ export function QueueStage({ queue }: Props) {
           ]}
         >
           <Icon name="volume-high" size={56} color="onPrimaryContainer" />
-          {item.isSynthetic && <Badge label={t("common.synthetic")} icon="hardware-chip-outline" />}
+          {(isSpeechItem(item) || item.isSynthetic) && (
+            <Badge label={t("common.synthetic")} icon="hardware-chip-outline" />
+          )}
         </View>
       )}
       {renderMessage()}

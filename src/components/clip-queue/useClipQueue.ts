@@ -2,7 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useReducer, type Dispatch } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createQueuePlan, getGapMs, type DrillOptions, type QueueItem } from "@/domain/queuePlan";
+import {
+  createQueuePlan,
+  getGapMs,
+  isSpeechItem,
+  type DrillOptions,
+  type QueueItem,
+} from "@/domain/queuePlan";
 import {
   createQueueState,
   findAdjacentItemStep,
@@ -18,6 +24,7 @@ import { usePreloadingPlayer, type PreloadingPlayer } from "@/hooks/playback/use
 import { useShowToast } from "@/hooks/useToast";
 
 import { useQueueEntry, type QueueEntry } from "./useQueueEntry";
+import { useSpeakItem } from "./useSpeakItem";
 
 type Options = { items: QueueItem[]; startIndex?: number; isLooping: boolean; drill: DrillOptions };
 
@@ -39,6 +46,7 @@ export function useClipQueue(options: Options): ClipQueue {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const speakItem = useSpeakItem();
   const [state, dispatch] = useReducer(reduceQueue, options, createInitialState);
   const { phase, isPaused, startCount, gapMs } = state;
 
@@ -72,6 +80,13 @@ export function useClipQueue(options: Options): ClipQueue {
   });
 
   const playStep = useEffectEvent(async (signal: AbortSignal) => {
+    if (item && isSpeechItem(item)) {
+      const spokenMs = await speakItem(item, speed.speed, signal);
+      if (signal.aborted) return;
+      if (spokenMs === null) skipItem("unplayable");
+      else dispatch({ type: "stepCompleted", gapMs: getGapMs(spokenMs, drill.gapRatio) });
+      return;
+    }
     if (!entry) return;
     if (player.state.status === "error") player.reload();
     const result = await player.playRange(entry.range);

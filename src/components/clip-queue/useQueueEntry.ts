@@ -1,7 +1,7 @@
 import { isNotFoundError } from "@/data/apiClient";
 import { useClipQuery } from "@/data/clipQueries";
 import type { Clip } from "@/data/generated";
-import { isClipItem, type DrillOptions, type QueueItem } from "@/domain/queuePlan";
+import { isClipItem, isSpeechItem, type DrillOptions, type QueueItem } from "@/domain/queuePlan";
 import { getEnclosingSentenceRange, getWordRange, type TimeRange } from "@/domain/transcript";
 import type { MediaSource } from "@/services/playback/mediaBackend";
 import { WHOLE_SOURCE } from "@/services/playback/playerState";
@@ -39,6 +39,7 @@ function createEntry(
   clip: Clip | undefined,
   unit: DrillOptions["unit"],
 ): QueueEntry | undefined {
+  if (isSpeechItem(item)) return undefined;
   if (!isClipItem(item)) {
     return { source: { kind: "audio", url: item.audioUrl }, range: WHOLE_SOURCE };
   }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { CompareButton } from "@/components/compare/CompareButton";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Text } from "@/components/ui/Text";
 import { WordHeading } from "@/components/word-sheet/WordHeading";
@@ -56,6 +57,9 @@ export function LabContent({ pronunciation, hasContext, isAustralian, onOpenWord
           onSelect={playback.selectPhoneme}
         />
         {!isLocked && selectedPhoneme && <InstructionCard phoneme={selectedPhoneme} />}
+        {playback.hasAudio && (
+          <CompareButton target={{ ...playback.spokenTerm, ipa: variant.ipa }} />
+        )}
         {pronunciation.variants.length > 1 && (
           <VariantPicker
             variants={pronunciation.variants}

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 
 import type { Pronunciation } from "@/data/generated/types.gen";
 import { findSpokenVariantIndex } from "@/domain/articulation/speakerTiming";
-import { matchesTranscription } from "@/domain/wordAudio";
+import { matchesTranscription, type SpokenTerm } from "@/domain/wordAudio";
 import { useQuota } from "@/hooks/useQuota";
 import { useQuotaGate } from "@/hooks/useQuotaGate";
 import { useWordAudio } from "@/hooks/useWordAudio";
@@ -35,13 +35,14 @@ export function useLabPlayback(pronunciation: Pronunciation) {
   const isAudibleVariant = variantIndex === audibleVariantIndex;
   const hasAudio = isAudibleVariant || variant.audioUrl !== null;
   const hit = isAudibleVariant ? speakerHit : null;
-  const audio = useWordAudio({
+  const spokenTerm: SpokenTerm = {
     word,
     lang,
     accent: accent === "none" ? undefined : accent,
     bestHit: hit,
     audioUrl: variant.audioUrl,
-  });
+  };
+  const audio = useWordAudio(spokenTerm);
   const { stopWord } = audio;
 
   useEffect(() => navigation.addListener("blur", stopWord), [navigation, stopWord]);
@@ -77,6 +78,7 @@ export function useLabPlayback(pronunciation: Pronunciation) {
     mouth: animation.mouth,
     selectedIndex: animation.selectedIndex,
     activeIndex: animation.activeIndex,
+    spokenTerm,
     hit,
     hasAudio,
     isLocked,

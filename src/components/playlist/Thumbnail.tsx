@@ -1,18 +1,18 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { useTheme } from "@/theme/ThemeContext";
 
-type Props = { url: string | null };
+type Props = { url: string | null; icon?: IconName };
 
 /** The icon stays visible when there is no image, or it cannot load offline. */
-export function Thumbnail({ url }: Props) {
+export function Thumbnail({ url, icon = "film-outline" }: Props) {
   const { colors } = useTheme();
 
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.primaryContainer }]}>
-      <Icon name="film-outline" size={20} color="onPrimaryContainer" />
+      <Icon name={icon} size={20} color="onPrimaryContainer" />
       {url !== null && (
         <Image alt="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />
       )}

@@ -12,6 +12,7 @@ import { useBookmarkList } from "@/hooks/useBookmarkList";
 import { useAppNavigation } from "@/navigation/routes";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
+import { BookmarkDrillButton } from "./BookmarkDrillButton";
 import { BookmarkRow } from "./BookmarkRow";
 import { FindWordButton } from "./FindWordButton";
 import { LoadingList } from "./LoadingList";
@@ -46,6 +47,7 @@ export function BookmarkList({ lang }: Props) {
         <Text variant="eyebrow" color="textSecondary" style={styles.count}>
           {t("common.wordCount", { count: totalCount })}
         </Text>
+        <BookmarkDrillButton lang={lang} bookmarkCount={totalCount} />
         <Button
           size="small"
           icon="albums-outline"

@@ -13,10 +13,10 @@ import { useSubmitSearch } from "@/hooks/useSubmitSearch";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { Completions } from "./Completions";
-import { DictionaryLink } from "./DictionaryLink";
 import { RecentSearches } from "./RecentSearches";
 import { SearchField } from "./SearchField";
 import { SearchOptions } from "./SearchOptions";
+import { ToolLinks } from "./ToolLinks";
 import { useAccentFilter } from "./useAccentFilter";
 import { useLinkedQuery } from "./useLinkedQuery";
 
@@ -75,7 +75,7 @@ export function SearchScreen() {
               onSelectRecent={submitRequest}
               onSelectExample={submitText}
             />
-            <DictionaryLink />
+            <ToolLinks />
           </>
         ) : (
           <Completions key={lang} term={term} lang={lang} accent={accent} onSelect={submitText} />

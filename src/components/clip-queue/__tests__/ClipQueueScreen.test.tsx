@@ -88,3 +88,11 @@ test("a drill leaves a gap as long as the sentence before repeating it", async (
   await advanceTime(50);
   expect(backend.playingUrls).toEqual([FIRST.videoUrl]);
 });
+
+test("a term without a recording is spoken by the phone before the next clip", async () => {
+  const items = [{ term: "Niamh", locale: "en-GB" }, ...ITEMS];
+  const { backend, services } = await renderQueue({ items });
+  await advanceTime(0);
+  expect(services.speech.speak).toHaveBeenCalledWith("Niamh", { locale: "en-GB", rate: 1 });
+  expect(backend.playingUrls).toEqual([FIRST.videoUrl]);
+});
