@@ -7,7 +7,7 @@ from earshot.lexicon.models import SoundIndex
 from earshot.lexicon.records import EntryRecord, EntrySource, PartOfSpeech
 from earshot.lexicon.sources.english import add_cefr_levels, read_english_records
 from earshot.lexicon.sources.french import merge_misspellings, read_french_records
-from earshot.lexicon.sources.german import read_german_records
+from earshot.lexicon.sources.german import estimate_noun_ranks, read_german_records
 from earshot.lexicon.sources.record_table import RecordTable
 from earshot.lexicon.sources.spanish import read_spanish_records
 from earshot.lexicon.sources.thesaurus import read_thesaurus
@@ -37,6 +37,8 @@ def build_records(language: Language, thesaurus_path: Path | None) -> RecordTabl
         add_cefr_levels(records)
     if language == Language.FRENCH:
         merge_misspellings(records)
+    if language == Language.GERMAN:
+        estimate_noun_ranks(records)
     if thesaurus_path:
         _add_thesaurus_synonyms(records, thesaurus_path, language)
     _filter_synonyms(records, language)

@@ -5,10 +5,12 @@ from itertools import islice
 import pytest
 
 from earshot.lexicon.sources.french import read_french_pronunciations
-from earshot.lexicon.sources.german import read_german_pronunciations
+from earshot.lexicon.sources.german import estimate_noun_ranks, read_german_pronunciations
 from earshot.lexicon.sources.glosses import split_glosses
+from earshot.lexicon.sources.record_table import RecordTable
 from earshot.lexicon.sources.thesaurus import read_thesaurus
 from earshot.lexicon.sources.word_forms import read_words_by_frequency
+from earshot.lexicon.tests.factories import build_record
 from earshot.lexicon.word_lists import get_function_words, is_offensive
 from earshot.phonetics.g2p import transcribe_text
 from earshot.phonetics.ipa import find_unknown_symbols
@@ -59,6 +61,15 @@ def test_espeak_has_no_unmapped_symbol(language, accent):
 )
 def test_damaged_glosses_are_repaired(column, expected):
     assert split_glosses(column) == expected
+
+
+def test_german_nouns_are_ranked_by_their_count_in_glosses():
+    house, roof = (
+        build_record("Haus", "Bau mit Dach"),
+        build_record("Dach", "auf dem Haus, am Haus"),
+    )
+    estimate_noun_ranks(RecordTable(Haus=house, Dach=roof))
+    assert house.frequency_rank < roof.frequency_rank
 
 
 def test_thesaurus_is_decoded_and_keeps_only_neutral_synonyms(tmp_path):
