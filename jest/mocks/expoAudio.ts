@@ -24,6 +24,10 @@ class MockAudioPlayer extends MockSharedObject {
     this.source = source;
   }
 
+  get paused() {
+    return !this.playing;
+  }
+
   get currentStatus() {
     const { isLoaded, playing, currentTime, duration, playbackRate } = this;
     return { isLoaded, playing, currentTime, duration, playbackRate, didJustFinish: false };

@@ -15,16 +15,36 @@ export function createAudioEngine(source: MediaSource, events: MediaEvents): Med
     keepAudioSessionActive: true,
   });
 
+  let pendingSeek: Promise<void> | null = null;
+  /** `null` while paused. */
+  let requestedRate: number | null = null;
+
   function handleStatus(status: AudioStatus): void {
     if (status.error) return events.onError();
     if (status.didJustFinish) return events.onEnd();
-    if (status.isBuffering) return events.onBuffering();
-    if (!status.isLoaded) return;
     // Read before `onReady`, whose listeners may release the player.
     const isPlaying = !player.paused;
+    // iOS reports a loaded, paused player as buffering, and sends no status when its buffer fills.
+    if (status.isBuffering && (isPlaying || !status.isLoaded)) return events.onBuffering();
+    if (!status.isLoaded) return;
+    // Android reports a player as paused while it buffers.
+    const isSettled = !pendingSeek && (isPlaying || !player.isBuffering);
     events.onReady();
-    events.onPlayingChange(isPlaying);
+    if (isSettled) events.onPlayingChange(isPlaying);
     events.onProgress();
+  }
+
+  /** On iOS a seek is asynchronous, so an earlier start would play from the old position. */
+  async function startAfterSeek(): Promise<void> {
+    while (pendingSeek) await pendingSeek;
+    if (requestedRate === null) return;
+    player.setPlaybackRate(requestedRate, "high");
+    player.play();
+  }
+
+  function pausePlayer(): void {
+    requestedRate = null;
+    player.pause();
   }
 
   const subscription = player.addListener("playbackStatusUpdate", handleStatus);
@@ -40,18 +60,25 @@ export function createAudioEngine(source: MediaSource, events: MediaEvents): Med
     videoPlayer: null,
     getPositionMs: () => player.currentTime * MS_PER_SECOND,
     play(rate) {
-      player.setPlaybackRate(rate, "high");
-      player.play();
+      requestedRate = rate;
+      // iOS throws if the audio session cannot be activated, as during a phone call.
+      startAfterSeek().catch(events.onError);
     },
-    pause: () => player.pause(),
+    pause: pausePlayer,
     seekTo(positionMs) {
       // The default tolerance on iOS is infinite.
-      player.seekTo(positionMs / MS_PER_SECOND, 0, 0).catch(events.onError);
+      const seek = player
+        .seekTo(positionMs / MS_PER_SECOND, 0, 0)
+        .catch(events.onError)
+        .then(() => {
+          if (pendingSeek === seek) pendingSeek = null;
+        });
+      pendingSeek = seek;
     },
     release() {
       subscription.remove();
       if (source.lockScreen) player.clearLockScreenControls();
-      player.pause();
+      pausePlayer();
       player.remove();
       player.release();
     },

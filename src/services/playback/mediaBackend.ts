@@ -7,6 +7,7 @@ export type MediaSource = {
   kind: "video" | "audio";
   url: string;
   startMs?: number;
+  /** Applies to a `video` source; an `audio` source always does. */
   playsInBackground?: boolean;
   /** Shows lock-screen controls for an `audio` source. */
   lockScreen?: LockScreenMetadata;

@@ -19,14 +19,21 @@ export type PlaybackService = {
 export function createPlaybackService(backend: MediaBackend): PlaybackService {
   let activePlayer: Player | null = null;
 
+  function configurePlaybackSession(): void {
+    // A refusal, as during a phone call, leaves the previous configuration in effect.
+    backend.configureSession({ allowsRecording: false }).catch(console.warn);
+  }
+
   function activatePlayer(player: Player): void {
     if (player === activePlayer) return;
     if (activePlayer?.state.isPlaying) activePlayer.pause();
     activePlayer = player;
     // expo-video and recording both change the iOS session, so it is configured on each switch.
-    // A refusal, as during a phone call, leaves the previous configuration in effect.
-    backend.configureSession({ allowsRecording: false }).catch(console.warn);
+    configurePlaybackSession();
   }
+
+  // The phone's voice shares the session, and iOS's default session obeys the silent switch.
+  configurePlaybackSession();
 
   return {
     speedStore: createStore(() => ({ clip: 1, story: 1, chapter: 1 })),

@@ -31,6 +31,10 @@ export class Player {
     return this.store.getState();
   }
 
+  get playsInBackground(): boolean {
+    return this.source?.kind === "audio" || this.source?.playsInBackground === true;
+  }
+
   /** Reads the native position, for animations that need more than the 100 ms poll. */
   getLivePositionMs(): number {
     const { isPlaying, positionMs, rate } = this.state;

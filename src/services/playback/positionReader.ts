@@ -18,7 +18,8 @@ export class PositionReader {
   seekTo(targetMs: number): void {
     const originMs = this.engine.getPositionMs();
     // A preloaded clip is already at its start; another seek would discard its decoded frame.
-    if (!this.pendingSeek && Math.round(originMs) === targetMs) return;
+    const isSeekingElsewhere = this.pendingSeek && this.pendingSeek.targetMs !== targetMs;
+    if (!isSeekingElsewhere && Math.round(originMs) === targetMs) return;
     this.pendingSeek = { originMs, targetMs, requestedAt: Date.now() };
     this.engine.seekTo(targetMs);
   }

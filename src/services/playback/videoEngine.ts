@@ -16,15 +16,22 @@ export function createVideoEngine(source: MediaSource, events: MediaEvents): Med
   player.staysActiveInBackground = source.playsInBackground ?? false;
   if (source.playsInBackground) player.timeUpdateEventInterval = POLL_INTERVAL_MS / MS_PER_SECOND;
 
+  let isReleased = false;
+
+  /** Reads the current state: an event that waited behind a long render may be out of date. */
+  function reportPlayingState(): void {
+    if (isReleased) return;
+    if (player.playing || player.status !== "loading") events.onPlayingChange(player.playing);
+  }
+
   const subscriptions = [
     player.addListener("statusChange", ({ status }) => {
       if (status === "readyToPlay") events.onReady();
       if (status === "loading") events.onBuffering();
       if (status === "error") events.onError();
     }),
-    player.addListener("playingChange", ({ isPlaying }) => {
-      if (isPlaying || player.status !== "loading") events.onPlayingChange(isPlaying);
-    }),
+    // `playing` is assigned after the event is emitted.
+    player.addListener("playingChange", () => void Promise.resolve().then(reportPlayingState)),
     player.addListener("timeUpdate", events.onProgress),
     player.addListener("playToEnd", events.onEnd),
   ];
@@ -42,6 +49,7 @@ export function createVideoEngine(source: MediaSource, events: MediaEvents): Med
       player.currentTime = positionMs / MS_PER_SECOND;
     },
     release() {
+      isReleased = true;
       subscriptions.forEach((subscription) => subscription.remove());
       player.timeUpdateEventInterval = 0;
       player.pause();

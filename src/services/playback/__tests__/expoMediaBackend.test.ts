@@ -51,3 +51,64 @@ test("the end of the audio is published", () => {
   nativePlayer.updateStatus({ didJustFinish: true });
   expect(player.state).toMatchObject({ hasEnded: true, isPlaying: false });
 });
+
+test("paused audio that is loaded with an empty buffer is ready", () => {
+  const { player, nativePlayer } = loadAudio();
+  nativePlayer.updateStatus({ isLoaded: true, isBuffering: true });
+  expect(player.state.status).toBe("ready");
+});
+
+test("audio starts only after its seek has completed", async () => {
+  const { player, nativePlayer } = loadAudio();
+  nativePlayer.seekTo = () => new Promise((resolve) => setTimeout(resolve, 500));
+  player.play();
+  nativePlayer.updateStatus({ isLoaded: true });
+  await jest.advanceTimersByTimeAsync(499);
+  expect(nativePlayer.playing).toBe(false);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(nativePlayer.playing).toBe(true);
+});
+
+test("audio that is paused during its seek does not start", async () => {
+  const { player, nativePlayer } = loadAudio();
+  player.play();
+  nativePlayer.updateStatus({ isLoaded: true });
+  player.pause();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(nativePlayer.playing).toBe(false);
+});
+
+test("an audio session that cannot be activated is published as an error", async () => {
+  const { player, nativePlayer } = loadAudio();
+  nativePlayer.play = () => {
+    throw new Error("Session activation failed");
+  };
+  nativePlayer.updateStatus({ isLoaded: true });
+  player.play();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(player.state).toMatchObject({ status: "error", isPlaying: false });
+});
+
+describe("a video's pause event", () => {
+  async function playVideo() {
+    const { player, nativePlayer } = loadVideo();
+    nativePlayer.setStatus("readyToPlay");
+    player.play();
+    await jest.advanceTimersByTimeAsync(1000);
+    return { player, nativePlayer };
+  }
+
+  test("pauses the player", async () => {
+    const { player, nativePlayer } = await playVideo();
+    nativePlayer.pause();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(player.state.isPlaying).toBe(false);
+  });
+
+  test("is ignored if the video is playing again", async () => {
+    const { player, nativePlayer } = await playVideo();
+    nativePlayer.emit("playingChange", { isPlaying: false });
+    await jest.advanceTimersByTimeAsync(0);
+    expect(player.state.isPlaying).toBe(true);
+  });
+});
