@@ -10,27 +10,30 @@ import { ACCENT_FILTERS, type AccentFilter } from "@/domain/languages";
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
-type Props = { value: AccentFilter; onChange: (value: AccentFilter) => void };
+export type AccentChoice = { value: AccentFilter; onChange: (value: AccentFilter) => void };
 
-/** The accent filter, drawn over the corner of the video. */
-export function AccentMenu({ value, onChange }: Props) {
+export function AccentMenu({ value, onChange }: AccentChoice) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const accentName = t(`common.accentNames.${value}`);
 
   return (
     <>
       <Touchable
-        aria-label={t("player.accentFilterLabel", { accent: accentName })}
+        aria-label={t("player.accentFilterLabel", { accent: t(`common.accentNames.${value}`) })}
         onPress={() => setIsOpen(true)}
         style={styles.touchArea}
       >
-        <View style={[styles.pill, { backgroundColor: colors.mediaOverlay }]}>
-          <Text variant="caption" weight="600" color="onMediaOverlay" maxFontSizeMultiplier={1.3}>
-            {accentName}
+        <View style={[styles.pill, { backgroundColor: colors.primaryContainer }]}>
+          <Text
+            variant="caption"
+            weight="600"
+            color="onPrimaryContainer"
+            maxFontSizeMultiplier={1.3}
+          >
+            {t(`common.accents.${value}`)}
           </Text>
-          <Icon name="chevron-down" size={14} color="onMediaOverlay" />
+          <Icon name="chevron-down" size={13} color="onPrimaryContainer" />
         </View>
       </Touchable>
       {isOpen && (
@@ -50,18 +53,12 @@ export function AccentMenu({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  touchArea: {
-    position: "absolute",
-    bottom: 6,
-    end: 12,
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: "center",
-  },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", marginEnd: 2 },
   pill: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 4,
-    paddingHorizontal: 11,
+    gap: 3,
+    paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: PILL_RADIUS,
   },

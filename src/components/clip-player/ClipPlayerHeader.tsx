@@ -1,19 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { AddToPlaylistButton } from "@/components/playlist/AddToPlaylistButton";
 import { BookmarkButton } from "@/components/saved/BookmarkButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { Text } from "@/components/ui/Text";
 import type { Hit } from "@/data/generated";
 import { usePronunciation } from "@/data/pronunciationQueries";
 import { getSpeakerAccent } from "@/domain/speakerAccent";
 
+import { type AccentChoice, AccentMenu } from "./AccentMenu";
 import type { HitList } from "./useHitSequence";
 
-type Props = { term: string; hit: Hit; index: number; list: HitList };
+type Props = { term: string; hit: Hit; index: number; list: HitList; accentChoice?: AccentChoice };
 
-export function ClipPlayerHeader({ term, hit, index, list }: Props) {
+export function ClipPlayerHeader({ term, hit, index, list, accentChoice }: Props) {
   const { t } = useTranslation();
   const { clipId, startMs, endMs } = hit;
   const { lang, accent, thumbnailUrl } = hit.clip;
@@ -21,22 +20,14 @@ export function ClipPlayerHeader({ term, hit, index, list }: Props) {
   const position = { position: index + 1, total: list.totalCount };
 
   return (
-    <ScreenHeader isTargetLanguage title={term}>
-      <Text
-        aria-live="polite"
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={1.3}
-        style={styles.position}
-      >
-        {t(list.isCountCapped ? "player.cappedPosition" : "common.position", position)}
-      </Text>
+    <ScreenHeader
+      isTargetLanguage
+      title={term}
+      subtitle={t(list.isCountCapped ? "player.cappedPosition" : "common.position", position)}
+    >
+      {accentChoice && <AccentMenu {...accentChoice} />}
       <AddToPlaylistButton clip={{ clipId, term, lang, accent, thumbnailUrl, startMs, endMs }} />
       <BookmarkButton word={term} lang={lang} ipa={ipa} />
     </ScreenHeader>
   );
 }
-
-const styles = StyleSheet.create({
-  position: { marginEnd: 6, fontVariant: ["tabular-nums"] },
-});

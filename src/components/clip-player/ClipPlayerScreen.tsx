@@ -7,7 +7,6 @@ import { NoClipsYet } from "@/components/word-sheet/NoClipsYet";
 import { resolveAccent, type AccentFilter } from "@/domain/languages";
 import type { ScreenProps } from "@/navigation/routes";
 
-import { AccentMenu } from "./AccentMenu";
 import { ClipPlayerSkeleton } from "./ClipPlayerSkeleton";
 import { HitPlayer } from "./HitPlayer";
 import { useHitList } from "./useHitList";
@@ -43,14 +42,14 @@ function SearchResults({ navigation, route }: Props) {
             0,
             list.hits.findIndex((hit) => hit.clipId === clipId),
           )}
-          accentMenu={hasAccents && <AccentMenu value={accentFilter} onChange={setAccentFilter} />}
+          accentChoice={hasAccents ? { value: accentFilter, onChange: setAccentFilter } : undefined}
         />
       </Screen>
     );
   }
 
   return (
-    <Screen>
+    <Screen hasBottomInset={list !== undefined || isError}>
       <ScreenHeader isTargetLanguage title={term} />
       {list ? (
         <ScrollBody>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Subtitle } from "@/components/transcript/Subtitle";
+import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -16,7 +17,7 @@ import { SourceSheet } from "./SourceSheet";
 
 type Props = {
   clip: Clip;
-  hit: TimeRange;
+  hit: TimeRange & { isVerified?: boolean };
   player: Player;
   termTokens: ReadonlySet<Token>;
   onWordPress: (token: Token, segment: Segment) => void;
@@ -24,14 +25,18 @@ type Props = {
 
 /** At the default text size. Placeholders take the same height, so nothing moves. */
 export const CAPTION_HEIGHT = 118;
+/** With less room beside the marks, the credit moves to its own line. */
+const MIN_CREDIT_WIDTH = 120;
 
-/** The subtitle and the credit line below a clip. */
+/** The subtitle, the marks and the credit line below a clip. */
 export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // Held in state, so that an open sheet keeps its clip when playback advances.
   const [shownSource, setShownSource] = useState<Clip["source"] | null>(null);
   const { title, license } = clip.source;
+  const isVerified = clip.verified && hit.isVerified !== false;
+  const markTint = { background: colors.background, foreground: colors.textSecondary };
 
   return (
     <View style={[styles.caption, { backgroundColor: colors.surface }]}>
@@ -43,32 +48,36 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
         termTokens={termTokens}
         onWordPress={onWordPress}
       />
-      <Touchable
-        aria-label={t("player.sourceLabel", { title, license })}
-        testID="clip-credit"
-        onPress={() => setShownSource(clip.source)}
-        style={styles.credit}
-      >
-        <Text
-          isTargetLanguage
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.title}
+      <View style={styles.footer}>
+        {clip.isSynthetic && <Badge label={t("common.synthetic")} tint={markTint} />}
+        {!isVerified && <Badge label={t("player.unverified")} tint={markTint} />}
+        <Touchable
+          aria-label={t("player.sourceLabel", { title, license })}
+          testID="clip-credit"
+          onPress={() => setShownSource(clip.source)}
+          style={styles.credit}
         >
-          {title}
-        </Text>
-        <Text
-          isTargetLanguage
-          variant="caption"
-          color="textSecondary"
-          numberOfLines={1}
-          style={styles.license}
-        >
-          · {license}
-        </Text>
-        <Icon name="information-circle-outline" size={15} color="textSecondary" />
-      </Touchable>
+          <Text
+            isTargetLanguage
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Text
+            isTargetLanguage
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.license}
+          >
+            · {license}
+          </Text>
+          <Icon name="information-circle-outline" size={15} color="textSecondary" />
+        </Touchable>
+      </View>
       {shownSource && <SourceSheet source={shownSource} onClose={() => setShownSource(null)} />}
     </View>
   );
@@ -76,7 +85,16 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
 
 const styles = StyleSheet.create({
   caption: { minHeight: CAPTION_HEIGHT, paddingHorizontal: SCREEN_GUTTER, paddingTop: 14 },
-  credit: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: MIN_TOUCH_SIZE },
+  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  credit: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_CREDIT_WIDTH,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   title: { flexShrink: 1 },
-  license: { flexShrink: 0, maxWidth: "50%" },
+  license: { flexShrink: 0, maxWidth: "60%" },
 });

@@ -13,12 +13,12 @@ import { StallSpinner } from "./StallSpinner";
 
 type Props = PreloadingPlayer & {
   /** Absent while the clip loads, and for an item that has no clip. */
-  hit?: TimeRange & { clip: Clip; isVerified?: boolean };
+  hit?: TimeRange & { clip: Clip };
   /** Drawn over the picture. */
   children?: ReactNode;
 };
 
-/** A clip's picture with its marks and progress. The preloading player's view is hidden below it. */
+/** A clip's picture with its accent and progress. The preloading player's view is hidden below it. */
 export function ClipStage({ player, players, hit, children }: Props) {
   return (
     <StageFrame>
@@ -32,11 +32,7 @@ export function ClipStage({ player, players, hit, children }: Props) {
       {hit && (
         <>
           {!hit.clip.hasVideo && <AudioPoster clip={hit.clip} hit={hit} player={player} />}
-          <StageMarks
-            accent={hit.clip.accent}
-            isSynthetic={hit.clip.isSynthetic}
-            isUnverified={!hit.clip.verified || hit.isVerified === false}
-          />
+          <StageMarks accent={hit.clip.accent} />
           <ClipTimeline player={player} durationMs={hit.clip.durationMs} hit={hit} />
         </>
       )}

@@ -5,10 +5,10 @@ import { Badge } from "@/components/ui/Badge";
 import type { Accent } from "@/data/generated";
 import { useTheme } from "@/theme/ThemeContext";
 
-type Props = { accent: Accent; isSynthetic: boolean; isUnverified?: boolean };
+type Props = { accent: Accent; isSynthetic?: boolean };
 
 /** Labels a recording at the top of its stage. */
-export function StageMarks({ accent, isSynthetic, isUnverified = false }: Props) {
+export function StageMarks({ accent, isSynthetic = false }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const tint = { background: colors.mediaOverlay, foreground: colors.onMediaOverlay };
@@ -18,9 +18,6 @@ export function StageMarks({ accent, isSynthetic, isUnverified = false }: Props)
       {accent !== "none" && <Badge label={t(`common.accents.${accent}`)} tint={tint} />}
       {isSynthetic && (
         <Badge label={t("common.synthetic")} icon="hardware-chip-outline" tint={tint} />
-      )}
-      {isUnverified && (
-        <Badge label={t("player.unverified")} icon="alert-circle-outline" tint={tint} />
       )}
     </View>
   );

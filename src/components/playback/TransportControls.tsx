@@ -24,7 +24,7 @@ type Props = {
   tint?: Tint;
 };
 
-const PLAY_BUTTON_SIZE = 64;
+export const PLAY_BUTTON_SIZE = 64;
 
 /** Previous, play and next, always from left to right. */
 export function TransportControls({

@@ -8,6 +8,8 @@ import { Text } from "./Text";
 
 type Props = {
   title?: string;
+  /** A line below the title. */
+  subtitle?: string;
   /** `close` is for a task that is left, rather than a level that is gone up. */
   dismissal?: "back" | "close";
   isTargetLanguage?: boolean;
@@ -15,7 +17,13 @@ type Props = {
   children?: ReactNode;
 };
 
-export function ScreenHeader({ title, dismissal = "back", isTargetLanguage, children }: Props) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  dismissal = "back",
+  isTargetLanguage,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -28,15 +36,21 @@ export function ScreenHeader({ title, dismissal = "back", isTargetLanguage, chil
         onPress={() => navigation.goBack()}
       />
       {title !== undefined && (
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          isTargetLanguage={isTargetLanguage}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            isTargetLanguage={isTargetLanguage}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
       )}
       <View style={styles.actions}>{children}</View>
     </View>
@@ -51,7 +65,8 @@ const styles = StyleSheet.create({
     paddingStart: 4,
     paddingEnd: 8,
   },
-  title: { flexShrink: 1 },
+  titles: { flexShrink: 1 },
+  subtitle: { marginTop: -2, fontVariant: ["tabular-nums"] },
   actions: {
     flexGrow: 1,
     flexDirection: "row",

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useDeferredValue, useEffect, useEffectEvent } from "react";
 
 import type { MediaSource } from "@/services/playback/mediaBackend";
 import type { Player } from "@/services/playback/player";
@@ -30,10 +30,9 @@ export function usePreloadingPlayer(
   const url = source?.url;
   const nextUrl = nextSource?.url;
   // Preloading earlier would take bandwidth from the current source.
-  const canPreload = usePlayerState(
-    player,
-    (state) => state.url === url && state.status === "ready",
-  );
+  const isReady = usePlayerState(player, (state) => state.url === url && state.status === "ready");
+  // Creating a native player is slow, so it waits until the change of source has been drawn.
+  const canPreload = useDeferredValue(player) === player && isReady;
   const loadSource = useEffectEvent(() =>
     source ? ensureLoaded(player, source) : player.unload(),
   );

@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { createClip, createHit } from "@/testing/clipFactory";
@@ -27,6 +28,19 @@ describe("playback", () => {
     await pressControl("Next clip");
     expect(backend.playingUrls).toEqual([URLS[1]]);
     expect(preloadedEngine).toMatchObject({ isPlaying: true, rate: 0.75 });
+  });
+
+  test("Next does not seek the preloaded engine again", async () => {
+    const { backend } = await renderClipPlayer();
+    await pressControl("Next clip");
+    expect(backend.getEngine(URLS[1]!).seeks).toHaveLength(1);
+  });
+
+  test("the clip pauses when the app enters the background", async () => {
+    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    const { backend } = await renderClipPlayer();
+    await act(async () => addListener.mock.calls.forEach(([, listener]) => listener("background")));
+    expect(backend.playingUrls).toEqual([]);
   });
 
   test("Next continues across pages", async () => {
