@@ -9,8 +9,9 @@ import { phoneNetworkStatus } from "./networkStatus";
 import { expoMediaBackend } from "./playback/expoMediaBackend";
 import { createPlaybackService } from "./playback/playbackService";
 import type { Services } from "./services";
-import { phoneSpeech } from "./speech";
+import { createPhoneSpeech } from "./speech";
 import { openPhoneSqlConnection } from "./sqlConnection";
+import { phoneSystemAppearance } from "./systemAppearance";
 
 export function createPhoneServices(apiUrl: string): Services {
   return {
@@ -23,7 +24,8 @@ export function createPhoneServices(apiUrl: string): Services {
     networkStatus: phoneNetworkStatus,
     playback: createPlaybackService(expoMediaBackend),
     recorder: expoRecorder,
-    speech: phoneSpeech,
+    speech: createPhoneSpeech(),
+    systemAppearance: phoneSystemAppearance,
     openSocket: openWebSocket,
     openSqlConnection: openPhoneSqlConnection,
   };

@@ -10,6 +10,7 @@ import type { PlaybackService } from "./playback/playbackService";
 import type { Recorder } from "./recorder";
 import type { Speech } from "./speech";
 import type { SqlConnection } from "./sqlConnection";
+import type { SystemAppearance } from "./systemAppearance";
 
 /** Everything outside the app's own code. The entry point passes it to `App`. */
 export type Services = {
@@ -25,6 +26,7 @@ export type Services = {
   playback: PlaybackService;
   recorder: Recorder;
   speech: Speech;
+  systemAppearance: SystemAppearance;
   openSocket: OpenSocket;
   openSqlConnection(): Promise<SqlConnection>;
 };

@@ -52,6 +52,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     playback: createPlaybackService(new FakeMediaBackend()),
     recorder: new FakeRecorder(),
     speech: { speak: jest.fn(async () => undefined), stop: jest.fn() },
+    systemAppearance: { setColorScheme: jest.fn(), setBackgroundColor: jest.fn() },
     openSocket: (url) => new FakeSocket(url),
     openSqlConnection: () => connectionPromise,
     ...overrides,

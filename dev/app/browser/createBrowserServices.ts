@@ -30,5 +30,6 @@ export function createBrowserServices(store: DevStore): Partial<Services> {
     networkStatus: createFakeNetworkStatus(store),
     recorder: createBrowserRecorder(recordingUrls),
     speech: createFakeSpeech(spokenTexts),
+    systemAppearance: { setColorScheme: () => {}, setBackgroundColor: () => {} },
   };
 }

@@ -2,6 +2,7 @@ import { type QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
+import { OpenSheetCountProvider } from "@/components/ui/openSheets";
 import type { InterfaceLanguage } from "@/i18n/interfaceLanguages";
 import type { Services } from "@/services/services";
 import { ServicesContext } from "@/services/ServicesContext";
@@ -25,7 +26,7 @@ export function AppProviders({ services, stores, queryClient, onLanguageChange, 
       <AppStoresContext value={stores}>
         <QueryClientProvider client={queryClient}>
           <AppearanceProvider settings={settings} onLanguageChange={onLanguageChange}>
-            {children}
+            <OpenSheetCountProvider>{children}</OpenSheetCountProvider>
           </AppearanceProvider>
         </QueryClientProvider>
       </AppStoresContext>

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
+import { FieldError } from "@/components/ui/FieldError";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
 import { CORNER_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { SANS_FONT_FAMILIES } from "@/theme/typography";
@@ -58,11 +58,7 @@ export function SearchField({ value, errorMessage, onChange, onSubmit }: Props) 
           </>
         )}
       </View>
-      {errorMessage !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
     </View>
   );
 }

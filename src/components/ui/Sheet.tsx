@@ -13,7 +13,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
+import { useRegisterOpenSheet } from "./openSheets";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 type Props = {
   /** Names the sheet for screen readers, and is its heading unless hidden. */
@@ -57,6 +59,8 @@ export function Sheet({ title, isTitleHidden = false, onClose, children }: Props
   const isMountedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  useRegisterOpenSheet();
+  useAnnouncement(title);
 
   useEffect(() => {
     isMountedRef.current = true;

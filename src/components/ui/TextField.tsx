@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { useTheme } from "@/theme/ThemeContext";
 import { SANS_FONT_FAMILIES } from "@/theme/typography";
 
+import { FieldError } from "./FieldError";
 import { Text } from "./Text";
 
 type Props = TextInputProps & { label: string; errorMessage?: string };
@@ -19,6 +20,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }: Props) 
         aria-label={label}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={2}
         {...inputProps}
         style={[
           styles.input,
@@ -30,11 +32,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }: Props) 
           style,
         ]}
       />
-      {errorMessage !== undefined && (
-        <Text role="alert" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
     </View>
   );
 }

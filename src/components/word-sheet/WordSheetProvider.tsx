@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { WordSheetContext, type WordSheetRequest } from "@/hooks/useWordSheet";
 import { useServices } from "@/services/ServicesContext";
@@ -27,14 +26,7 @@ export function WordSheetProvider({ children }: Props) {
 
   return (
     <WordSheetContext value={openWordSheet}>
-      {/* TalkBack ignores aria-modal, so the screens are hidden from it explicitly. */}
-      <View
-        collapsable={false}
-        importantForAccessibility={openSheet ? "no-hide-descendants" : "auto"}
-        style={styles.screens}
-      >
-        {children}
-      </View>
+      {children}
       {openSheet && (
         <WordSheet
           request={openSheet.request}
@@ -45,7 +37,3 @@ export function WordSheetProvider({ children }: Props) {
     </WordSheetContext>
   );
 }
-
-const styles = StyleSheet.create({
-  screens: { flex: 1 },
-});

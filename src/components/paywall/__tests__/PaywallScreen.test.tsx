@@ -3,8 +3,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Button } from "@/components/ui/Button";
 import { useQuotaGate } from "@/hooks/useQuotaGate";
 import { type Billing, unavailableBilling } from "@/services/billing";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 import { PRO_STATUS } from "@/testing/testServices";
+
+installFakeTimers();
 
 const TRIAL_BUTTON = { name: "Start 3-day free trial" };
 

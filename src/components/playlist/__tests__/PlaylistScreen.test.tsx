@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 import { insertPlaylist } from "@/testing/savedFactories";
 
 import { PlaylistScreen } from "../PlaylistScreen";
+
+installFakeTimers();
 
 function renderPlaylist() {
   return renderScreen(PlaylistScreen, {

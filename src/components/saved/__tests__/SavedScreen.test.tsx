@@ -2,10 +2,13 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { addBookmark } from "@/storage/bookmarkRepository";
 import { listPlaylists } from "@/storage/playlistRepository";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 import { buildBookmark } from "@/testing/savedFactories";
 
 import { SavedScreen } from "../SavedScreen";
+
+installFakeTimers();
 
 function renderWithBookmarks() {
   return renderScreen(SavedScreen, {
