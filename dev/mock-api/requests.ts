@@ -1,4 +1,8 @@
-import type { GetDictionaryResponse, SearchClipsResponse } from "@/data/generated";
+import type {
+  GetDictionaryResponse,
+  ListStoriesResponse,
+  SearchClipsResponse,
+} from "@/data/generated";
 import { ACCENTS, TARGET_LANGUAGES, type TargetLanguage } from "@/domain/languages";
 
 type RecordOptions = {
@@ -52,7 +56,14 @@ async function recordDictionary(record: RecordResponse, lang: TargetLanguage) {
   }
 }
 
+async function recordStories(record: RecordResponse, lang: TargetLanguage) {
+  for (const { id } of await record<ListStoriesResponse>("listStories", `/stories?lang=${lang}`)) {
+    await record("getStory", `/stories/${id}`);
+  }
+}
+
 async function recordLanguage(record: RecordResponse, lang: TargetLanguage) {
+  await recordStories(record, lang);
   await recordDictionary(record, lang);
   await record("getWordOfTheDay", `/word-of-the-day?lang=${lang}&date=${RECORDED_DATE}`, {
     fixtureUrl: `/word-of-the-day?lang=${lang}`,

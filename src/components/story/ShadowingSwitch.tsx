@@ -36,7 +36,7 @@ export function ShadowingSwitch({ isEnabled, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: "flex-end" },
+  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   chip: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CompareSentenceButton } from "@/components/compare/CompareSentenceButton";
 import { Scrubber } from "@/components/playback/Scrubber";
 import { SpeedButton } from "@/components/playback/SpeedButton";
 import { TransportControls } from "@/components/playback/TransportControls";
@@ -44,6 +45,13 @@ export function StoryControls({ story, player, shadowing, onQuizPress }: Props) 
     <BottomBar isRaised style={styles.bar}>
       <View style={styles.practiceTools}>
         <ShadowingSwitch isEnabled={shadowing.isEnabled} onChange={shadowing.setEnabled} />
+        <CompareSentenceButton
+          player={player}
+          segments={transcript}
+          lang={story.lang}
+          mediaUrl={story.videoUrl}
+          isSynthetic={story.isSynthetic}
+        />
       </View>
       <Scrubber player={player} durationMs={durationMs} />
       <TransportControls
@@ -74,7 +82,7 @@ export function StoryControls({ story, player, shadowing, onQuizPress }: Props) 
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 0, paddingTop: 2 },
+  bar: { gap: 0, paddingTop: 6 },
   practiceTools: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   quizButton: { minWidth: 54, maxWidth: 76, paddingHorizontal: 8 },
 });

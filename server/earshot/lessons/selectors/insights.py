@@ -4,13 +4,16 @@ import math
 from collections.abc import Mapping
 from dataclasses import dataclass
 
+from earshot.lessons.levels import Level
 from earshot.lessons.models import Story
-from earshot.lexicon.records import PartOfSpeech
 from earshot.lexicon.selectors import TermDescription, describe_terms
 from earshot.lexicon.word_lists import get_function_words
 from earshot.text import Language, normalize_spelling
 
 MAX_EVERYDAY_RANK = 2_000
+EVERYDAY_LEVELS = (Level.A1, Level.A2)
+# Such as the `t` of `a-t-il`.
+MAX_PARTICLE_LENGTH = 2
 HARDEST_WORD_COUNT = 6
 
 
@@ -38,33 +41,29 @@ def compute_level_insights(story: Story) -> LevelInsights:
 
 
 def _rank_words(words: list[str], language: Language) -> dict[str, float]:
-    """Return each word's frequency rank, without names and numbers; empty without a lexicon."""
-    descriptions = describe_terms(filter(_is_spelled_out, words), language)
+    """Return the frequency rank of each word that can be judged; nothing without a lexicon."""
+    spelled_words = [word for word in words if not any(map(str.isdigit, word))]
+    descriptions = describe_terms(spelled_words, language)
     if not any(description.frequency_rank for description in descriptions.values()):
         return {}
     lemmas = describe_terms({description.lemma for description in descriptions.values()}, language)
-    ranks = {}
-    for word, description in descriptions.items():
-        rank = min(_get_rank(description, language), _get_rank(lemmas[description.lemma], language))
-        if rank <= MAX_EVERYDAY_RANK or not _is_name(description, language):
-            ranks[word] = rank
-    return ranks
+    ranks = {
+        word: min(_get_rank(description, language), _get_rank(lemmas[description.lemma], language))
+        for word, description in descriptions.items()
+    }
+    # A rare capitalized word is a name, or a German noun, which the frequency list undercounts.
+    return {
+        word: rank
+        for word, rank in ranks.items()
+        if rank <= MAX_EVERYDAY_RANK or not word[0].isupper()
+    }
 
 
 def _get_rank(description: TermDescription, language: Language) -> float:
-    if normalize_spelling(description.term) in get_function_words(language):
-        return 1
-    return description.frequency_rank or math.inf
-
-
-def _is_spelled_out(word: str) -> bool:
-    return not any(character.isdigit() for character in word)
-
-
-def _is_name(description: TermDescription, language: Language) -> bool:
-    if not description.term[0].isupper():
-        return False
-    # German capitalizes every noun.
-    return language != Language.GERMAN or not any(
-        definition.part_of_speech == PartOfSpeech.NOUN for definition in description.definitions
+    """Words that every beginner learns count as the most frequent, whatever their frequency."""
+    is_basic = (
+        len(description.term) <= MAX_PARTICLE_LENGTH
+        or description.cefr_level in EVERYDAY_LEVELS
+        or normalize_spelling(description.term) in get_function_words(language)
     )
+    return 1 if is_basic else description.frequency_rank or math.inf
