@@ -16,9 +16,8 @@ test("acceptance check 2: a second story opens Paywall, and the first still play
   app,
   page,
   t,
-  request,
 }) => {
-  const [firstStory, secondStory] = [await fetchStory(request, 0), await fetchStory(request, 1)];
+  const [firstStory, secondStory] = [await fetchStory(page, 0), await fetchStory(page, 1)];
   await app.open();
   await playStory(page, t, firstStory);
   await page.getByRole("button", { name: t("common.back"), exact: true }).click();
@@ -35,9 +34,8 @@ test("acceptance check 9: a tapped sentence loops until it is tapped again", asy
   app,
   page,
   t,
-  request,
 }) => {
-  const story = await fetchStory(request, 0);
+  const story = await fetchStory(page, 0);
   const { startMs, endMs } = getSentenceRange(story.transcript, 1);
   const countStarts = async () =>
     (await getPlaybackEvents(page, "seeking")).filter(
@@ -60,9 +58,8 @@ test("acceptance check 10: 4 correct answers of 5 are saved and mark the story d
   app,
   page,
   t,
-  request,
 }) => {
-  const story = await fetchStory(request, 0);
+  const story = await fetchStory(page, 0);
   const score = { correctCount: 4, questionCount: 5 };
   await app.open();
   await playStory(page, t, story);
@@ -81,4 +78,25 @@ test("acceptance check 10: 4 correct answers of 5 are saved and mark the story d
   await expect(getStoryCard(page, story)).toHaveAccessibleName(
     new RegExp(t("stories.doneLabel", score)),
   );
+});
+
+test("a tapped key word shows the author's gloss, and the story resumes afterwards", async ({
+  app,
+  page,
+  t,
+}) => {
+  const story = await fetchStory(page, 0);
+  const { word, meaning } = story.vocabulary[0]!;
+  await app.open();
+  await playStory(page, t, story);
+
+  await page.getByTestId("transcript").getByText(word, { exact: true }).first().click();
+
+  await expect(page.getByRole("dialog").getByText(meaning!, { exact: true })).toBeVisible();
+  expect(await getPlayingUrls(page)).toEqual([]);
+  await page
+    .getByRole("button", { name: t("common.close") })
+    .first()
+    .click({ position: { x: 20, y: 20 } });
+  await expect.poll(() => getPlayingUrls(page)).toEqual([story.videoUrl]);
 });

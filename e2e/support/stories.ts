@@ -1,11 +1,11 @@
-import type { APIRequestContext, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { Story, StorySummary } from "../../src/data/generated";
 import { API_URL, expect } from "./fixtures";
 
 /** Returns the English story at `index` of the list. */
-export async function fetchStory(request: APIRequestContext, index: number): Promise<Story> {
+export async function fetchStory({ request }: Page, index: number): Promise<Story> {
   const summaries: StorySummary[] = await (await request.get(`${API_URL}/stories?lang=en`)).json();
   return (await request.get(`${API_URL}/stories/${summaries[index]!.id}`)).json();
 }

@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { PlayWordButton } from "@/components/word-sheet/PlayWordButton";
 import { usePronunciation } from "@/data/pronunciationQueries";
 import type { Accent, TargetLanguage } from "@/domain/languages";
+import type { SpokenTerm } from "@/domain/wordAudio";
 import { useWordAudio } from "@/hooks/useWordAudio";
 import { CORNER_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
@@ -20,6 +21,8 @@ export type Flashcard = {
   meaning?: string | null;
   /** The lesson's sentence that contains the word. */
   sentence?: string;
+  /** The word in the lesson's own recording, which replaces the catalog's best clip. */
+  recording?: SpokenTerm["bestHit"];
 };
 
 type Props = { card: Flashcard; lang: TargetLanguage; accent?: Accent; isRevealed: boolean };
@@ -38,7 +41,7 @@ export function FlashcardView({ card, lang, accent, isRevealed }: Props) {
     word,
     lang,
     accent,
-    bestHit: pronunciation?.bestHit,
+    bestHit: card.recording ?? pronunciation?.bestHit,
     audioUrl: pronunciation?.audioUrl,
   });
   const ipa = card.ipa ?? pronunciation?.ipa;

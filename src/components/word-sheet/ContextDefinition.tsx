@@ -29,9 +29,11 @@ export function ContextDefinition({
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const allDefinitions = gloss
-    ? [{ text: gloss, partOfSpeech: null, example: null, lemma: word }, ...definitions]
-    : definitions;
+  // A key word without an authored meaning has the dictionary's as its gloss.
+  const allDefinitions =
+    gloss && gloss !== definitions[0]?.text
+      ? [{ text: gloss, partOfSpeech: null, example: null, lemma: word }, ...definitions]
+      : definitions;
   const isEmpty = allDefinitions.length === 0;
 
   return (
