@@ -8,12 +8,13 @@ job table, and every worker sends more messages while it has room for them and j
 import logging
 import threading
 import time
+from contextlib import closing
 from typing import Any
 
 from celery import shared_task
-from celery.signals import worker_ready
+from celery.signals import worker_init, worker_ready
 from celery.worker import state as worker_state
-from django.db import connection
+from django.db import connection, transaction
 
 from earshot.ingest.jobs.queue import claim_next_job, list_available_jobs, run_queued_job
 
@@ -22,6 +23,7 @@ TASK_TIME_SLICE_SECONDS = 30
 QUEUE_POLL_INTERVAL_SECONDS = 2
 # One running and one prefetched, so that a process does not wait between time slices.
 TASKS_PER_PROCESS = 2
+BROKER_SETUP_LOCK_KEY = 0x42524F4B4552
 
 logger = logging.getLogger(__name__)
 
@@ -46,6 +48,16 @@ def purge_consumed_messages() -> None:
     """The transport marks a message as consumed, but never deletes it."""
     with connection.cursor() as cursor:
         cursor.execute("DELETE FROM kombu_message WHERE NOT visible")
+
+
+@worker_init.connect  # type: ignore[untyped-decorator]
+def create_broker_tables(sender: Any, **_: Any) -> None:
+    """The transport creates its tables on first use. Two workers doing so at once crash one."""
+    # Closed, so that the worker's forked processes do not share this connection.
+    with closing(connection), transaction.atomic(), connection.cursor() as cursor:
+        cursor.execute("SELECT pg_advisory_xact_lock(%s)", [BROKER_SETUP_LOCK_KEY])
+        with sender.app.connection_for_write() as broker:
+            broker.default_channel.queue_declare(sender.app.conf.task_default_queue)
 
 
 @worker_ready.connect  # type: ignore[untyped-decorator]

@@ -52,6 +52,11 @@ def other_session():
         yield session
 
 
+@pytest.fixture
+def worker_environment(media_root):
+    return {"DATABASE_URL": get_test_database_url(), "MEDIA_ROOT": str(media_root), "S3_BUCKET": ""}
+
+
 def test_a_worker_needs_only_the_database_and_media_storage(db, manifest, media_root):
     assert "Queued 1" in run_command("import_clips", manifest, "--queue")[1]
     shutil.rmtree(manifest.parent)
@@ -151,24 +156,41 @@ def test_concurrent_imports_of_one_manifest_import_each_item_once(
 
 @pytest.mark.django_db(transaction=True)
 def test_the_job_of_a_killed_celery_worker_is_finished_by_the_next(
-    manifest, media_root, other_session
+    manifest, media_root, other_session, worker_environment
 ):
-    environment = {
-        "DATABASE_URL": get_test_database_url(),
-        "MEDIA_ROOT": str(media_root),
-        "S3_BUCKET": "",
-    }
     run_command("import_clips", manifest, "--queue")
     # The table lock holds the first worker after it has saved its files and before it commits.
     with other_session.transaction():
         other_session.execute(f"LOCK TABLE {Clip._meta.db_table}")
-        with run_celery_worker(environment):
+        with run_celery_worker(worker_environment):
             wait_until(
                 lambda: len(list_stored_files(media_root / "recordings")) == 2, WAIT_TIMEOUT_SECONDS
             )
-    with run_celery_worker(environment):
+    with run_celery_worker(worker_environment):
         wait_until(lambda: not list_stored_files(media_root / "staging"), WAIT_TIMEOUT_SECONDS)
 
     assert ImportJob.objects.get().status == JobStatus.SUCCEEDED
     assert Clip.objects.count() == 1
     assert len(list_stored_files(media_root)) == 2
+
+
+@pytest.mark.django_db(transaction=True)
+def test_a_worker_starts_while_another_creates_the_broker_tables(
+    manifest, other_session, worker_environment
+):
+    def is_worker_blocked():
+        statement = "SELECT FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+        return other_session.execute(statement).rowcount > 0
+
+    run_command("import_clips", manifest, "--queue")
+    other_session.execute("DROP SEQUENCE IF EXISTS queue_id_sequence CASCADE")
+    other_session.execute("BEGIN")
+    other_session.execute("SELECT pg_advisory_xact_lock(%s)", [tasks.BROKER_SETUP_LOCK_KEY])
+    other_session.execute("CREATE SEQUENCE queue_id_sequence")
+
+    with run_celery_worker(worker_environment):
+        wait_until(is_worker_blocked, WAIT_TIMEOUT_SECONDS)
+        other_session.execute("COMMIT")
+        wait_until(Recording.objects.exists, WAIT_TIMEOUT_SECONDS)
+
+    assert Recording.objects.get().id == "talk"
