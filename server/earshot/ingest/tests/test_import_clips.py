@@ -142,6 +142,12 @@ def test_a_media_file_without_language_and_licence_names_the_options(create_audi
     assert "talk.wav: --lang and --license must be given" in run_command("import_clips", path)[1]
 
 
+def test_a_transcript_given_as_the_path_is_refused(tmp_path):
+    (path := tmp_path / "talk.txt").write_text("Hello there.")
+
+    assert "give the media file" in run_command("import_clips", path, *DEFAULT_OPTIONS)[1]
+
+
 def test_an_id_cannot_place_files_outside_storage(tmp_path, create_audio, media_root):
     entry = build_entry(create_audio("talk.wav"), id="../../outside")
 

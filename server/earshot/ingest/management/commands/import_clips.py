@@ -12,6 +12,7 @@ from earshot.ingest.sources.common_voice import RELEASE_FILE_NAME, load_common_v
 from earshot.ingest.sources.directory import load_media_directory, load_media_file
 from earshot.ingest.sources.id_conflicts import resolve_id_conflicts
 from earshot.ingest.sources.manifest import MANIFEST_FILE_NAME, load_manifest
+from earshot.ingest.transcripts.reader import TRANSCRIPT_SUFFIXES
 
 DEFAULT_FIELD_OPTIONS = {
     "lang": "language: en, es, fr or de",
@@ -45,5 +46,7 @@ class Command(ImportCommand):
             return load_common_voice(path, defaults)
         if (path / RELEASE_FILE_NAME).exists():
             return load_common_voice(path / RELEASE_FILE_NAME, defaults)
+        if path.is_file() and path.suffix.lower() in TRANSCRIPT_SUFFIXES:
+            raise IngestError(f"{path}: this is a transcript; give the media file beside it")
         load_media = load_media_directory if path.is_dir() else load_media_file
         return resolve_id_conflicts(load_media(path, defaults), JOB_KIND.name)
