@@ -42,6 +42,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.security.SecurityMiddleware",
+    "earshot.api.middleware.AllowedHostMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "earshot.api.middleware.RevalidationMiddleware",
 ]

@@ -36,6 +36,10 @@ def test_any_origin_may_read(server, media_path, path):
     assert response.headers["Access-Control-Allow-Origin"] == "*"
 
 
+def test_host_that_is_not_allowed_gets_400(server):
+    assert server.client.get("/health", headers={"Host": "other.example"}).status_code == 400
+
+
 def test_json_is_compressed(server):
     assert server.client.get("/dictionary").headers["Content-Encoding"] == "gzip"
 

@@ -2,6 +2,17 @@ from django.http import HttpRequest
 from django.http.response import HttpResponseBase
 from django.middleware.http import ConditionalGetMiddleware
 from django.utils.cache import set_response_etag
+from django.utils.deprecation import MiddlewareMixin
+
+
+class AllowedHostMiddleware(MiddlewareMixin):
+    """Enforces ALLOWED_HOSTS on every request, not only on those whose response has a URL.
+
+    Not CommonMiddleware: GZipMiddleware would send its Content-Length beside the compressed one.
+    """
+
+    def process_request(self, request: HttpRequest) -> None:
+        request.get_host()
 
 
 class RevalidationMiddleware(ConditionalGetMiddleware):
