@@ -1,4 +1,4 @@
-import { phoneSpeech, type Speech } from "@/services/speech";
+import { createPhoneSpeech, type Speech } from "@/services/speech";
 
 import { delay } from "./delay";
 
@@ -6,6 +6,7 @@ const SILENT_UTTERANCE_MS = 600;
 
 /** Appends each utterance to `spokenTexts`. It is silent in a browser that has no voices. */
 export function createFakeSpeech(spokenTexts: string[]): Speech {
+  const phoneSpeech = createPhoneSpeech();
   return {
     speak(text, options) {
       spokenTexts.push(text);
