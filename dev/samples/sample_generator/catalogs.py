@@ -1,12 +1,16 @@
 """Plans each set of samples: the recordings to generate and the manifest that lists them."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from pathlib import Path
 from typing import get_args
 
-from earshot.text import Language
+from earshot.guides.content import DEFAULT_CONTENT_DIRECTORY, read_guides
+from earshot.phonetics.symbols import get_variety
+from earshot.text import Accent, Language
 from sample_generator.characters import CHARACTERS, Character
+from sample_generator.guide_audio import create_guide_character
 from sample_generator.narration import Pace
 from sample_generator.recordings import Recording
 from sample_generator.scripts import (
@@ -14,6 +18,7 @@ from sample_generator.scripts import (
     AudiobookScript,
     ClipFile,
     ClipScript,
+    GuideClipFile,
     Level,
     StoryScript,
     load_scripts,
@@ -127,8 +132,33 @@ def plan_audiobooks() -> Catalog:
     return catalog
 
 
+def plan_guide_clips() -> Catalog:
+    """Plan one clip for each guide, and for an English guide one in each accent."""
+    catalog = Catalog(SAMPLES_DIRECTORY / "guide-clips")
+    guides = read_guides(DEFAULT_CONTENT_DIRECTORY)
+    for clip_file in load_scripts("guide-clips", GuideClipFile):
+        for script in clip_file.clips:
+            guide = guides[script.guide]
+            accents = [Accent.US, Accent.UK] if guide.lang == Language.ENGLISH else [Accent.NONE]
+            for accent in accents:
+                ipa_by_term = {
+                    entry.term: entry.uk.ipa if entry.uk and accent == Accent.UK else entry.ipa
+                    for entry in guide.entries
+                    if re.search(rf"\b{re.escape(entry.term)}\b", script.text)
+                }
+                character = create_guide_character(get_variety(guide.lang, accent), ipa_by_term)
+                clip_script = ClipScript(
+                    id=f"sample-guide-{script.guide}-{character.name.lower()}",
+                    character=character.name,
+                    **script.model_dump(exclude={"guide"}),
+                )
+                catalog.add_video(clip_script, character, CLIP_PACE)
+    return catalog
+
+
 CATALOG_PLANNERS: dict[str, Callable[[], Catalog]] = {
     "clips": plan_clips,
     "stories": plan_stories,
     "audiobooks": plan_audiobooks,
+    "guide-clips": plan_guide_clips,
 }

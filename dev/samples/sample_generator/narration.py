@@ -56,7 +56,7 @@ def narrate_text(text: str, character: Character, pace: Pace) -> Narration:
     for cue in cues:
         pause_ms = pace.paragraph_pause_ms if cue.starts_paragraph else pace.sentence_pause_ms
         pcm += bytes((pause_ms if segments else LEAD_IN_MS) * BYTES_PER_MS)
-        speech = _synthesize_sentence(cue.text, character.voice, speed)
+        speech = synthesize_sentence(cue.text, character.voice, speed)
         segment = align_sentence(cue, speech, character, speed)
         segments.append(shift_segment(segment, len(pcm) // BYTES_PER_MS))
         pcm += speech
@@ -68,12 +68,12 @@ def _calibrate_speed(cues: list[Cue], voice: Voice, pace: Pace) -> float:
     if pace.words_per_minute is None:
         return 1.0
     word_count = sum(len(tokenize_text(cue.text)) for cue in cues)
-    byte_count = sum(len(_synthesize_sentence(cue.text, voice, 1.0)) for cue in cues)
+    byte_count = sum(len(synthesize_sentence(cue.text, voice, 1.0)) for cue in cues)
     minutes = byte_count / BYTES_PER_MS / MS_PER_MINUTE
     return pace.words_per_minute * minutes / word_count
 
 
-def _synthesize_sentence(sentence: str, voice: Voice, speed: float) -> bytes:
+def synthesize_sentence(sentence: str, voice: Voice, speed: float) -> bytes:
     """Return the speech without the silence that the voice puts before and after it."""
     pcm = voice.synthesize_speech(QUOTATION_MARKS.sub("", sentence), speed)
     samples = np.frombuffer(pcm, dtype=np.int16)

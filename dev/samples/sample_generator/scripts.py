@@ -44,6 +44,19 @@ class ClipFile(ScriptModel):
     clips: list[ClipScript]
 
 
+class GuideClipScript(ScriptModel):
+    """`guide` is the id of the guide whose terms in `text` are voiced from their IPA."""
+
+    guide: str
+    title: str
+    scene: Scene
+    text: str
+
+
+class GuideClipFile(ScriptModel):
+    clips: list[GuideClipScript]
+
+
 class Question(ScriptModel):
     prompt: str
     options: list[str] = Field(min_length=4, max_length=4)
