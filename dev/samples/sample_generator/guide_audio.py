@@ -24,7 +24,7 @@ from sample_generator.voices import BYTES_PER_MS
 WORD_SPEED = 0.85
 PADDING_MS = 80
 
-# Only these have Pico's own pitch, or a woman's face for its US voice.
+# Each of Pico's voices is a woman's.
 GUIDE_CHARACTER_NAMES = {
     Variety.ENGLISH_US: "Juniper",
     Variety.ENGLISH_UK: "Hazel",

@@ -67,7 +67,8 @@ def convert_to_x_sampa(word: str, phonemes: Phonemes, variety: Variety) -> str:
     if Stress.PRIMARY not in stresses:
         stresses[-1] = Stress.PRIMARY
     return ".".join(
-        STRESS_MARKS[stress] + "".join(_convert_phoneme(item, variety) for item in syllable.phonemes)
+        STRESS_MARKS[stress]
+        + "".join(_convert_phoneme(item, variety) for item in syllable.phonemes)
         for stress, syllable in zip(stresses, syllables, strict=True)
     )
 
@@ -89,6 +90,13 @@ class IpaVoice:
             normalize_spelling(word): parse_variety_ipa(word_ipa, self.variety)
             for term, ipa in self.ipa_by_term.items()
             for word, word_ipa in zip(term.split(), ipa.split(), strict=True)
+        }
+
+    @property
+    def known_symbols(self) -> Mapping[str, tuple[str, ...]]:
+        return {
+            spelling: tuple(phoneme.symbol for phoneme in phonemes)
+            for spelling, phonemes in self.known_phonemes.items()
         }
 
     def synthesize_speech(self, sentence: str, speed: float) -> bytes:

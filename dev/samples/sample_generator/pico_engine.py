@@ -21,7 +21,8 @@ def _check_status(status: int) -> int:
 def synthesize_markup(markup: str, locale: str) -> bytes:
     """Return 16 kHz mono s16le speech. Markup can name files, so pass only the project's text."""
     module = find_spec("py_nanotts._nanotts")
-    assert module is not None and module.origin is not None
+    if module is None or module.origin is None:
+        raise ModuleNotFoundError("py-nanotts is missing: install the Poetry group `samples`")
     pico = ctypes.CDLL(module.origin)
     # All of the engine's state lives in this buffer, so each call starts from the same state.
     memory = create_string_buffer(ENGINE_MEMORY_BYTES)

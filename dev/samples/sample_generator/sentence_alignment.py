@@ -9,6 +9,7 @@ from earshot.alignment import AlignmentError, align_transcript
 from earshot.text import Cue, Segment, TimedPhoneme, Token, tokenize_text
 from sample_generator.characters import Character
 from sample_generator.encoding import encode_pcm_at_tempo
+from sample_generator.ipa_voice import IpaVoice
 from sample_generator.voices import BYTES_PER_MS
 
 PADDING_MS = 100
@@ -23,12 +24,16 @@ def align_sentence(cue: Cue, speech: bytes, character: Character, speed: float) 
     """Time every word and phoneme of `cue` in `speech`, which was synthesized at `speed`."""
     padding = bytes(PADDING_MS * BYTES_PER_MS)
     word_count = len(tokenize_text(cue.text))
+    voice = character.voice
+    known_symbols = voice.known_symbols if isinstance(voice, IpaVoice) else None
     for alignment_speed in ALIGNMENT_SPEEDS:
         tempo = alignment_speed / speed
         with tempfile.TemporaryDirectory() as temporary_directory:
             pcm_path = Path(temporary_directory, "sentence.pcm")
             encode_pcm_at_tempo(padding + speech + padding, tempo, pcm_path)
-            [segment] = align_transcript(pcm_path, [cue], character.language, character.accent)
+            [segment] = align_transcript(
+                pcm_path, [cue], character.language, character.accent, known_symbols
+            )
         timed_words = [token.text for token in segment.tokens if token.phonemes]
         if len(timed_words) == word_count:
             return replace(_restore_segment(segment, tempo), starts_paragraph=cue.starts_paragraph)

@@ -1,6 +1,6 @@
 """The alignment pipeline: recognize, divide into blocks, force-align, verify."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from itertools import groupby
 from pathlib import Path
 
@@ -13,6 +13,7 @@ from earshot.alignment.blocks import (
     select_cue_windows,
     split_into_blocks,
 )
+from earshot.alignment.connected_speech import Symbols
 from earshot.alignment.document import DocumentWord, build_document
 from earshot.alignment.errors import AlignmentError
 from earshot.alignment.forced_alignment import AlignedWord, ForcedAligner
@@ -33,11 +34,16 @@ _MAX_PHONE_PASS_MS = 30_000
 
 
 def align_transcript(
-    pcm_path: Path, cues: Sequence[Cue], language: Language, accent: Accent
+    pcm_path: Path,
+    cues: Sequence[Cue],
+    language: Language,
+    accent: Accent,
+    known_symbols: Mapping[str, Symbols] | None = None,
 ) -> list[Segment]:
     """Time the words of `cues` in `pcm_path`, which is headerless 16 kHz mono s16le audio.
 
     The segments are in order and do not overlap. A word that is not spoken has no token.
+    `known_symbols` maps normalized spellings to phonemes, which replace those of the dictionary.
 
     Raises:
         AlignmentError: If the transcript has no words, or they are not found in the audio.
@@ -45,7 +51,7 @@ def align_transcript(
     audio = PcmFile(pcm_path)
     document = build_document(cues, language)
     words = document.words
-    pronunciations = build_pronunciations(words, language, accent) if words else []
+    pronunciations = build_pronunciations(words, language, accent, known_symbols) if words else []
     if not any(pronunciations):
         raise AlignmentError("The transcript has no words that can be pronounced.")
     if audio.duration_ms < _MIN_AUDIO_MS:

@@ -1,7 +1,7 @@
 """The candidate pronunciations of a transcript's words, as IPA and as the model's phones."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache, lru_cache
 
@@ -65,12 +65,17 @@ Variants = tuple[Pronunciation, ...]
 
 
 def build_pronunciations(
-    words: Sequence[DocumentWord], language: Language, accent: Accent
+    words: Sequence[DocumentWord],
+    language: Language,
+    accent: Accent,
+    known_symbols: Mapping[str, Symbols] | None = None,
 ) -> list[Variants]:
     """Return the variants of each of `words`. A word in a non-Latin script has none."""
     next_norms = [word.norm for word in words[1:]] + [" "]
     return [
-        _build_variants(word.text, language, accent, next_norm[0] in _VOWEL_LETTERS)
+        _convert_forms([symbols], get_variety(language, accent))
+        if known_symbols and (symbols := known_symbols.get(normalize_spelling(word.text)))
+        else _build_variants(word.text, language, accent, next_norm[0] in _VOWEL_LETTERS)
         for word, next_norm in zip(words, next_norms, strict=True)
     ]
 
@@ -88,7 +93,10 @@ def _build_variants(
         for form in derive_forms(spelling, symbols, variety, precedes_vowel=precedes_vowel)
     ]
     forms += [_phonemize_text(reading, variety) for reading in expand_word(word, language)]
+    return _convert_forms(forms, variety)
 
+
+def _convert_forms(forms: Sequence[Symbols], variety: Variety) -> Variants:
     variants: dict[str, Pronunciation] = {}
     for form in forms:
         if symbols := tuple(symbol for symbol in form if has_phones(symbol, variety)):

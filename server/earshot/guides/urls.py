@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from earshot.guides import views
+
+urlpatterns = [
+    path("guides", views.GuideListView.as_view(), name="guide-list"),
+    path("guides/<slug:id>", views.GuideView.as_view(), name="guide"),
+]

@@ -1,5 +1,6 @@
 """Reads the index: which clips match a query, in the order of the results."""
 
+from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
@@ -14,13 +15,13 @@ MAX_HIT_COUNT = 1000
 # One more than is returned, which tells a capped count from an exact one.
 CANDIDATE_LIMIT = MAX_HIT_COUNT + 1
 
-SELECT_BEST_POSTINGS = """
-    SELECT requested_key, best.*
+SELECT_TOP_POSTINGS = """
+    SELECT requested_key, top.*
     FROM unnest(%(keys)s::bigint[]) AS requested_key
     CROSS JOIN LATERAL (
         SELECT rank, clip_id, speaker_hash, token_index FROM clips_posting
-        WHERE key = requested_key ORDER BY rank, clip_id LIMIT 1
-    ) AS best
+        WHERE key = requested_key ORDER BY rank, clip_id LIMIT %(limit)s
+    ) AS top
 """
 
 
@@ -97,7 +98,7 @@ def find_best_candidates(queries: Mapping[str, Query]) -> dict[str, Candidate]:
     keys = [key for groups in key_groups.values() for group in groups for key in group]
     best_by_key = {
         key: Candidate(*posting)
-        for key, *posting in fetch_rows(SELECT_BEST_POSTINGS, {"keys": keys})
+        for key, *posting in fetch_rows(SELECT_TOP_POSTINGS, {"keys": keys, "limit": 1})
     }
 
     best_candidates = {}
@@ -113,3 +114,23 @@ def find_best_candidates(queries: Mapping[str, Query]) -> dict[str, Candidate]:
         if candidates:
             best_candidates[term] = candidates[0]
     return best_candidates
+
+
+def find_exact_candidates(queries: Mapping[str, Query], limit: int) -> dict[str, list[Candidate]]:
+    """Return the first `limit` candidates that are spelled as typed, in one statement.
+
+    A query of more than `MAX_NGRAM_LENGTH` words has none.
+    """
+    keys_by_term = {
+        term: query.build_key_groups()[0]
+        for term, query in queries.items()
+        if 0 < query.word_count <= MAX_NGRAM_LENGTH
+    }
+    parameters = {"keys": list(set(chain.from_iterable(keys_by_term.values()))), "limit": limit}
+    candidates_by_key = defaultdict(list)
+    for key, *posting in fetch_rows(SELECT_TOP_POSTINGS, parameters):
+        candidates_by_key[key].append(Candidate(*posting))
+    return {
+        term: sorted(candidate for key in keys for candidate in candidates_by_key[key])[:limit]
+        for term, keys in keys_by_term.items()
+    }

@@ -3,7 +3,11 @@ from typing import NamedTuple
 
 from earshot.api.database import fetch_rows
 from earshot.clips.results import Hit, SearchPage
-from earshot.clips.search.candidates import find_best_candidates, find_matches
+from earshot.clips.search.candidates import (
+    find_best_candidates,
+    find_exact_candidates,
+    find_matches,
+)
 from earshot.clips.search.keys import parse_term
 from earshot.clips.selectors.clips import CLIP_COLUMNS, build_clip_detail
 from earshot.clips.selectors.counts import count_clips_by_accent
@@ -72,6 +76,25 @@ def find_best_hits(
         for term, candidate in find_best_candidates(queries).items()
     ]
     return {hit.term: hit for hit in _load_hits(spans)}
+
+
+def find_exact_hits(
+    terms: Iterable[str], language: Language, accent: Accent | None, limit: int
+) -> dict[str, list[Hit]]:
+    """Return up to `limit` hits of each term of up to three words, in two statements in all.
+
+    Unlike a search, it leaves out words that differ in a diacritic: `Küchen` for `Kuchen`.
+    """
+    queries = {term: parse_term(term, language, accent) for term in terms}
+    spans = [
+        TokenSpan(term, candidate.clip_id, candidate.token_index, queries[term].word_count)
+        for term, candidates in find_exact_candidates(queries, limit).items()
+        for candidate in candidates
+    ]
+    hits: dict[str, list[Hit]] = {term: [] for term in queries}
+    for hit in _load_hits(spans):
+        hits[hit.term].append(hit)
+    return hits
 
 
 def _load_hits(spans: Sequence[TokenSpan]) -> list[Hit]:

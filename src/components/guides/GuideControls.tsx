@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { DrillButton } from "@/components/drill/DrillButton";
+import { BottomBar } from "@/components/ui/BottomBar";
+import { Button } from "@/components/ui/Button";
+import type { Guide } from "@/data/generated";
+import type { DrillOptions } from "@/domain/queuePlan";
+import { useAppNavigation } from "@/navigation/routes";
+
+import { createQueueItems } from "./entryAudio";
+import { useGuideTopic } from "./useGuideTopic";
+
+type Props = { guide: Guide };
+
+/** Each word once, with time to say it back. */
+const GUIDE_PLAYBACK_OPTIONS: DrillOptions = {
+  unit: "word",
+  repeatCount: 1,
+  gapRatio: 1.5,
+  isShuffled: false,
+};
+
+export function GuideControls({ guide }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { title } = useGuideTopic(guide);
+  const queue = { title, lang: guide.lang, items: createQueueItems(guide.entries) };
+  const isDisabled = queue.items.length === 0;
+
+  return (
+    <BottomBar isRaised style={styles.bar}>
+      <Button
+        icon="play"
+        label={t("guides.playAll")}
+        isDisabled={isDisabled}
+        onPress={() =>
+          navigation.navigate("ClipQueue", { ...queue, drill: GUIDE_PLAYBACK_OPTIONS })
+        }
+        style={styles.playAll}
+      />
+      <DrillButton {...queue} isDisabled={isDisabled} />
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", flexWrap: "wrap" },
+  playAll: { flexGrow: 1 },
+});

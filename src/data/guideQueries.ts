@@ -1,0 +1,25 @@
+import { useQuery } from "@tanstack/react-query";
+
+import type { Accent, TargetLanguage } from "@/domain/languages";
+
+import { zGuide, zGuideList } from "./generated/zod.gen";
+import { useApiClient } from "./useApiClient";
+
+export function useGuides(lang: TargetLanguage) {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ["guides", lang],
+    queryFn: ({ signal }) => api.get("/guides", zGuideList, { params: { lang }, signal }),
+    select: ({ results }) => results,
+  });
+}
+
+/** `accent` puts its pronunciations and clips first. The API ignores it outside English. */
+export function useGuide(guideId: string, accent?: Accent) {
+  const api = useApiClient();
+  return useQuery({
+    queryKey: ["guide", guideId, accent],
+    queryFn: ({ signal }) =>
+      api.get(`/guides/${encodeURIComponent(guideId)}`, zGuide, { params: { accent }, signal }),
+  });
+}
