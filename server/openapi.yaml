@@ -390,6 +390,124 @@ paths:
                     type: string
                 required:
                 - detail
+  /guides:
+    get:
+      operationId: listGuides
+      description: The topics of a language, without their entries.
+      parameters:
+      - in: query
+        name: lang
+        schema:
+          enum:
+          - en
+          - es
+          - fr
+          - de
+          type: string
+          default: en
+          minLength: 1
+      tags:
+      - guides
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuideList'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+  /guides/{id}:
+    get:
+      operationId: getGuide
+      description: A topic's entries, each with the catalog's best clips of its term.
+      parameters:
+      - in: query
+        name: accent
+        schema:
+          enum:
+          - US
+          - UK
+          - AU
+          type: string
+          minLength: 1
+        description: Orders pronunciations and hits. English only.
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - guides
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Guide'
+          description: ''
+        '400':
+          description: Invalid parameters.
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties:
+                  type: array
+                  items:
+                    type: string
+        '404':
+          description: Not found.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
+        '503':
+          description: The database is unavailable.
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  detail:
+                    type: string
+                required:
+                - detail
   /health:
     get:
       operationId: getHealth
@@ -1231,6 +1349,132 @@ components:
       - definition
       - ipa
       - word
+    Guide:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        id:
+          type: string
+        lang:
+          $ref: '#/components/schemas/Language'
+        topic:
+          type: string
+          description: The title as authored.
+        topicKey:
+          type: string
+          description: Names a title that the app translates, or empty.
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuideEntry'
+      required:
+      - entries
+      - id
+      - lang
+      - topic
+      - topicKey
+    GuideEntry:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        term:
+          type: string
+        ipa:
+          type: string
+        respelling:
+          type: string
+        audioUrl:
+          type: string
+          format: uri
+          nullable: true
+          description: Always a synthetic voice, made from the IPA. Null if none was
+            generated.
+        pronunciations:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuidePronunciation'
+          description: The first is the requested accent's, which the fields above
+            repeat.
+        tips:
+          type: string
+        mistakes:
+          type: array
+          items:
+            type: string
+        clipIds:
+          type: array
+          items:
+            type: string
+        hits:
+          type: array
+          items:
+            $ref: '#/components/schemas/Hit'
+          description: The hit in each of `clipIds`, real voices first.
+      required:
+      - audioUrl
+      - clipIds
+      - hits
+      - ipa
+      - mistakes
+      - pronunciations
+      - respelling
+      - term
+      - tips
+    GuideList:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GuideSummary'
+      required:
+      - results
+    GuidePronunciation:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        accent:
+          allOf:
+          - $ref: '#/components/schemas/Accent'
+          description: '`none` applies to every accent.'
+        ipa:
+          type: string
+        respelling:
+          type: string
+        audioUrl:
+          type: string
+          format: uri
+          nullable: true
+          description: Always a synthetic voice, made from the IPA. Null if none was
+            generated.
+      required:
+      - accent
+      - audioUrl
+      - ipa
+      - respelling
+    GuideSummary:
+      type: object
+      description: Declares fields in snake_case and exposes them in camelCase.
+      properties:
+        id:
+          type: string
+        lang:
+          $ref: '#/components/schemas/Language'
+        topic:
+          type: string
+          description: The title as authored.
+        topicKey:
+          type: string
+          description: Names a title that the app translates, or empty.
+        entryCount:
+          type: integer
+      required:
+      - entryCount
+      - id
+      - lang
+      - topic
+      - topicKey
     Health:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.

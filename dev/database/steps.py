@@ -17,5 +17,7 @@ class LoadStep:
 LOAD_STEPS = [
     LoadStep("sample clips", "import_clips", "dev/samples/clips"),
     LoadStep("stories", "import_stories", "content/stories"),
+    LoadStep("guides", "load_guides", "content/guides"),
+    LoadStep("guide clips", "import_clips", "dev/samples/guide-clips"),
     LoadStep("lexicon", "load_lexicon", "server/earshot/lexicon/sources", is_background=True),
 ]

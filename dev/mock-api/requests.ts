@@ -1,6 +1,8 @@
 import type {
   GetDictionaryResponse,
   ListStoriesResponse,
+  GetGuideResponse,
+  ListGuidesResponse,
   SearchClipsResponse,
 } from "@/data/generated";
 import { ACCENTS, TARGET_LANGUAGES, type TargetLanguage } from "@/domain/languages";
@@ -62,8 +64,18 @@ async function recordStories(record: RecordResponse, lang: TargetLanguage) {
   }
 }
 
+async function recordGuides(record: RecordResponse, lang: TargetLanguage) {
+  for (const { id } of await record<ListGuidesResponse>("listGuides", `/guides?lang=${lang}`)) {
+    const { entries } = await record<GetGuideResponse>("getGuide", `/guides/${id}`);
+    for (const clipId of new Set(entries.flatMap((entry) => entry.clipIds))) {
+      await record("getClip", `/clips/${clipId}`);
+    }
+  }
+}
+
 async function recordLanguage(record: RecordResponse, lang: TargetLanguage) {
   await recordStories(record, lang);
+  await recordGuides(record, lang);
   await recordDictionary(record, lang);
   await record("getWordOfTheDay", `/word-of-the-day?lang=${lang}&date=${RECORDED_DATE}`, {
     fixtureUrl: `/word-of-the-day?lang=${lang}`,

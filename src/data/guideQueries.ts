@@ -2,15 +2,14 @@ import { useQuery } from "@tanstack/react-query";
 
 import type { Accent, TargetLanguage } from "@/domain/languages";
 
-import { zGuide, zGuideList } from "./generated/zod.gen";
+import { zGuide, zListGuidesResponse } from "./generated/zod.gen";
 import { useApiClient } from "./useApiClient";
 
 export function useGuides(lang: TargetLanguage) {
   const api = useApiClient();
   return useQuery({
     queryKey: ["guides", lang],
-    queryFn: ({ signal }) => api.get("/guides", zGuideList, { params: { lang }, signal }),
-    select: ({ results }) => results,
+    queryFn: ({ signal }) => api.get("/guides", zListGuidesResponse, { params: { lang }, signal }),
   });
 }
 

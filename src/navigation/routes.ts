@@ -36,7 +36,13 @@ export type RootStackParamList = {
     isLooping?: boolean;
     drill?: DrillOptions;
   };
-  Lab: { word: string; lang: TargetLanguage; accent?: Accent; context?: string };
+  Lab: {
+    word: string;
+    lang: TargetLanguage;
+    accent?: Accent;
+    context?: string;
+    preferGuide?: boolean;
+  };
   Compare: ComparisonTarget;
   Rehearse: undefined;
   Dictionary: undefined;

@@ -66,10 +66,15 @@ def convert_to_x_sampa(word: str, phonemes: Phonemes, variety: Variety) -> str:
     stresses = [syllable.stress for syllable in syllables]
     if Stress.PRIMARY not in stresses:
         stresses[-1] = Stress.PRIMARY
+    sounds = [
+        "".join(_convert_phoneme(phoneme, variety) for phoneme in syllable.phonemes)
+        for syllable in syllables
+    ]
+    # Dictionaries leave out the glottal stop that starts a German word before a vowel.
+    if variety == Variety.GERMAN and phonemes[0].is_syllabic:
+        sounds[0] = X_SAMPA_SYMBOLS[variety]["ʔ"] + sounds[0]
     return ".".join(
-        STRESS_MARKS[stress]
-        + "".join(_convert_phoneme(item, variety) for item in syllable.phonemes)
-        for stress, syllable in zip(stresses, syllables, strict=True)
+        STRESS_MARKS[stress] + sound for stress, sound in zip(stresses, sounds, strict=True)
     )
 
 

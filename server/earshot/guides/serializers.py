@@ -22,10 +22,6 @@ class GuideSummarySerializer(GuideHeaderSerializer):
     entry_count = serializers.IntegerField()
 
 
-class GuideListSerializer(CamelCaseSerializer):
-    results = GuideSummarySerializer(many=True)
-
-
 class GuidePronunciationSerializer(CamelCaseSerializer):
     accent = AccentField(help_text="`none` applies to every accent.")
     ipa = serializers.CharField()

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 
 from earshot.api.serializers import parse_query
 from earshot.guides import selectors
-from earshot.guides.serializers import GuideListSerializer, GuideQuerySerializer, GuideSerializer
+from earshot.guides.serializers import GuideQuerySerializer, GuideSerializer, GuideSummarySerializer
 from earshot.lexicon.serializers import LanguageQuerySerializer
 
 
@@ -14,12 +14,12 @@ class GuideListView(APIView):
     @extend_schema(
         operation_id="listGuides",
         parameters=[LanguageQuerySerializer],
-        responses=GuideListSerializer,
+        responses=GuideSummarySerializer(many=True),
     )
     def get(self, request: Request) -> Response:
         """The topics of a language, without their entries."""
         guides = selectors.list_guides(parse_query(LanguageQuerySerializer, request)["lang"])
-        return Response(GuideListSerializer({"results": guides}).data)
+        return Response(GuideSummarySerializer(guides, many=True).data)
 
 
 class GuideView(APIView):

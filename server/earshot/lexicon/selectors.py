@@ -27,7 +27,8 @@ class TermDescription:
 
     `term` is the text as given, without outer punctuation; `spelling` is the dictionary's.
     `frequency_rank` is 1 for the commonest word and None for a rare one. Only English words
-    have a `cefr_level`.
+    have a `cefr_level`. `is_homograph` is set when `prefer_guide` replaced an everyday word
+    that sounds different, so that the clips of this spelling are not of this term.
     """
 
     term: str
@@ -37,6 +38,7 @@ class TermDescription:
     synonyms: list[str]
     frequency_rank: int | None
     cefr_level: str | None
+    is_homograph: bool = False
 
     @property
     def ipa(self) -> str | None:
@@ -87,9 +89,12 @@ def describe_terms(
         variants = list_variants(term, entries, variety, term_context)
         records = entries.find(term.text)
         override = overrides.get(term.text)
+        is_homograph = False
         if override and not is_other_word(override, records):
-            is_guide_first = prefer_guide or not is_shadowed(override, records)
+            everyday_ipa = variants[0].ipa if is_shadowed(override, records) else None
+            is_guide_first = prefer_guide or everyday_ipa is None
             variants = apply_override(override, variants, variety, is_first=is_guide_first)
+            is_homograph = everyday_ipa not in (None, variants[0].ipa)
         descriptions[raw_text] = TermDescription(
             term=term.text,
             spelling=records[0].spelling if records else term.text,
@@ -98,6 +103,7 @@ def describe_terms(
             synonyms=collect_synonyms(term.text, groups, entries),
             frequency_rank=get_frequency_rank(records),
             cefr_level=next((record.cefr_level for record in records if record.cefr_level), None),
+            is_homograph=is_homograph,
         )
     return descriptions
 

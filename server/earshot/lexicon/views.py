@@ -59,7 +59,7 @@ class PronunciationView(APIView):
         if not description.variants:
             raise ValidationError({"word": ["Expected at least one Latin letter or digit."]})
         body = represent_pronunciation(description, language, accent, request)
-        clip_count = count_clips([term], language)[term]
+        clip_count = 0 if description.is_homograph else count_clips([term], language)[term]
         spoken_terms = [description.term] if clip_count else []
         hits = _find_hits_preferring_accent(spoken_terms, language, query.get("accent"))
         best_hit = represent_hit(hits.get(description.term), request)

@@ -17,6 +17,11 @@ def test_each_language_has_its_topics():
     assert topic_counts >= Counter(en=6, es=3, fr=3, de=3)
 
 
+@pytest.mark.parametrize("guide", GUIDES.values(), ids=GUIDES)
+def test_guide_has_enough_entries(guide):
+    assert len(guide.entries) >= (20 if guide.lang == "en" else 15)
+
+
 @pytest.mark.django_db
 def test_every_entry_loads_with_audio():
     assert load_guides(DEFAULT_CONTENT_DIRECTORY).pronunciations_without_audio == []

@@ -193,6 +193,13 @@ def test_prefer_guide_selects_the_name(look_up):
     assert look_up("Nice", preferGuide="true")["ipa"] == "nis"
 
 
+def test_preferred_name_does_not_take_the_clips_of_the_everyday_word(look_up):
+    replace_overrides([create_override("Nice", "nis")])
+    create_recording("a nice day")
+    assert look_up("Nice")["bestHit"] is not None
+    assert look_up("Nice", preferGuide="true")["bestHit"] is None
+
+
 def test_invalid_override_leaves_the_old_ones(look_up):
     replace_overrides([create_override("Zork", "zɔɹk")])
     with pytest.raises(InvalidIpaError):
