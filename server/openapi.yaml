@@ -413,7 +413,9 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/GuideList'
+                type: array
+                items:
+                  $ref: '#/components/schemas/GuideSummary'
           description: ''
         '400':
           description: Invalid parameters.
@@ -1420,16 +1422,6 @@ components:
       - respelling
       - term
       - tips
-    GuideList:
-      type: object
-      description: Declares fields in snake_case and exposes them in camelCase.
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/GuideSummary'
-      required:
-      - results
     GuidePronunciation:
       type: object
       description: Declares fields in snake_case and exposes them in camelCase.
