@@ -8,8 +8,7 @@ from collections.abc import Iterable
 from pathlib import Path
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError, CommandParser
-from django.db import DatabaseError
+from django.core.management.base import CommandError, CommandParser
 from tqdm import tqdm
 
 from earshot.ingest.errors import IngestError
@@ -19,6 +18,7 @@ from earshot.ingest.jobs.queue import enqueue_job
 from earshot.ingest.jobs.report import ImportReport
 from earshot.ingest.jobs.runner import JobRunner
 from earshot.ingest.jobs.submission import submit_jobs
+from earshot.ingest.management.database_command import DatabaseCommand
 from earshot.ingest.models import ImportJob
 from earshot.ingest.sources.batch import ItemBatch
 from earshot.ingest.sources.manifest import load_manifest
@@ -35,11 +35,8 @@ def build_progress_bar_options(verbosity: int) -> dict[str, Any]:
     return options | dict.fromkeys(("delay", "mininterval"), LOG_PROGRESS_INTERVAL_SECONDS)
 
 
-class JobCommand(BaseCommand):
+class JobCommand(DatabaseCommand):
     """A command that runs jobs itself or hands them to workers."""
-
-    # The checks import the whole API, which an import does not use.
-    requires_system_checks = []
 
     def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument(
@@ -51,15 +48,6 @@ class JobCommand(BaseCommand):
             default=_count_usable_cores(),
             help="number of processes without --queue (default: one for each core)",
         )
-
-    def execute(self, *args: Any, **options: Any) -> Any:
-        # Later queries wait for a lost database; a wrong setting must fail at once.
-        try:
-            ImportJob.objects.exists()
-        except DatabaseError as error:
-            reason = str(error).partition("\n")[0]
-            raise CommandError(f"Check DATABASE_URL and run migrate: {reason}") from error
-        return super().execute(*args, **options)
 
     def run_jobs(
         self, jobs: Iterable[ImportJob], report: ImportReport, options: dict[str, Any]

@@ -198,10 +198,14 @@ def test_retry_imports_a_corrected_file(tmp_path, create_audio):
     assert "1 succeeded, 0 failed" in run_command("print_import_progress")[1]
 
 
-def test_an_unusable_database_is_reported_at_once(monkeypatch):
+@pytest.mark.parametrize(
+    "command",
+    ["import_clips talks", "remove_recording talk", "print_import_progress", "print_catalog_stats"],
+)
+def test_an_unusable_database_is_reported_at_once(monkeypatch, command):
     monkeypatch.setattr(ImportJob._meta, "db_table", "table_without_migration")
 
-    assert "Check DATABASE_URL and run migrate" in run_command("import_clips", "talks")[1]
+    assert "Check DATABASE_URL and run migrate" in run_command(*command.split())[1]
 
 
 def test_an_id_of_another_kind_of_import_is_refused(imported_manifest):

@@ -1,7 +1,8 @@
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandParser
+from django.core.management.base import CommandParser
 
+from earshot.ingest.management.database_command import DatabaseCommand
 from earshot.ingest.selectors import (
     compute_accent_statistics,
     list_failed_jobs,
@@ -14,7 +15,7 @@ COLUMN_WIDTH = 12
 DEFAULT_LIST_LENGTH = 20
 
 
-class Command(BaseCommand):
+class Command(DatabaseCommand):
     help = "Prints the catalog's size, its failed jobs, and frequent words that have no clip."
 
     def add_arguments(self, parser: CommandParser) -> None:

@@ -1,15 +1,16 @@
 import time
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError, CommandParser
+from django.core.management.base import CommandError, CommandParser
 
 from earshot.ingest.jobs.database import retry_on_disconnect
+from earshot.ingest.management.database_command import DatabaseCommand
 from earshot.ingest.selectors import count_jobs_by_state, list_failed_jobs
 
 POLL_INTERVAL_SECONDS = 1
 
 
-class Command(BaseCommand):
+class Command(DatabaseCommand):
     help = "Prints the number of import jobs in each state, and the error of each failed job."
 
     def add_arguments(self, parser: CommandParser) -> None:

@@ -1,11 +1,12 @@
 from typing import Any
 
-from django.core.management.base import BaseCommand, CommandError, CommandParser
+from django.core.management.base import CommandError, CommandParser
 
+from earshot.ingest.management.database_command import DatabaseCommand
 from earshot.ingest.removal import remove_source
 
 
-class Command(BaseCommand):
+class Command(DatabaseCommand):
     help = "Removes recordings with their clips, index rows, files and import jobs."
 
     def add_arguments(self, parser: CommandParser) -> None:
