@@ -17,6 +17,7 @@ class MockAudioPlayer extends MockSharedObject {
   duration = 0;
   playbackRate = 1;
   setActiveForLockScreen = jest.fn();
+  updateLockScreenMetadata = jest.fn();
   clearLockScreenControls = jest.fn();
 
   constructor(source) {
@@ -39,6 +40,10 @@ class MockAudioPlayer extends MockSharedObject {
 
   pause() {
     this.updateStatus({ playing: false });
+  }
+
+  replace(source) {
+    Object.assign(this, { source, isLoaded: false, currentTime: 0 });
   }
 
   async seekTo(seconds) {

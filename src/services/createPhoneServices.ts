@@ -6,7 +6,7 @@ import { systemClock } from "./clock";
 import { expoRecorder } from "./expoRecorder";
 import { phoneKeepAwake } from "./keepAwake";
 import { phoneNetworkStatus } from "./networkStatus";
-import { expoMediaBackend } from "./playback/expoMediaBackend";
+import { createExpoMediaBackend } from "./playback/expoMediaBackend";
 import { createPlaybackService } from "./playback/playbackService";
 import type { Services } from "./services";
 import { createPhoneSpeech } from "./speech";
@@ -22,7 +22,7 @@ export function createPhoneServices(apiUrl: string): Services {
     keepAwake: phoneKeepAwake,
     keyValueStore: AsyncStorage,
     networkStatus: phoneNetworkStatus,
-    playback: createPlaybackService(expoMediaBackend),
+    playback: createPlaybackService(createExpoMediaBackend()),
     recorder: expoRecorder,
     speech: createPhoneSpeech(),
     systemAppearance: phoneSystemAppearance,

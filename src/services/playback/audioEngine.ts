@@ -1,26 +1,29 @@
-import { createAudioPlayer, type AudioStatus } from "expo-audio";
+import type { AudioStatus } from "expo-audio";
 
+import type { AudioPlayerPool } from "./audioPlayerPool";
 import {
   MS_PER_SECOND,
-  POLL_INTERVAL_MS,
   type MediaEngine,
   type MediaEvents,
   type MediaSource,
 } from "./mediaBackend";
 
-export function createAudioEngine(source: MediaSource, events: MediaEvents): MediaEngine {
-  const player = createAudioPlayer(source.url, {
-    updateInterval: POLL_INTERVAL_MS,
-    // Otherwise iOS deactivates the session on pause, which silences the source that plays next.
-    keepAudioSessionActive: true,
-  });
-
+export function createAudioEngine(
+  source: MediaSource,
+  events: MediaEvents,
+  pool: AudioPlayerPool,
+): MediaEngine {
+  const player = pool.acquirePlayer(source);
+  let hasLoaded = false;
   let pendingSeek: Promise<void> | null = null;
   /** `null` while paused. */
   let requestedRate: number | null = null;
 
   function handleStatus(status: AudioStatus): void {
     if (status.error) return events.onError();
+    // A reused player may still deliver a status of its previous source.
+    hasLoaded ||= player.isLoaded;
+    if (!hasLoaded) return;
     if (status.didJustFinish) return events.onEnd();
     // Read before `onReady`, whose listeners may release the player.
     const isPlaying = !player.paused;
@@ -48,13 +51,6 @@ export function createAudioEngine(source: MediaSource, events: MediaEvents): Med
   }
 
   const subscription = player.addListener("playbackStatusUpdate", handleStatus);
-  // Android stops background audio after about three minutes unless it owns the lock screen.
-  if (source.lockScreen) {
-    player.setActiveForLockScreen(true, source.lockScreen, {
-      showSeekBackward: true,
-      showSeekForward: true,
-    });
-  }
 
   return {
     videoPlayer: null,
@@ -77,10 +73,8 @@ export function createAudioEngine(source: MediaSource, events: MediaEvents): Med
     },
     release() {
       subscription.remove();
-      if (source.lockScreen) player.clearLockScreenControls();
       pausePlayer();
-      player.remove();
-      player.release();
+      pool.releasePlayer(player, source);
     },
   };
 }

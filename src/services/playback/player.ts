@@ -159,7 +159,9 @@ export class Player {
     const endMs = (this.pendingRange ?? loopRange)?.endMs ?? Infinity;
     const remainingMs = (endMs - positionMs) / rate;
     if (remainingMs <= BOUNDARY_TOLERANCE_MS) return this.handleBoundary();
-    this.pollTimer.start(Math.min(POLL_INTERVAL_MS, remainingMs), () => this.pollPosition());
+    // Above normal speed the poll is faster too, or the highlight would skip short words.
+    const intervalMs = POLL_INTERVAL_MS / Math.max(rate, 1);
+    this.pollTimer.start(Math.min(intervalMs, remainingMs), () => this.pollPosition());
     this.store.setState({ positionMs });
   }
 

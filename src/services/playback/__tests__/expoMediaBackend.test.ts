@@ -1,17 +1,17 @@
-import { expoMediaBackend } from "../expoMediaBackend";
+import { createExpoMediaBackend } from "../expoMediaBackend";
 import { createPlaybackService } from "../playbackService";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function loadVideo() {
-  const player = createPlaybackService(expoMediaBackend).createPlayer();
+  const player = createPlaybackService(createExpoMediaBackend()).createPlayer();
   player.load({ kind: "video", url: "clip.mp4", startMs: 9050 });
   return { player, nativePlayer: jest.requireMock("expo-video").videoPlayers.at(-1) };
 }
 
 function loadAudio() {
-  const player = createPlaybackService(expoMediaBackend).createPlayer();
+  const player = createPlaybackService(createExpoMediaBackend()).createPlayer();
   player.load({ kind: "audio", url: "chapter.m4a", startMs: 9050 });
   return { player, nativePlayer: jest.requireMock("expo-audio").audioPlayers.at(-1) };
 }
@@ -110,5 +110,35 @@ describe("a video's pause event", () => {
     nativePlayer.emit("playingChange", { isPlaying: false });
     await jest.advanceTimersByTimeAsync(0);
     expect(player.state.isPlaying).toBe(true);
+  });
+});
+
+describe("the lock-screen player", () => {
+  function loadTwoChapters() {
+    const player = createPlaybackService(createExpoMediaBackend()).createPlayer();
+    for (const title of ["One", "Two"]) {
+      player.load({ kind: "audio", url: `${title}.m4a`, lockScreen: { title } });
+    }
+    return { player, nativePlayers: jest.requireMock("expo-audio").audioPlayers };
+  }
+
+  test("is reused for the next chapter", async () => {
+    const { nativePlayers } = loadTwoChapters();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(nativePlayers).toMatchObject([{ source: "Two.m4a", isReleased: false }]);
+    expect(nativePlayers[0].updateLockScreenMetadata).toHaveBeenCalledWith({ title: "Two" });
+  });
+
+  test("ignores a late status of the previous chapter", () => {
+    const { player, nativePlayers } = loadTwoChapters();
+    nativePlayers[0].emit("playbackStatusUpdate", { isLoaded: true });
+    expect(player.state.status).toBe("loading");
+  });
+
+  test("is released when no chapter follows", async () => {
+    const { player, nativePlayers } = loadTwoChapters();
+    player.unload();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(nativePlayers[0].isReleased).toBe(true);
   });
 });
