@@ -1,3 +1,5 @@
+import { useTranslation } from "react-i18next";
+
 import { AccentChips } from "@/components/search/AccentChips";
 import { OfflineState } from "@/components/ui/OfflineState";
 import { Screen } from "@/components/ui/Screen";
@@ -21,6 +23,7 @@ export function ClipPlayerScreen(props: Props) {
 }
 
 function SearchResults({ navigation, route }: Props) {
+  const { t } = useTranslation();
   const { term, lang, accent, clipId, isMetered = false } = route.params;
   const request = { term, lang, accent };
   const accentFilter = accent ?? "all";
@@ -28,6 +31,7 @@ function SearchResults({ navigation, route }: Props) {
     navigation.setParams({ accent: resolveAccent(lang, filter) });
   const { list, otherAccents, isError, retry } = useHitList(request);
   const hasHits = list !== undefined && list.hits.length > 0;
+  const isLoading = list === undefined && !isError;
   const hasAccents = lang === "en";
   useSearchMetering(request, isMetered && hasHits);
 
@@ -49,8 +53,12 @@ function SearchResults({ navigation, route }: Props) {
   }
 
   return (
-    <Screen hasBottomInset={list !== undefined || isError}>
-      <ScreenHeader isTargetLanguage title={term} />
+    <Screen hasBottomInset={!isLoading}>
+      <ScreenHeader
+        isTargetLanguage
+        title={term}
+        subtitle={isLoading ? t("common.loading") : undefined}
+      />
       {list ? (
         <ScrollBody>
           {accent && <AccentChips value={accentFilter} onChange={setAccentFilter} />}

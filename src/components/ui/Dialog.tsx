@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDirection } from "@/i18n/useDirection";
 import { SCREEN_GUTTER } from "@/theme/metrics";
@@ -18,8 +19,11 @@ type Props = {
   isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Input fields. */
   children?: ReactNode;
 };
+
+const INPUT_DIALOG_TOP_MARGIN = 48;
 
 /** A question with two answers, open for as long as it is mounted. */
 export function Dialog({
@@ -36,6 +40,12 @@ export function Dialog({
   const { colors } = useTheme();
   // A Modal is a separate native root, so it does not inherit the direction.
   const direction = useDirection();
+  const insets = useSafeAreaInsets();
+  // Fields stay above the keyboard by position: a Modal on Android may get no keyboard events.
+  const inputPosition = {
+    marginTop: insets.top + INPUT_DIALOG_TOP_MARGIN,
+    marginBottom: "auto",
+  } as const;
 
   return (
     <Modal
@@ -45,11 +55,8 @@ export function Dialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { direction, backgroundColor: colors.scrim }]}
-      >
-        <Card style={styles.dialog}>
+      <View style={[styles.scrim, { direction, backgroundColor: colors.scrim }]}>
+        <Card style={[styles.dialog, children !== undefined && inputPosition]}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -71,7 +78,7 @@ export function Dialog({
             />
           </View>
         </Card>
-      </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }
