@@ -29,7 +29,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // iOS 26 otherwise goes back on a swipe anywhere, which takes the clip swipe and the scrubber.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
       <Stack.Screen name="ClipQueue" component={ClipQueueScreen} />

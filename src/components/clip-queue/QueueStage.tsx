@@ -6,6 +6,7 @@ import { StageMessage } from "@/components/playback/StageMessage";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
 import { isClipItem, isSpeechItem } from "@/domain/queuePlan";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -17,6 +18,7 @@ export function QueueStage({ queue }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { item, state } = queue;
+  const sentenceText = queue.entry?.sentenceText;
   const resume = () => queue.dispatch({ type: "resumed" });
 
   function renderMessage() {
@@ -47,7 +49,18 @@ export function QueueStage({ queue }: Props) {
     if (state.phase === "gap" && !state.isPaused) {
       return (
         <StageMessage message={t("player.queue.yourTurn")}>
-          <Icon name="mic" size={36} color="highlight" />
+          {/* The subtitle holds only the last lines of a long sentence. */}
+          <Text
+            isTargetLanguage
+            isCentered
+            variant={sentenceText ? "heading" : "title"}
+            color="highlight"
+            numberOfLines={4}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
+            {sentenceText ?? item?.term}
+          </Text>
         </StageMessage>
       );
     }

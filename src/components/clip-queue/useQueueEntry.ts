@@ -10,6 +10,8 @@ import { WHOLE_SOURCE } from "@/services/playback/playerState";
 export type QueueEntry = {
   source: MediaSource;
   range: TimeRange;
+  /** The text of `range`, if it is a sentence. */
+  sentenceText?: string;
   /** Absent for an item that has only audio. */
   hit?: TimeRange & { clip: Clip };
 };
@@ -49,6 +51,15 @@ function createEntry(
   return {
     source: { kind: "video", url: clip.videoUrl, startMs: range.startMs, playsInBackground: true },
     range,
+    sentenceText: unit === "sentence" ? getSentenceText(clip, item) : undefined,
     hit: { startMs: item.startMs, endMs: item.endMs, clip },
   };
+}
+
+/** A phrase may span two sentences. */
+function getSentenceText({ transcript }: Clip, term: TimeRange): string {
+  return transcript
+    .filter(({ startMs, endMs }) => startMs < term.endMs && endMs > term.startMs)
+    .map(({ text }) => text)
+    .join(" ");
 }

@@ -10,7 +10,7 @@ type Props = { samples: LevelSample[]; isLive: boolean };
 
 const BAR_COUNT = 32;
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 64;
+const MAX_BAR_HEIGHT = 80;
 
 /** The latest levels while recording, and the whole recording afterwards. */
 export function LevelMeter({ samples, isLive }: Props) {

@@ -55,7 +55,7 @@ export function VoiceCard({ comparison, voice, title, playLabel, badge, children
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, borderWidth: 2 },
+  card: { flexGrow: 1, gap: 10, borderWidth: 2 },
   titleRow: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -64,6 +64,13 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: 26,
   },
-  body: { flexDirection: "row", alignItems: "center", gap: 14, minHeight: 88 },
+  body: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    minHeight: 88,
+    paddingBottom: 12,
+  },
   content: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { type ComponentProps, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ProToolPitch } from "@/components/practice/ProToolPitch";
 import { Button } from "@/components/ui/Button";
@@ -89,9 +90,14 @@ export function DrillButton({ title, lang, items, footnote, ...buttonProps }: Pr
             label={t("practice.drill.start")}
             isBusy={itemLoading.isPending}
             onPress={startDrill}
+            style={styles.startButton}
           />
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  startButton: { marginTop: 8 },
+});

@@ -19,6 +19,11 @@ function isParticle(word: ScriptWord, previousWord: ScriptWord | undefined): boo
   return SECOND_PARTICLE_KEYS.has(word.key) && PARTICLE_KEYS.has(previousWord?.key ?? "");
 }
 
+/** A full stop after such a word does not end a sentence. */
+function isAbbreviation(word: ScriptWord): boolean {
+  return isInitialLetter(word) || isTitle(word) || word.text === "St";
+}
+
 function trimWords(words: ScriptWord[], isKept: (word: ScriptWord) => boolean): ScriptWord[] {
   const keptFlags = words.map(isKept);
   return words.slice(keptFlags.indexOf(true), keptFlags.lastIndexOf(true) + 1);
@@ -43,7 +48,7 @@ export function findNames(words: ScriptWord[], vocabulary: Vocabulary): ScriptWo
   function isNameWord(word: ScriptWord): boolean {
     if (!isCapitalized(word.text) || isTitle(word)) return false;
     if (isInitialLetter(word)) return word.text !== "I" && !(word.isInitial && word.text === "A");
-    if (!vocabulary.isKnown(word)) return true;
+    if (!vocabulary.isEveryday(word)) return true;
     const isUpperCase = word.text === word.text.toUpperCase();
     return !word.isInitial && !isUpperCase && !vocabulary.isAlwaysCapitalized(word);
   }
@@ -52,35 +57,36 @@ export function findNames(words: ScriptWord[], vocabulary: Vocabulary): ScriptWo
     words.filter((word, index) => isNameWord(word) || isParticle(word, words[index - 1])),
   );
   return groupWords(words, (word, previousWord) => {
-    const joinPattern = isInitialLetter(previousWord) ? /^\.? ?$/ : /^[ \-‐]?$/;
+    const joinPattern = isAbbreviation(previousWord) ? /^\.? ?$/ : /^[ \-‐]?$/;
     return !runWords.has(word) || !runWords.has(previousWord) || !joinPattern.test(word.separator);
   })
     .map((run) => trimWords(run, isNameWord))
     .filter((run) => run.length <= MAX_TERM_WORD_COUNT)
-    .filter((run) => run.some((word) => !isInitialLetter(word) && !vocabulary.isKnown(word)));
+    .filter((run) => run.some((word) => !isInitialLetter(word) && !vocabulary.isEveryday(word)));
 }
 
-function isTermEntry(entry: ScriptWord[]): boolean {
+/** True for one word, and for a few that are each capitalized or rare, as in `saoirse ronan`. */
+function isTermEntry(entry: ScriptWord[], vocabulary: Vocabulary): boolean {
   if (entry.length > MAX_TERM_WORD_COUNT) return false;
   return (
     entry.length === 1 ||
     entry.every(
       (word, index) =>
-        isCapitalized(word.text) || isParticle(word, entry[index - 1]) || word.separator === "-",
+        isCapitalized(word.text) ||
+        !vocabulary.isEveryday(word) ||
+        isParticle(word, entry[index - 1]) ||
+        word.separator === "-",
     )
   );
 }
 
 /** Returns the words and names of a list, or nothing if `words` are prose. */
-export function findListEntries(words: ScriptWord[]): ScriptWord[][] {
+export function findListEntries(words: ScriptWord[], vocabulary: Vocabulary): ScriptWord[][] {
   const headings = new Set<ScriptWord>();
-  for (const [index, previousWord] of words.entries()) {
+  for (const [index, word] of words.entries()) {
     const separator = words[index + 1]?.separator ?? "";
-    const isAbbreviation = isInitialLetter(previousWord) || isTitle(previousWord);
-    if (!isAbbreviation && previousWord.key !== "st" && SENTENCE_END_PATTERN.test(separator)) {
-      return [];
-    }
-    if (/^:[ *]*\n/.test(separator)) headings.add(previousWord);
+    if (!isAbbreviation(word) && SENTENCE_END_PATTERN.test(separator)) return [];
+    if (/^:[ *]*\n/.test(separator)) headings.add(word);
   }
 
   const entries = groupWords(
@@ -90,6 +96,6 @@ export function findListEntries(words: ScriptWord[]): ScriptWord[][] {
     .filter((entry) => !entry.some((word) => headings.has(word)))
     .map((entry) => trimWords(entry, (word) => !isTitle(word) && !CONNECTOR_WORDS.has(word.text)))
     .filter((entry) => entry.length > 0);
-  const termEntries = entries.filter(isTermEntry);
+  const termEntries = entries.filter((entry) => isTermEntry(entry, vocabulary));
   return termEntries.length >= entries.length * MIN_LIST_ENTRY_SHARE ? termEntries : [];
 }

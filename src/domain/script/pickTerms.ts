@@ -26,7 +26,7 @@ export function getPickKey(term: string): string {
 /** Returns the guide terms, names, list entries and rare words of `script`, in its order. */
 export function pickTerms(script: string, vocabulary: Vocabulary): TermPick[] {
   const paragraphs = parseParagraphs(script).filter((words) => words.length > 0);
-  const lists = paragraphs.map(findListEntries);
+  const lists = paragraphs.map((words) => findListEntries(words, vocabulary));
   const minListLength = lists.every((list) => list.length > 0) ? 1 : MIN_EMBEDDED_LIST_LENGTH;
 
   const picks = new Map<string, TermPick>();
@@ -62,7 +62,8 @@ function findCandidates(
   }
   for (const word of words) {
     const isLongEnough = word.key.length >= MIN_RARE_WORD_LENGTH;
-    if (isLongEnough && !isTitle(word) && vocabulary.isRare(word)) addCandidate([word], "rare");
+    if (isLongEnough && !isTitle(word) && !vocabulary.isEveryday(word))
+      addCandidate([word], "rare");
   }
 
   const indexByWord = new Map(words.map((word, index) => [word, index]));
@@ -88,7 +89,7 @@ function findGuideCandidates(
     if (!guideTerm) return;
     // The city `Nice` is also an everyday word, so it needs a capital that only a name explains.
     const isAmbiguous =
-      guideTerm.words.length === 1 && isCapitalized(guideTerm.term) && !vocabulary.isRare(word);
+      guideTerm.words.length === 1 && isCapitalized(guideTerm.term) && vocabulary.isEveryday(word);
     const isWrittenAsName = isCapitalized(word.text) && (!word.isInitial || listedWords.has(word));
     if (isAmbiguous && !isWrittenAsName) return;
     nextFreeIndex = index + guideTerm.words.length;

@@ -1,4 +1,5 @@
 import pytest
+from django.core.cache import cache
 
 from earshot.lexicon.building import build_records
 from earshot.lexicon.similar_words import clear_common_words_cache
@@ -17,6 +18,7 @@ reading receive record resume right saw schedule see tomato water went word
 def _clear_common_words_cache():
     yield
     clear_common_words_cache()
+    cache.clear()
 
 
 @pytest.fixture(scope="session")

@@ -96,3 +96,11 @@ test("a term without a recording is spoken by the phone before the next clip", a
   expect(services.speech.speak).toHaveBeenCalledWith("Niamh", { locale: "en-GB", rate: 1 });
   expect(backend.playingUrls).toEqual([FIRST.videoUrl]);
 });
+
+test("the gap of a sentence drill shows the whole sentence", async () => {
+  await renderQueue({
+    drill: { unit: "sentence", repeatCount: 1, gapRatio: 1, isShuffled: false },
+  });
+  await advanceTime(SENTENCE_MS);
+  expect(screen.getByText("We are ahead of schedule.")).toBeOnTheScreen();
+});
