@@ -16,7 +16,7 @@ from earshot.clips.serializers import HitSerializer
 from earshot.lexicon.records import Definition, Variant
 from earshot.lexicon.selectors import TermDescription
 from earshot.lexicon.similar_words import get_common_words
-from earshot.phonetics.inventory import PHONEMES, Pose, get_example
+from earshot.phonetics.inventory import PHONEMES, get_example, serialize_pose
 from earshot.phonetics.ipa import format_phoneme
 from earshot.phonetics.symbols import Variety, get_variety
 from earshot.text import Accent, Language
@@ -145,21 +145,5 @@ def _represent_phoneme(symbol: str, language: Language) -> JsonObject:
         "tongueY": phoneme.poses[0].tongue_y,
         "durMs": phoneme.duration_ms,
         "example": example and {"word": example.word, "start": example.start, "end": example.end},
-        "poses": [_represent_pose(pose) for pose in phoneme.poses],
-    }
-
-
-def _represent_pose(pose: Pose) -> JsonObject:
-    return {
-        "visemeId": pose.viseme,
-        "place": pose.place,
-        "manner": pose.manner,
-        "isVoiced": pose.is_voiced,
-        "isNasal": pose.is_nasal,
-        "tongueX": pose.tongue_x,
-        "tongueY": pose.tongue_y,
-        "jawOpening": pose.jaw_opening,
-        "lipOpening": pose.lip_opening,
-        "lipRounding": pose.lip_rounding,
-        "lipSpreading": pose.lip_spreading,
+        "poses": [{"visemeId": pose.viseme, **serialize_pose(pose)} for pose in phoneme.poses],
     }

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from typing import Final
 
-from .features import Manner, Phoneme, Place, Pose, Viseme
+from earshot.phonetics.inventory.features import Manner, Phoneme, Place, Pose, Viseme
 
 DURATIONS_MS: Final = {
     Manner.PLOSIVE: 80,

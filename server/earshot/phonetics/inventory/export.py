@@ -6,28 +6,13 @@ Usage: python -m earshot.phonetics.inventory.export > ../test-fixtures/phonemes.
 import json
 import sys
 
-from . import PHONEMES, Pose
+from earshot.phonetics.inventory import PHONEMES, serialize_pose
 
 
 def export_inventory() -> dict[str, list[dict[str, object]]]:
     return {
-        symbol: [_export_pose(pose) for pose in phoneme.poses]
+        symbol: [serialize_pose(pose) for pose in phoneme.poses]
         for symbol, phoneme in PHONEMES.items()
-    }
-
-
-def _export_pose(pose: Pose) -> dict[str, object]:
-    return {
-        "place": pose.place,
-        "manner": pose.manner,
-        "isVoiced": pose.is_voiced,
-        "isNasal": pose.is_nasal,
-        "tongueX": pose.tongue_x,
-        "tongueY": pose.tongue_y,
-        "jawOpening": pose.jaw_opening,
-        "lipOpening": pose.lip_opening,
-        "lipRounding": pose.lip_rounding,
-        "lipSpreading": pose.lip_spreading,
     }
 
 

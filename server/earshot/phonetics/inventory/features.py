@@ -130,3 +130,19 @@ class Phoneme:
     duration_ms: int
     poses: tuple[Pose, ...]
     is_vowel: bool = False  # True if the phoneme is a syllable nucleus.
+
+
+def serialize_pose(pose: Pose) -> dict[str, object]:
+    """Return the JSON form in which the app draws `pose`."""
+    return {
+        "place": pose.place,
+        "manner": pose.manner,
+        "isVoiced": pose.is_voiced,
+        "isNasal": pose.is_nasal,
+        "tongueX": pose.tongue_x,
+        "tongueY": pose.tongue_y,
+        "jawOpening": pose.jaw_opening,
+        "lipOpening": pose.lip_opening,
+        "lipRounding": pose.lip_rounding,
+        "lipSpreading": pose.lip_spreading,
+    }

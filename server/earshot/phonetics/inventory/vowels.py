@@ -3,7 +3,7 @@
 from dataclasses import replace
 from typing import Final
 
-from .features import Manner, Phoneme, Place, Pose, Viseme
+from earshot.phonetics.inventory.features import Manner, Phoneme, Place, Pose, Viseme
 
 NON_SYLLABIC_DURATION_MS: Final = 60
 SHORT_DURATION_MS: Final = 100
