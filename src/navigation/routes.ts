@@ -50,7 +50,8 @@ export type RootStackParamList = {
   StoryQuiz: { storyId: string };
   StoryVocab: { storyId: string };
   Book: { bookId: string };
-  Chapter: { chapterId: string };
+  /** Shows the chapter that `ChapterSession` has open. */
+  Chapter: undefined;
   ChapterQuiz: { chapterId: string };
   ChapterVocab: { chapterId: string };
   Guide: { guideId: string };

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { phoneChapterFileStore } from "./audiobooks/chapterFileStore";
 import { unavailableBilling } from "./billing";
 import { openWebSocket } from "./catalogSocket";
 import { systemClock } from "./clock";
@@ -17,6 +18,7 @@ export function createPhoneServices(apiUrl: string): Services {
   return {
     apiUrl: apiUrl.replace(/\/+$/, ""),
     billing: unavailableBilling,
+    chapterFileStore: phoneChapterFileStore,
     clock: systemClock,
     httpAdapter: "xhr",
     keepAwake: phoneKeepAwake,

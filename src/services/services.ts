@@ -1,5 +1,6 @@
 import type { AxiosRequestConfig } from "axios";
 
+import type { ChapterFileStore } from "./audiobooks/chapterFileStore";
 import type { Billing } from "./billing";
 import type { OpenSocket } from "./catalogSocket";
 import type { Clock } from "./clock";
@@ -17,6 +18,7 @@ export type Services = {
   /** Base URL of the API, without a trailing slash. */
   apiUrl: string;
   billing: Billing;
+  chapterFileStore: ChapterFileStore;
   clock: Clock;
   /** The transport of API requests. */
   httpAdapter: AxiosRequestConfig["adapter"];

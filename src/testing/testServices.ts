@@ -1,5 +1,6 @@
 import { FakeRecorder } from "@/services/__tests__/fakeRecorder";
 import { FakeSocket } from "@/services/__tests__/fakeSocket";
+import { FakeChapterFileStore } from "@/services/audiobooks/__tests__/fakeChapterFileStore";
 import { type BillingStatus, unavailableBilling } from "@/services/billing";
 import type { Clock } from "@/services/clock";
 import type { KeyValueStore } from "@/services/keyValueStore";
@@ -44,6 +45,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     apiUrl: "http://127.0.0.1:0",
     billing: unavailableBilling,
+    chapterFileStore: new FakeChapterFileStore(),
     clock: new FakeClock(),
     httpAdapter: new FakeApi().adapter,
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },

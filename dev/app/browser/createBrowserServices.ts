@@ -2,6 +2,7 @@ import type { Services } from "@/services/services";
 
 import type { DevStore } from "../devStore";
 import { createBrowserRecorder } from "../fakes/browserRecorder";
+import { createBrowserChapterFileStore } from "../fakes/browserChapterFileStore";
 import { setSubscription } from "../fakes/fakeBilling";
 import { advanceClock } from "../fakes/fakeClock";
 import { createFakeKeepAwake } from "../fakes/fakeKeepAwake";
@@ -26,6 +27,7 @@ export function createBrowserServices(store: DevStore): Partial<Services> {
   };
 
   return {
+    chapterFileStore: createBrowserChapterFileStore(caches),
     keepAwake: createFakeKeepAwake(keepAwakeTags),
     networkStatus: createFakeNetworkStatus(store),
     recorder: createBrowserRecorder(recordingUrls),

@@ -1,3 +1,93 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { BookTheme } from "@/components/book/BookTheme";
+import { ContinueCard } from "@/components/book/ContinueCard";
+import { TabScreen } from "@/components/home/TabScreen";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { OfflineState } from "@/components/ui/OfflineState";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { SkeletonList } from "@/components/ui/Skeleton";
+import { StateView } from "@/components/ui/StateView";
+import type { Audiobook } from "@/data/generated";
+import { getLatestResumePoint } from "@/domain/bookProgress";
+import { useLibrary, useListeningProgress } from "@/hooks/useAudiobooks";
+import { SCREEN_GUTTER } from "@/theme/metrics";
+
+import { BookCard } from "./BookCard";
+
 export function LibraryScreen() {
-  return null;
+  const { t } = useTranslation();
+
+  return (
+    <TabScreen title={t("common.tabs.library")} hasLanguagePicker={false}>
+      <LibraryContent />
+    </TabScreen>
+  );
 }
+
+function LibraryContent() {
+  const { t } = useTranslation();
+  const { books, isOffline, isFetching, refetch } = useLibrary();
+
+  if (isOffline && !books?.length) {
+    return <OfflineState onRetry={refetch} isRetrying={isFetching} />;
+  }
+  if (!books) {
+    return (
+      <ScrollBody>
+        <SkeletonList rowCount={3} rowHeight={150} />
+      </ScrollBody>
+    );
+  }
+  if (books.length === 0) {
+    return (
+      <StateView
+        icon="headset-outline"
+        title={t("library.emptyTitle")}
+        message={t("library.emptyMessage")}
+      >
+        <Button label={t("common.retry")} icon="refresh" isBusy={isFetching} onPress={refetch} />
+      </StateView>
+    );
+  }
+  return (
+    <FlashList
+      data={books}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {isOffline && <Notice message={t("library.offlineNotice")} />}
+          <LatestChapterCard books={books} />
+          <SectionHeader title={t("library.books")} />
+        </View>
+      }
+      renderItem={({ item }) => (
+        <View style={styles.card}>
+          <BookCard book={item} />
+        </View>
+      )}
+    />
+  );
+}
+
+function LatestChapterCard({ books }: { books: Audiobook[] }) {
+  const resumePoint = getLatestResumePoint(books, useListeningProgress());
+  if (!resumePoint) return null;
+
+  return (
+    <BookTheme color={resumePoint.book.color}>
+      <ContinueCard resumePoint={resumePoint} showsBookTitle />
+    </BookTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 4, paddingBottom: 14 },
+  header: { gap: 10 },
+  card: { paddingBottom: 10 },
+});

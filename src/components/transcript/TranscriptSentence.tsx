@@ -1,18 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import type { TargetLanguage } from "@/domain/languages";
 import { layOutSentence, type DisplayWord } from "@/domain/sentenceLayout";
-import {
-  findSegmentIndex,
-  findTokenIndex,
-  getSentenceRange,
-  isSameRange,
-  type Segment,
-  type Token,
-} from "@/domain/transcript";
-import { usePlayerState } from "@/hooks/playback/usePlayer";
+import type { Segment, Token } from "@/domain/transcript";
 import type { Player } from "@/services/playback/player";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -21,6 +13,8 @@ import {
   type TranscriptAppearance,
   type WordColors,
 } from "./transcriptAppearance";
+import { useLookupActions } from "./useLookupActions";
+import { toggleSentenceLoop, useSentenceState } from "./useSentenceState";
 import { WordFlow } from "./WordFlow";
 
 type Props = {
@@ -35,7 +29,6 @@ type Props = {
   onWordPress: (token: Token, segment: Segment) => void;
 };
 
-/** Subscribes to the player itself, so a highlight step re-renders only the affected sentences. */
 export function TranscriptSentence({
   segments,
   segment,
@@ -49,29 +42,15 @@ export function TranscriptSentence({
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const range = getSentenceRange(segments, index);
-  const isLooping = usePlayerState(player, (state) => isSameRange(state.loopRange, range));
-  const spokenIndex = usePlayerState(player, ({ positionMs }) =>
-    findSegmentIndex(segments, positionMs) === index
-      ? findTokenIndex(segment.tokens, positionMs)
-      : null,
-  );
+  const { isLooping, spokenIndex } = useSentenceState(player, segments, index);
+  const lookupActions = useLookupActions([segment], onWordPress);
   const isActive = spokenIndex !== null;
   const color = isActive ? appearance.activeColor : appearance.inactiveColor;
-
-  function toggleLoop(): void {
-    player.setLoop(isLooping ? null : range);
-    if (!isLooping) player.playFrom(range.startMs);
-  }
+  const toggleLoop = () => toggleSentenceLoop(player, segments, index);
 
   function getWordColors({ token, tokenIndex }: DisplayWord): WordColors {
     if (termTokens?.has(token)) return getHighlightColors(colors);
     return tokenIndex === spokenIndex ? appearance.spokenWord : { color };
-  }
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const token = segment.tokens[Number(nativeEvent.actionName)];
-    if (token) onWordPress(token, segment);
   }
 
   return (
@@ -88,11 +67,7 @@ export function TranscriptSentence({
         aria-label={segment.text}
         accessibilityLanguage={lang}
         accessibilityHint={t(isLooping ? "transcript.stopLoopHint" : "transcript.startLoopHint")}
-        accessibilityActions={segment.tokens.map((token, tokenIndex) => ({
-          name: String(tokenIndex),
-          label: t("transcript.lookUp", { word: token.text }),
-        }))}
-        onAccessibilityAction={handleAccessibilityAction}
+        {...lookupActions}
         onPress={toggleLoop}
         testID={isActive ? "active-sentence" : undefined}
         style={[styles.sentence, { paddingVertical: appearance.sentencePadding }]}

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View, type TextStyle } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -6,35 +7,60 @@ import type { Token } from "@/domain/transcript";
 
 import type { WordColors } from "./transcriptAppearance";
 
-type Props = {
+type WordGroupsProps = {
   groups: DisplayWord[][];
   textStyle: TextStyle;
+  backgroundColor?: string;
   getPunctuationColor: (word: DisplayWord) => string;
   getWordColors: (word: DisplayWord) => WordColors;
-  termTokens?: ReadonlySet<Token>;
+  getWordTestId: (word: DisplayWord) => string | undefined;
   onWordPress: (token: Token) => void;
+  onPunctuationPress?: () => void;
 };
 
-const HIGHLIGHT_PADDING = 3;
+type Props = Omit<WordGroupsProps, "getWordTestId"> & { termTokens?: ReadonlySet<Token> };
 
-/**
- * Wraps tappable words like text. Each word is its own view, because nested text cannot have
- * rounded corners on a phone. Screen readers get the sentence from the parent instead.
- */
-export function WordFlow({
+const HIGHLIGHT_PADDING = 2;
+
+/** Wraps the tappable words of one sentence like text. */
+export function WordFlow({ termTokens, ...groupsProps }: Props) {
+  return (
+    <WordFlowContainer>
+      <WordGroups
+        {...groupsProps}
+        getWordTestId={({ token }) => (termTokens?.has(token) ? "highlighted-term" : undefined)}
+      />
+    </WordFlowContainer>
+  );
+}
+
+/** Screen readers get the text from the parent instead of word by word. */
+export function WordFlowContainer({ children }: { children: ReactNode }) {
+  return (
+    <View aria-hidden style={styles.flow}>
+      {children}
+    </View>
+  );
+}
+
+/** Each word is its own view, because nested text cannot have rounded corners on a phone. */
+export function WordGroups({
   groups,
   textStyle,
+  backgroundColor,
   getPunctuationColor,
   getWordColors,
-  termTokens,
+  getWordTestId,
   onWordPress,
-}: Props) {
+  onPunctuationPress,
+}: WordGroupsProps) {
   function renderPunctuation(text: string, word: DisplayWord, key: string) {
     if (text === "") return null;
     return (
       <Text
         key={key}
         isTargetLanguage
+        onPress={onPunctuationPress}
         style={[textStyle, text.trim() !== "" && styles.mark, { color: getPunctuationColor(word) }]}
       >
         {/* A phone excludes an ordinary trailing space from the measured width. */}
@@ -44,15 +70,15 @@ export function WordFlow({
   }
 
   return (
-    <View aria-hidden style={styles.flow}>
+    <>
       {groups.map((group, groupIndex) => (
-        <View key={groupIndex} style={styles.group}>
+        <View key={groupIndex} style={[styles.group, { backgroundColor }]}>
           {group.flatMap((word) => [
             renderPunctuation(word.prefix, word, `prefix-${word.tokenIndex}`),
             <Text
               key={word.tokenIndex}
               isTargetLanguage
-              testID={termTokens?.has(word.token) ? "highlighted-term" : undefined}
+              testID={getWordTestId(word)}
               onPress={() => onWordPress(word.token)}
               style={[textStyle, styles.word, getWordColors(word)]}
             >
@@ -62,15 +88,15 @@ export function WordFlow({
           ])}
         </View>
       ))}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  flow: { flexDirection: "row", flexWrap: "wrap", columnGap: 1.5 },
+  flow: { flexDirection: "row", flexWrap: "wrap" },
   // Keeps a punctuation mark clear of the highlight beside it.
   mark: { paddingHorizontal: 1 },
-  group: { flexDirection: "row", maxWidth: "100%" },
+  group: { flexDirection: "row", maxWidth: "100%", paddingHorizontal: 1 },
   // The negative margin cancels the padding, so the highlight extends past the word without moving it.
   word: {
     flexShrink: 1,

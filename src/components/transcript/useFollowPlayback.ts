@@ -24,10 +24,10 @@ type FollowControls = {
 };
 
 /** Scrolls the list to the active sentence, without a render, until `stopFollowing` is called. */
-export function useFollowPlayback(
-  listRef: RefObject<FlashListRef<Segment> | null>,
+export function useFollowPlayback<Row extends Segment>(
+  listRef: RefObject<FlashListRef<Row> | null>,
   player: Player,
-  segments: readonly Segment[],
+  segments: readonly Row[],
   isEnabled: boolean,
 ): FollowControls {
   const [isFollowing, setIsFollowing] = useState(true);

@@ -1,7 +1,7 @@
 """Book covers: a patterned cloth binding with a label. A book's id selects colour and pattern."""
 
-import zlib
 from collections.abc import Callable
+from hashlib import sha256
 from importlib.resources import files
 from pathlib import Path
 from textwrap import wrap
@@ -9,7 +9,7 @@ from textwrap import wrap
 from PIL import Image, ImageColor, ImageDraw, ImageFont
 
 # The player shows white text at 75% opacity on these, which keeps a contrast above 4.5:1.
-COVER_COLORS = ("#0a5c6b", "#7a2434", "#1f5c3d", "#2b3a7e", "#5b2c6f", "#853812", "#33485c")
+COVER_COLORS = ("#853812", "#0a5c6b", "#5b2c6f", "#7a2434", "#2b3a7e", "#1f5c3d", "#33485c")
 LABEL_COLOR = "#f8f1e1"
 PATTERN_COLOR = (240, 205, 130, 105)
 SPINE_SHADOW_COLOR = (0, 0, 0, 70)
@@ -26,12 +26,11 @@ LABEL_FRAME_INSET = 22
 TITLE_BOUNDS = (186, 350, 826, 770)
 RULE_BOUNDS = (456, 790, 556, 795)
 AUTHOR_BOUNDS = (186, 815, 826, 915)
-MAX_TITLE_FONT_SIZE = 128
+MAX_TITLE_FONT_SIZE = 116
 MAX_AUTHOR_FONT_SIZE = 56
 MIN_FONT_SIZE = 32
 FONT_SIZE_STEP = 4
 MAX_LINE_LENGTH = 36
-MAX_LINE_COUNT = 5
 
 Bounds = tuple[int, int, int, int]
 
@@ -62,7 +61,7 @@ MOTIF_DRAWERS: tuple[Callable[[ImageDraw.ImageDraw, float, float], None], ...] =
 
 
 def select_cover_color(book_id: str) -> str:
-    return COVER_COLORS[zlib.crc32(book_id.encode()) % len(COVER_COLORS)]
+    return COVER_COLORS[sha256(book_id.encode()).digest()[0] % len(COVER_COLORS)]
 
 
 def save_cover(book_id: str, title: str, author: str, output_path: Path) -> None:
@@ -79,7 +78,7 @@ def save_cover(book_id: str, title: str, author: str, output_path: Path) -> None
 
 
 def _draw_pattern(draw: ImageDraw.ImageDraw, book_id: str) -> None:
-    draw_motif = MOTIF_DRAWERS[zlib.crc32(book_id.encode()) % len(MOTIF_DRAWERS)]
+    draw_motif = MOTIF_DRAWERS[sha256(book_id.encode()).digest()[-1] % len(MOTIF_DRAWERS)]
     width, height = CANVAS_SIZE
     half_pitch = PATTERN_PITCH // 2
     for row, y in enumerate(range(-half_pitch, height + PATTERN_PITCH, half_pitch)):
@@ -104,21 +103,21 @@ def _draw_fitted_text(
     font_path = files("font_source_serif_pro") / "files" / f"SourceSerifPro-{style}.ttf"
     for size in range(max_size, MIN_FONT_SIZE - 1, -FONT_SIZE_STEP):
         font = ImageFont.truetype(str(font_path), size)
-        block = _wrap_text(text, font, right - left)
-        _, _, width, height = draw.multiline_textbbox((0, 0), block, font)
-        if width <= right - left and height <= bottom - top:
+        lines = _wrap_text(text, font, right - left)
+        max_line_count = (bottom - top) // size
+        if len(lines) <= max_line_count and all(font.getlength(x) <= right - left for x in lines):
             break
+    if len(lines) > max_line_count:
+        lines = [*lines[: max_line_count - 1], "…"]
     center = ((left + right) / 2, (top + bottom) / 2)
-    draw.multiline_text(center, block, color, font, anchor="mm", align="center")
+    draw.multiline_text(center, "\n".join(lines), color, font, anchor="mm", align="center")
 
 
-def _wrap_text(text: str, font: ImageFont.FreeTypeFont, max_width: int) -> str:
+def _wrap_text(text: str, font: ImageFont.FreeTypeFont, max_width: int) -> list[str]:
     """Break lines between words. Only a word above MAX_LINE_LENGTH is split."""
     longest_word_length = min(max(map(len, text.split()), default=1), MAX_LINE_LENGTH)
     for line_length in range(MAX_LINE_LENGTH, longest_word_length - 1, -1):
         lines = wrap(text, line_length)
         if all(font.getlength(line) <= max_width for line in lines):
             break
-    if len(lines) > MAX_LINE_COUNT and font.size <= MIN_FONT_SIZE:
-        lines = [*lines[: MAX_LINE_COUNT - 1], "…"]
-    return "\n".join(lines)
+    return lines

@@ -1,5 +1,6 @@
 """Listening questions: each plays a passage and asks about one of its words."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import islice
@@ -13,6 +14,8 @@ from earshot.text import Accent, Language, Token
 
 QUESTION_COUNT = 5
 QUESTION_KINDS = (QuestionKind.MISSING_WORD, QuestionKind.HEARD_PHRASE)
+# Words up to this frequency rank can be guessed without listening, so they are asked last.
+BASIC_WORD_RANK = 600
 # Bounds the lexicon queries for one question.
 MAX_ATTEMPT_COUNT = 10
 # Words on each side of the answer: in the passage that plays, and in a phrase option.
@@ -50,7 +53,7 @@ def generate_quiz(
     for part in range(QUESTION_COUNT):
         start, end = (len(targets) * index // QUESTION_COUNT for index in (part, part + 1))
         candidates = random.sample(targets[start:end], end - start)
-        candidates.sort(key=lambda target: compute_example_cost(target[1]))
+        candidates.sort(key=lambda target: (_is_basic(target[0]), compute_example_cost(target[1])))
         unused = (target for target in candidates if target[0].description.lemma not in used_lemmas)
         for word, occurrence in islice(unused, MAX_ATTEMPT_COUNT):
             distractors = select_distractors(word, words, language, accent)
@@ -61,6 +64,10 @@ def generate_quiz(
                 used_lemmas.add(word.description.lemma)
                 break
     return questions
+
+
+def _is_basic(word: ContentWord) -> bool:
+    return (word.description.frequency_rank or math.inf) <= BASIC_WORD_RANK
 
 
 def _is_fair_target(occurrence: Occurrence) -> bool:

@@ -1,0 +1,82 @@
+import formatDuration from "format-duration";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { LeftToRight } from "@/components/ui/LeftToRight";
+import { ProgressBar } from "@/components/ui/ProgressBar";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { formatChapterTitle, type ResumePoint } from "@/domain/bookProgress";
+import { PILL_RADIUS } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
+
+import { usePlayChapter } from "./usePlayChapter";
+
+type Props = { resumePoint: ResumePoint; showsBookTitle?: boolean };
+
+const PLAY_BUTTON_SIZE = 54;
+
+export function ContinueCard({ resumePoint, showsBookTitle = false }: Props) {
+  const { book, chapter, positionMs, playedAtMs } = resumePoint;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const playChapter = usePlayChapter();
+  const action = t(playedAtMs === null ? "library.start" : "library.continue");
+  const title = formatChapterTitle(chapter);
+
+  return (
+    <Touchable
+      aria-label={[action, book.title, title].join(", ")}
+      onPress={() => playChapter(book, chapter)}
+    >
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <View style={styles.texts}>
+            <Text variant="eyebrow" color="textSecondary">
+              {action}
+            </Text>
+            <Text variant="heading" isTargetLanguage numberOfLines={2}>
+              {title}
+            </Text>
+            {showsBookTitle && (
+              <Text variant="caption" color="textSecondary" isTargetLanguage numberOfLines={1}>
+                {book.title}
+              </Text>
+            )}
+          </View>
+          <View style={[styles.playButton, { backgroundColor: colors.primary }]}>
+            <Icon name="play" size={26} color="onPrimary" />
+          </View>
+        </View>
+        <LeftToRight aria-hidden style={styles.timeline}>
+          <ProgressBar fraction={positionMs / chapter.durationMs} label={title} />
+          <View style={styles.times}>
+            <Text variant="caption" color="textSecondary">
+              {formatDuration(positionMs)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {formatDuration(chapter.durationMs)}
+            </Text>
+          </View>
+        </LeftToRight>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14, paddingBottom: 12 },
+  row: { flexDirection: "row", alignItems: "center", gap: 12 },
+  texts: { flex: 1, alignItems: "flex-start", gap: 2 },
+  playButton: {
+    width: PLAY_BUTTON_SIZE,
+    height: PLAY_BUTTON_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: PILL_RADIUS,
+  },
+  timeline: { gap: 6 },
+  times: { flexDirection: "row", justifyContent: "space-between" },
+});

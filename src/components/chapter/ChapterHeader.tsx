@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useChapterCacheStatus } from "@/components/book/useChapterCacheStatus";
+import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import type { Audiobook, ChapterSummary } from "@/data/generated";
+import { formatChapterTitle } from "@/domain/bookProgress";
+import { useAppNavigation } from "@/navigation/routes";
+
+type Props = { book: Audiobook; summary: ChapterSummary };
+
+const SIDE_WIDTH = 48;
+
+export function ChapterHeader({ book, summary }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { status, icon } = useChapterCacheStatus(summary);
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="chevron-down"
+        label={t("library.minimize")}
+        size={SIDE_WIDTH}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <Text role="heading" variant="bodyStrong" isCentered isTargetLanguage numberOfLines={1}>
+          {formatChapterTitle(summary)}
+        </Text>
+        <Text variant="caption" color="textSecondary" isCentered isTargetLanguage numberOfLines={1}>
+          {book.title}
+        </Text>
+      </View>
+      <View accessible role="img" aria-label={t(`library.cacheStates.${status}`)} style={styles.status}>
+        <Icon name={icon} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", minHeight: 60, paddingHorizontal: 4 },
+  titles: { flex: 1 },
+  status: { width: SIDE_WIDTH, alignItems: "center" },
+});

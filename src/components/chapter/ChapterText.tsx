@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useBookLabels } from "@/components/book/BookBadges";
+import { SourceButton } from "@/components/book/SourceButton";
+import { ParagraphTranscript } from "@/components/transcript/ParagraphTranscript";
+import { Button } from "@/components/ui/Button";
+import { Text } from "@/components/ui/Text";
+import type { Audiobook, Chapter } from "@/data/generated";
+import { normalizeWord } from "@/domain/normalization";
+import { getSpeakerAccent } from "@/domain/speakerAccent";
+import type { Segment, Token } from "@/domain/transcript";
+import { useAudiobookServices } from "@/hooks/useAudiobooks";
+import { useWordSheet } from "@/hooks/useWordSheet";
+import { SCREEN_GUTTER } from "@/theme/metrics";
+
+import { useChapterExercises } from "./useChapterExercises";
+
+type Props = { book: Audiobook; chapter: Chapter; onSourcePress: () => void };
+
+export function ChapterText({ book, chapter, onSourcePress }: Props) {
+  const { t } = useTranslation();
+  const { player } = useAudiobookServices().session;
+  const openWordSheet = useWordSheet();
+  const labels = useBookLabels(book);
+  const { openQuiz } = useChapterExercises(chapter);
+
+  function lookUpWord(token: Token, segment: Segment): void {
+    const keyWord = chapter.vocabulary.find(({ word }) => normalizeWord(word) === token.norm);
+    const definition = keyWord?.meaning
+      ? { text: keyWord.meaning, lemma: keyWord.word, partOfSpeech: null, example: null }
+      : null;
+    openWordSheet({
+      word: token.text,
+      lang: chapter.lang,
+      accent: getSpeakerAccent(chapter.accent),
+      context: segment.text,
+      cachedSummary: keyWord && { ipa: keyWord.ipa, definition },
+    });
+  }
+
+  return (
+    <ParagraphTranscript
+      segments={chapter.transcript}
+      player={player}
+      lang={chapter.lang}
+      onWordPress={lookUpWord}
+      header={
+        <Text isCentered variant="caption" color="textSecondary" style={styles.labels}>
+          {labels.join(" · ")}
+        </Text>
+      }
+      footer={
+        <View style={styles.footer}>
+          {openQuiz && (
+            <Button label={t("library.takeQuiz")} icon="help-circle-outline" onPress={openQuiz} />
+          )}
+          <SourceButton source={chapter.source} onPress={onSourcePress} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 8 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_GUTTER, paddingTop: 28 },
+});
