@@ -20,4 +20,6 @@ LOAD_STEPS = [
     LoadStep("guides", "load_guides", "content/guides"),
     LoadStep("guide clips", "import_clips", "dev/samples/guide-clips"),
     LoadStep("lexicon", "load_lexicon", "server/earshot/lexicon/sources", is_background=True),
+    # Their key words and quizzes are generated from the lexicon.
+    LoadStep("sample books", "import_audiobooks", "dev/samples/audiobooks", is_background=True),
 ]

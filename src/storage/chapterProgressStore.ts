@@ -1,10 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import {
-  NO_PROGRESS,
-  type ChapterProgress,
-  type ProgressByChapterId,
-} from "@/domain/bookProgress";
+import { NO_PROGRESS, type ChapterProgress, type ProgressByChapterId } from "@/domain/bookProgress";
 
 import { readChapterProgress, writeChapterProgress } from "./chapterProgressRepository";
 import type { Database } from "./database";

@@ -34,7 +34,12 @@ export function BookCover({ book, width }: Props) {
           {book.title}
         </Text>
       )}
-      <Image source={book.coverUrl} cachePolicy="memory-disk" alt="" style={StyleSheet.absoluteFill} />
+      <Image
+        source={book.coverUrl}
+        cachePolicy="memory-disk"
+        alt=""
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

@@ -8,7 +8,10 @@ import { SkeletonList } from "@/components/ui/Skeleton";
 import type { Chapter } from "@/data/generated";
 import { useChapterContent } from "@/hooks/useAudiobooks";
 
-type Props = { chapterId: string; renderExercise: (chapter: Chapter, mediaUrl: string) => ReactNode };
+type Props = {
+  chapterId: string;
+  renderExercise: (chapter: Chapter, mediaUrl: string) => ReactNode;
+};
 
 /** Loads a chapter, from the cache if it is there, for its quiz or its vocabulary. */
 export function ChapterExerciseScreen({ chapterId, renderExercise }: Props) {

@@ -34,7 +34,12 @@ export function ChapterHeader({ book, summary }: Props) {
           {book.title}
         </Text>
       </View>
-      <View accessible role="img" aria-label={t(`library.cacheStates.${status}`)} style={styles.status}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(`library.cacheStates.${status}`)}
+        style={styles.status}
+      >
         <Icon name={icon} />
       </View>
     </View>

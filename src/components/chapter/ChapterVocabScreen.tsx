@@ -8,7 +8,11 @@ export function ChapterVocabScreen({ route, navigation }: ScreenProps<"ChapterVo
     <ChapterExerciseScreen
       chapterId={route.params.chapterId}
       renderExercise={(chapter, mediaUrl) => (
-        <VocabularyPractice lesson={chapter} mediaUrl={mediaUrl} onDone={() => navigation.goBack()} />
+        <VocabularyPractice
+          lesson={chapter}
+          mediaUrl={mediaUrl}
+          onDone={() => navigation.goBack()}
+        />
       )}
     />
   );

@@ -68,7 +68,11 @@ function MiniPlayerBar({ book, summary, status }: OpenChapter) {
             isDisabled={status === "loading"}
             onPress={() => session.togglePlayback()}
           />
-          <IconButton icon="close" label={t("library.closePlayer")} onPress={() => session.close()} />
+          <IconButton
+            icon="close"
+            label={t("library.closePlayer")}
+            onPress={() => session.close()}
+          />
         </View>
         <LeftToRight>
           <ProgressBar fraction={percent / 100} label={t("player.timeline")} style={styles.track} />

@@ -53,11 +53,7 @@ export function TranscriptList<Row extends Segment>({
         onLoad={() => setIsLaidOut(true)}
         onScroll={handleScroll}
         onScrollBeginDrag={stopFollowing}
-        renderItem={({ item, index }) => (
-          <LeftToRight>
-{renderRow(item, index)}
-          </LeftToRight>
-        )}
+        renderItem={({ item, index }) => <LeftToRight>{renderRow(item, index)}</LeftToRight>}
       />
       {followsPlayback && !isFollowing && (
         <Button

@@ -1,7 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
 import type { Audiobook, Chapter, ChapterSummary } from "@/data/generated";
-import { formatChapterTitle, getAdjacentChapter, type ChapterProgress } from "@/domain/bookProgress";
+import {
+  formatChapterTitle,
+  getAdjacentChapter,
+  type ChapterProgress,
+} from "@/domain/bookProgress";
 import { PREFETCH_CHAPTER_COUNT } from "@/domain/chapterCache";
 import type { ChapterProgressStore } from "@/storage/chapterProgressStore";
 
