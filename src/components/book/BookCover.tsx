@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { StyleSheet, View, type DimensionValue } from "react-native";
 
+import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { Audiobook } from "@/data/generated";
 import { SERIF_FONT_FAMILY } from "@/theme/typography";
@@ -22,7 +23,9 @@ export function BookCover({ book, width }: Props) {
         { width, backgroundColor: book.color, borderRadius: isThumbnail ? 5 : 10 },
       ]}
     >
-      {!isThumbnail && (
+      {isThumbnail ? (
+        <Icon name="book" size={18} color="onMediaOverlay" />
+      ) : (
         <Text
           isCentered
           isTargetLanguage
@@ -45,6 +48,11 @@ export function BookCover({ book, width }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: COVER_ASPECT_RATIO, justifyContent: "center", overflow: "hidden" },
+  cover: {
+    aspectRatio: COVER_ASPECT_RATIO,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+  },
   title: { fontFamily: SERIF_FONT_FAMILY, paddingHorizontal: 8 },
 });

@@ -23,9 +23,9 @@ export function ChapterRow({ book, chapter }: Props) {
     (progress) => progress[chapter.id] ?? NO_PROGRESS,
   );
   const title = formatChapterTitle(chapter);
-  const time = formatDuration(Math.max(chapter.durationMs - positionMs, 0));
+  const time = formatDuration(Math.max(chapter.durationMs - (isFinished ? 0 : positionMs), 0));
   const details = [
-    positionMs > 0 ? t("library.timeLeft", { time }) : time,
+    positionMs > 0 && !isFinished ? t("library.timeLeft", { time }) : time,
     ...(isFinished ? [t("library.finished")] : []),
     ...(quizScore ? [t("library.quizScore", quizScore)] : []),
   ];

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useBookLabels } from "@/components/book/BookBadges";
 import { useChapterCacheStatus } from "@/components/book/useChapterCacheStatus";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
@@ -16,6 +17,7 @@ const SIDE_WIDTH = 48;
 export function ChapterHeader({ book, summary }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const labels = useBookLabels(book);
   const { status, icon } = useChapterCacheStatus(summary);
 
   return (
@@ -33,6 +35,11 @@ export function ChapterHeader({ book, summary }: Props) {
         <Text variant="caption" color="textSecondary" isCentered isTargetLanguage numberOfLines={1}>
           {book.title}
         </Text>
+        {(book.isSynthetic || book.isRetold) && (
+          <Text variant="caption" color="textSecondary" isCentered style={styles.labels}>
+            {labels.join(" · ")}
+          </Text>
+        )}
       </View>
       <View
         accessible
@@ -48,6 +55,7 @@ export function ChapterHeader({ book, summary }: Props) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", minHeight: 60, paddingHorizontal: 4 },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 6 },
+  labels: { fontSize: 12, lineHeight: 16 },
   status: { width: SIDE_WIDTH, alignItems: "center" },
 });

@@ -56,9 +56,7 @@ function ChapterBody({ current: { book, summary, status, chapter }, onSourcePres
   const hasAudioFailed = usePlayerState(session.player, (state) => state.status === "error");
 
   if (chapter && !hasAudioFailed) {
-    return (
-      <ChapterText key={chapter.id} book={book} chapter={chapter} onSourcePress={onSourcePress} />
-    );
+    return <ChapterText key={chapter.id} chapter={chapter} onSourcePress={onSourcePress} />;
   }
   return (
     <ScrollBody>

@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useBookLabels } from "@/components/book/BookBadges";
 import { SourceButton } from "@/components/book/SourceButton";
 import { ParagraphTranscript } from "@/components/transcript/ParagraphTranscript";
 import { Button } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
-import type { Audiobook, Chapter } from "@/data/generated";
+import type { Chapter } from "@/data/generated";
 import { normalizeWord } from "@/domain/normalization";
 import { getSpeakerAccent } from "@/domain/speakerAccent";
 import type { Segment, Token } from "@/domain/transcript";
@@ -16,13 +14,12 @@ import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { useChapterExercises } from "./useChapterExercises";
 
-type Props = { book: Audiobook; chapter: Chapter; onSourcePress: () => void };
+type Props = { chapter: Chapter; onSourcePress: () => void };
 
-export function ChapterText({ book, chapter, onSourcePress }: Props) {
+export function ChapterText({ chapter, onSourcePress }: Props) {
   const { t } = useTranslation();
   const { player } = useAudiobookServices().session;
   const openWordSheet = useWordSheet();
-  const labels = useBookLabels(book);
   const { openQuiz } = useChapterExercises(chapter);
 
   function lookUpWord(token: Token, segment: Segment): void {
@@ -45,11 +42,6 @@ export function ChapterText({ book, chapter, onSourcePress }: Props) {
       player={player}
       lang={chapter.lang}
       onWordPress={lookUpWord}
-      header={
-        <Text isCentered variant="caption" color="textSecondary" style={styles.labels}>
-          {labels.join(" · ")}
-        </Text>
-      }
       footer={
         <View style={styles.footer}>
           {openQuiz && (
@@ -63,6 +55,5 @@ export function ChapterText({ book, chapter, onSourcePress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  labels: { paddingHorizontal: SCREEN_GUTTER, paddingTop: 8 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_GUTTER, paddingTop: 28 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_GUTTER, paddingVertical: 28 },
 });

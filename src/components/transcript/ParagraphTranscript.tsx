@@ -13,17 +13,16 @@ type Props = {
   player: Player;
   lang: TargetLanguage;
   onWordPress: (token: Token, segment: Segment) => void;
-  header?: ReactElement;
   footer?: ReactElement;
 };
 
 /** A transcript set like a book: sentences run on within their paragraph. */
-export function ParagraphTranscript({ header, footer, ...passageProps }: Props) {
+export function ParagraphTranscript({ footer, ...passageProps }: Props) {
   return (
     <TranscriptList
       rows={groupPassages(passageProps.segments)}
       player={passageProps.player}
-      header={header}
+      hasFadedEdges
       footer={footer}
       renderRow={(passage) => <TranscriptPassage passage={passage} {...passageProps} />}
     />

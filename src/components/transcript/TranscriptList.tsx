@@ -8,6 +8,7 @@ import { LeftToRight } from "@/components/ui/LeftToRight";
 import { findSegmentIndex, type Segment } from "@/domain/transcript";
 import type { Player } from "@/services/playback/player";
 
+import { EdgeFade } from "./EdgeFade";
 import { useFollowPlayback } from "./useFollowPlayback";
 
 type Props<Row> = {
@@ -18,6 +19,7 @@ type Props<Row> = {
   /** These scroll with the rows and keep the interface's direction. */
   header?: ReactElement;
   footer?: ReactElement;
+  hasFadedEdges?: boolean;
 };
 
 /** A virtualized list of timed rows that scrolls with `player`. It fills its parent. */
@@ -28,6 +30,7 @@ export function TranscriptList<Row extends Segment>({
   followsPlayback = true,
   header,
   footer,
+  hasFadedEdges = false,
 }: Props<Row>) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Row>>(null);
@@ -55,6 +58,8 @@ export function TranscriptList<Row extends Segment>({
         onScrollBeginDrag={stopFollowing}
         renderItem={({ item, index }) => <LeftToRight>{renderRow(item, index)}</LeftToRight>}
       />
+      {hasFadedEdges && <EdgeFade edge="top" />}
+      {hasFadedEdges && <EdgeFade edge="bottom" />}
       {followsPlayback && !isFollowing && (
         <Button
           label={t("transcript.follow")}

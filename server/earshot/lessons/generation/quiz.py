@@ -47,7 +47,7 @@ def generate_quiz(
         ((word, item) for word in words for item in word.occurrences if _is_fair_target(item)),
         key=lambda target: target[1].token.start_ms,
     )
-    random = Random(seed)  # noqa: S311
+    random = Random(seed)
     questions = []
     used_lemmas = set()
     for part in range(QUESTION_COUNT):
