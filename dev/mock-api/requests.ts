@@ -1,5 +1,6 @@
 import type {
   GetDictionaryResponse,
+  ListAudiobooksResponse,
   ListStoriesResponse,
   GetGuideResponse,
   ListGuidesResponse,
@@ -73,6 +74,14 @@ async function recordGuides(record: RecordResponse, lang: TargetLanguage) {
   }
 }
 
+async function recordAudiobooks(record: RecordResponse) {
+  for (const book of await record<ListAudiobooksResponse>("listAudiobooks", "/audiobooks")) {
+    for (const { id } of book.chapters) {
+      await record("getChapter", `/chapters/${id}`);
+    }
+  }
+}
+
 async function recordLanguage(record: RecordResponse, lang: TargetLanguage) {
   await recordStories(record, lang);
   await recordGuides(record, lang);
@@ -92,6 +101,7 @@ async function recordLanguage(record: RecordResponse, lang: TargetLanguage) {
 /** Every request that the mock API can answer. */
 export async function recordRequests(record: RecordResponse): Promise<void> {
   await record("getHealth", "/health");
+  await recordAudiobooks(record);
   for (const lang of TARGET_LANGUAGES) {
     await recordLanguage(record, lang);
   }

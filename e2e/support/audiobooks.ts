@@ -59,6 +59,7 @@ declare global {
 
 export async function trackPlayedMedia(page: Page): Promise<void> {
   await page.addInitScript(() => {
+    globalThis.lastPlayedMedia = undefined;
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
       globalThis.lastPlayedMedia = this;

@@ -24,15 +24,13 @@ export function ChapterText({ chapter, onSourcePress }: Props) {
 
   function lookUpWord(token: Token, segment: Segment): void {
     const keyWord = chapter.vocabulary.find(({ word }) => normalizeWord(word) === token.norm);
-    const definition = keyWord?.meaning
-      ? { text: keyWord.meaning, lemma: keyWord.word, partOfSpeech: null, example: null }
-      : null;
     openWordSheet({
       word: token.text,
       lang: chapter.lang,
       accent: getSpeakerAccent(chapter.accent),
       context: segment.text,
-      cachedSummary: keyWord && { ipa: keyWord.ipa, definition },
+      gloss: keyWord?.meaning ?? undefined,
+      cachedSummary: keyWord && { ipa: keyWord.ipa, definition: null },
     });
   }
 

@@ -17,7 +17,7 @@ import type { Player } from "@/services/playback/player";
 import { useTheme } from "@/theme/ThemeContext";
 import { SANS_FONT_FAMILIES } from "@/theme/typography";
 
-import { getHighlightColors } from "./transcriptAppearance";
+import { getHighlightColors } from "./wordColors";
 import { WordFlow } from "./WordFlow";
 
 type Props = {

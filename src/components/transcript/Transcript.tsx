@@ -3,9 +3,7 @@ import type { ReactElement } from "react";
 import type { TargetLanguage } from "@/domain/languages";
 import type { Segment, Token } from "@/domain/transcript";
 import type { Player } from "@/services/playback/player";
-import { useTheme } from "@/theme/ThemeContext";
 
-import { createDefaultAppearance, type TranscriptAppearance } from "./transcriptAppearance";
 import { TranscriptList } from "./TranscriptList";
 import { TranscriptSentence } from "./TranscriptSentence";
 
@@ -16,7 +14,6 @@ type Props = {
   onWordPress: (token: Token, segment: Segment) => void;
   /** Tokens that stay highlighted, such as the search term's. */
   termTokens?: ReadonlySet<Token>;
-  appearance?: Partial<TranscriptAppearance>;
   hasLoopButtons?: boolean;
   followsPlayback?: boolean;
   /** These scroll with the sentences and keep the interface's direction. */
@@ -31,13 +28,9 @@ export function Transcript({
   lang,
   onWordPress,
   termTokens,
-  appearance,
   hasLoopButtons = true,
   ...listProps
 }: Props) {
-  const { colors } = useTheme();
-  const sentenceAppearance = { ...createDefaultAppearance(colors), ...appearance };
-
   return (
     <TranscriptList
       {...listProps}
@@ -50,7 +43,6 @@ export function Transcript({
           index={index}
           player={player}
           lang={lang}
-          appearance={sentenceAppearance}
           hasLoopButton={hasLoopButtons}
           termTokens={termTokens}
           onWordPress={onWordPress}

@@ -10,7 +10,7 @@ import { SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { SERIF_FONT_FAMILY } from "@/theme/typography";
 
-import { getHighlightColors } from "./transcriptAppearance";
+import { getHighlightColors } from "./wordColors";
 import { useLookupActions } from "./useLookupActions";
 import { toggleSentenceLoop, useSentenceState } from "./useSentenceState";
 import { WordFlowContainer, WordGroups } from "./WordFlow";

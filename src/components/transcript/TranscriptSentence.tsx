@@ -8,13 +8,9 @@ import type { Segment, Token } from "@/domain/transcript";
 import type { Player } from "@/services/playback/player";
 import { useTheme } from "@/theme/ThemeContext";
 
-import {
-  getHighlightColors,
-  type TranscriptAppearance,
-  type WordColors,
-} from "./transcriptAppearance";
 import { useLookupActions } from "./useLookupActions";
 import { toggleSentenceLoop, useSentenceState } from "./useSentenceState";
+import { getHighlightColors, type WordColors } from "./wordColors";
 import { WordFlow } from "./WordFlow";
 
 type Props = {
@@ -23,7 +19,6 @@ type Props = {
   index: number;
   player: Player;
   lang: TargetLanguage;
-  appearance: TranscriptAppearance;
   hasLoopButton: boolean;
   termTokens?: ReadonlySet<Token>;
   onWordPress: (token: Token, segment: Segment) => void;
@@ -35,7 +30,6 @@ export function TranscriptSentence({
   index,
   player,
   lang,
-  appearance,
   hasLoopButton,
   termTokens,
   onWordPress,
@@ -45,12 +39,13 @@ export function TranscriptSentence({
   const { isLooping, spokenIndex } = useSentenceState(player, segments, index);
   const lookupActions = useLookupActions([segment], onWordPress);
   const isActive = spokenIndex !== null;
-  const color = isActive ? appearance.activeColor : appearance.inactiveColor;
+  const color = isActive ? colors.text : colors.textSecondary;
   const toggleLoop = () => toggleSentenceLoop(player, segments, index);
 
   function getWordColors({ token, tokenIndex }: DisplayWord): WordColors {
     if (termTokens?.has(token)) return getHighlightColors(colors);
-    return tokenIndex === spokenIndex ? appearance.spokenWord : { color };
+    if (tokenIndex !== spokenIndex) return { color };
+    return { color: colors.onPrimary, backgroundColor: colors.primary };
   }
 
   return (
@@ -58,8 +53,7 @@ export function TranscriptSentence({
       style={[
         styles.row,
         segment.startsParagraph && index > 0 && styles.paragraphStart,
-        isActive && { backgroundColor: appearance.activeBackground },
-        isLooping && { backgroundColor: appearance.loopBackground },
+        (isActive || isLooping) && { backgroundColor: colors.primaryContainer },
       ]}
     >
       <Pressable
@@ -70,11 +64,11 @@ export function TranscriptSentence({
         {...lookupActions}
         onPress={toggleLoop}
         testID={isActive ? "active-sentence" : undefined}
-        style={[styles.sentence, { paddingVertical: appearance.sentencePadding }]}
+        style={styles.sentence}
       >
         <WordFlow
           groups={layOutSentence(segment)}
-          textStyle={appearance.textStyle}
+          textStyle={styles.text}
           getPunctuationColor={() => color}
           getWordColors={getWordColors}
           termTokens={termTokens}
@@ -98,5 +92,13 @@ export function TranscriptSentence({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginHorizontal: 10, borderRadius: 14 },
   paragraphStart: { marginTop: 14 },
-  sentence: { flex: 1, justifyContent: "center", minHeight: 44, paddingHorizontal: 10 },
+  sentence: {
+    flex: 1,
+    justifyContent: "center",
+    minHeight: 44,
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+  },
+  // The same in every state, so that a highlight never reflows a line.
+  text: { fontSize: 17, lineHeight: 27 },
 });

@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/Text";
 import type { DisplayWord } from "@/domain/sentenceLayout";
 import type { Token } from "@/domain/transcript";
 
-import type { WordColors } from "./transcriptAppearance";
+import type { WordColors } from "./wordColors";
 
 type WordGroupsProps = {
   groups: DisplayWord[][];
