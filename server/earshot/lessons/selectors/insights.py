@@ -51,7 +51,7 @@ def _rank_words(words: list[str], language: Language) -> dict[str, float]:
         word: min(_get_rank(description, language), _get_rank(lemmas[description.lemma], language))
         for word, description in descriptions.items()
     }
-    # A rare capitalized word is a name, or a German noun, which the frequency list undercounts.
+    # A rare capitalized word is a name, or a German noun, whose rank is only an estimate.
     return {
         word: rank
         for word, rank in ranks.items()
