@@ -50,7 +50,7 @@ export function FlashcardView({ card, lang, accent, isRevealed }: Props) {
   function renderMeaning() {
     if (meaning !== undefined) {
       return (
-        <Text isTargetLanguage isCentered>
+        <Text isTargetLanguage isCentered variant="heading" weight="500">
           {meaning}
         </Text>
       );

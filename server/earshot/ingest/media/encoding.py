@@ -20,6 +20,7 @@ MAX_FRAME_RATE = 30
 KEYFRAME_INTERVAL_SECONDS = 2
 MAX_VIDEO_BIT_RATE = "900k"
 VIDEO_QUALITY_CRF = 26
+THUMBNAIL_CANDIDATE_COUNT = 15
 AUDIO_BIT_RATE = "64k"
 PEAK_LIMIT = 0.84  # -1.5 dBFS
 LIMITER_LOOKAHEAD_MS = 5
@@ -156,12 +157,13 @@ def _build_video_codec_arguments(video: VideoStream) -> list[str]:
 def _extract_frame(
     media: DecodedMedia, video: VideoStream, time_ms: int, output: EncodedMedia
 ) -> None:
-    """Write the keyframe at or before `time_ms`."""
+    """Write the most typical of the frames from the keyframe before `time_ms`, so not a blink."""
+    frame_filter = f"setpts=0,thumbnail={THUMBNAIL_CANDIDATE_COUNT},{SCALE_FILTER}"
     run_ffmpeg(
         [
             *("-noaccurate_seek", "-ss", f"{time_ms}ms"),
             *build_input_arguments(media.info.path),
-            *("-map", f"0:{video.index}", "-vf", f"setpts=0,{SCALE_FILTER}", "-frames:v", "1"),
+            *("-map", f"0:{video.index}", "-vf", frame_filter, "-frames:v", "1"),
             output.path.with_suffix(".ppm").name,
         ],
         media.info.path,
