@@ -17,6 +17,7 @@ import {
 } from "./support/practice";
 import { buildPlaylistSql, fetchFirstHits, openSaved } from "./support/saved";
 import { getPlaybackEvents, recordPlaybackEvents } from "./support/search";
+import { fetchStory, playStory } from "./support/stories";
 
 declare global {
   var playedAudioUrls: string[];
@@ -75,10 +76,21 @@ test("practice: say it and compare plays both voices, uploads nothing and delete
   expect(sentFrames).toEqual([]);
 });
 
-test("practice: a refused microphone has its own state", async ({ app, page, t }) => {
-  await rejectMicrophoneRequests(page, "NotAllowedError");
+test("practice: on a story's sentence, a refused microphone has its own state", async ({
+  app,
+  page,
+  t,
+}) => {
+  await rejectMicrophoneRequests(page);
   await app.open({ subscription: "active" });
-  await openComparison(page, t, "water");
+  const story = await fetchStory(page, 0);
+  await playStory(page, t, story);
+  await getButton(page, t("practice.compare.title")).click();
+  const sentence = await page
+    .getByRole("group", { name: t("practice.compare.speaker") })
+    .innerText();
+  expect(story.transcript.filter(({ text }) => sentence.includes(text))).toHaveLength(1);
+
   await getButton(page, t("practice.compare.record")).click();
   await expect(getButton(page, t("practice.compare.openSettings"))).toBeVisible();
 });

@@ -15,6 +15,7 @@ import {
 } from "../support/practice";
 import { buildBookmarkSql, openSaved } from "../support/saved";
 import { defineScene } from "../support/scene";
+import { fetchStory, playStory } from "../support/stories";
 
 const PRO = { subscription: "active" } as const;
 const BOOKMARK_SQL = [buildBookmarkSql("water", "ˈwɔtɚ"), buildBookmarkSql("choir", "ˈkwaɪɚ")];
@@ -41,6 +42,12 @@ defineScene("compare-locked", async ({ app, page, t }) => {
   await openComparison(page, t, "Worcestershire");
 });
 
+defineScene("compare-sentence", async ({ app, page, t }) => {
+  await app.open(PRO);
+  await playStory(page, t, await fetchStory(page, 3));
+  await getButton(page, t("practice.compare.title")).click();
+});
+
 defineScene("compare-recording", async ({ app, page, t }) => {
   await app.open(PRO);
   await openComparison(page, t, "schedule");
@@ -56,7 +63,7 @@ defineScene("compare-recorded", async ({ app, page, t }) => {
 });
 
 defineScene("compare-denied", async ({ app, page, t }) => {
-  await rejectMicrophoneRequests(page, "NotAllowedError");
+  await rejectMicrophoneRequests(page);
   await app.open(PRO);
   await openComparison(page, t, "schedule");
   await getButton(page, t("practice.compare.record")).click();

@@ -38,10 +38,11 @@ export async function startRecording(page: Page, t: TFunction, durationSeconds =
 }
 
 /** Call before `app.open`. Chromium's prompt cannot be answered from a test. */
-export async function rejectMicrophoneRequests(page: Page, errorName: string) {
-  await page.addInitScript((name) => {
-    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("", name));
-  }, errorName);
+export async function rejectMicrophoneRequests(page: Page) {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException("", "NotAllowedError"));
+  });
 }
 
 export function getScriptField(page: Page, t: TFunction) {

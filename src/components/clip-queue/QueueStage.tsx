@@ -6,6 +6,7 @@ import { StageMessage } from "@/components/playback/StageMessage";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
+import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import { isClipItem, isSpeechItem } from "@/domain/queuePlan";
 import { useTheme } from "@/theme/ThemeContext";
@@ -50,17 +51,19 @@ export function QueueStage({ queue }: Props) {
       return (
         <StageMessage message={t("player.queue.yourTurn")}>
           {/* The subtitle holds only the last lines of a long sentence. */}
-          <Text
-            isTargetLanguage
-            isCentered
-            variant={sentenceText ? "heading" : "title"}
-            color="highlight"
-            numberOfLines={4}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
-          >
-            {sentenceText ?? item?.term}
-          </Text>
+          <LeftToRight>
+            <Text
+              isTargetLanguage
+              isCentered
+              variant={sentenceText ? "heading" : "title"}
+              color="highlight"
+              numberOfLines={4}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+            >
+              {sentenceText ?? item?.term}
+            </Text>
+          </LeftToRight>
         </StageMessage>
       );
     }

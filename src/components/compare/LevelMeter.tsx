@@ -8,7 +8,7 @@ import { useTheme } from "@/theme/ThemeContext";
 
 type Props = { samples: LevelSample[]; isLive: boolean };
 
-const BAR_COUNT = 32;
+const BAR_COUNT = 28;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 80;
 

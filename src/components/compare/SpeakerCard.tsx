@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/ui/Badge";
 import { IpaText } from "@/components/ui/IpaText";
+import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import type { ComparisonTarget } from "@/domain/comparison";
 import type { TextVariant } from "@/theme/typography";
@@ -37,10 +38,12 @@ export function SpeakerCard({ target, comparison }: Props) {
         />
       }
     >
-      <Text isTargetLanguage variant={getTextVariant(target.word)}>
-        {target.word}
-      </Text>
-      {target.ipa !== undefined && <IpaText size={20}>{target.ipa}</IpaText>}
+      <LeftToRight>
+        <Text isTargetLanguage variant={getTextVariant(target.word)}>
+          {target.word}
+        </Text>
+        {target.ipa !== undefined && <IpaText size={20}>{target.ipa}</IpaText>}
+      </LeftToRight>
     </VoiceCard>
   );
 }
