@@ -13,6 +13,8 @@ type RecordOptions = {
   fixtureUrl?: string;
   /** Makes the request a POST. */
   requestBody?: unknown;
+  /** Cuts each array of the stored body to this length. */
+  maxArrayLength?: number;
 };
 
 /** Requests `url` from the real API and stores the response's body under `operationId`. */
@@ -89,6 +91,7 @@ async function recordLanguage(record: RecordResponse, lang: TargetLanguage) {
   await record("getWordOfTheDay", `/word-of-the-day?lang=${lang}&date=${RECORDED_DATE}`, {
     fixtureUrl: `/word-of-the-day?lang=${lang}`,
   });
+  await record("getCommonWords", `/common-words?lang=${lang}`, { maxArrayLength: 3000 });
   await record("lookUpTerms", "/pronunciations", {
     fixtureUrl: `/pronunciations?lang=${lang}`,
     requestBody: { lang, terms: WORDS[lang] },

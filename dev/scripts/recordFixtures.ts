@@ -39,10 +39,17 @@ function rewriteUrls(json: string, samplePathsByChecksum: Map<string, string>): 
     .replaceAll(TEST_API_URL, ORIGIN_PLACEHOLDER);
 }
 
+function truncateArrays(json: string, maxLength: number): string {
+  return JSON.stringify(JSON.parse(json), (_key, value) =>
+    Array.isArray(value) ? value.slice(0, maxLength) : value,
+  );
+}
+
 /** Returns, for each operation id, the JSON body of each fixture URL. */
 async function fetchBodies(): Promise<Map<string, Map<string, string>>> {
   const bodiesByOperation = new Map<string, Map<string, string>>();
-  await recordRequests(async (operationId, url, { fixtureUrl = url, requestBody } = {}) => {
+  await recordRequests(async (operationId, url, options = {}) => {
+    const { fixtureUrl = url, requestBody, maxArrayLength } = options;
     const response = await fetch(new URL(url, TEST_API_URL), {
       method: requestBody ? "POST" : "GET",
       headers: { "Content-Type": "application/json" },
@@ -51,7 +58,8 @@ async function fetchBodies(): Promise<Map<string, Map<string, string>>> {
     if (!response.ok) {
       throw new ScriptError(`${url} returned ${response.status}.`);
     }
-    const json = await response.text();
+    const fullJson = await response.text();
+    const json = maxArrayLength ? truncateArrays(fullJson, maxArrayLength) : fullJson;
     const bodies = bodiesByOperation.get(operationId) ?? new Map<string, string>();
     bodiesByOperation.set(operationId, bodies.set(fixtureUrl.replace(TEST_API_URL, ""), json));
     return JSON.parse(json);
