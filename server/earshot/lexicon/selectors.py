@@ -15,7 +15,6 @@ from earshot.lexicon.overrides import apply_override, fetch_overrides, is_other_
 from earshot.lexicon.pronunciations import list_variants
 from earshot.lexicon.records import Definition, Variant
 from earshot.lexicon.sense_groups import list_related_spellings
-from earshot.lexicon.similar_words import get_common_words
 from earshot.lexicon.terms import Term, parse_term
 from earshot.phonetics.symbols import get_variety
 from earshot.text import Accent, Language
@@ -106,11 +105,6 @@ def describe_terms(
             is_homograph=is_homograph,
         )
     return descriptions
-
-
-def list_common_words(language: Language) -> list[str]:
-    """Return the everyday words of `language`, most frequent first."""
-    return list(get_common_words(get_variety(language)).words)
 
 
 def list_override_terms(language: Language) -> list[str]:

@@ -13,6 +13,7 @@ from earshot.clips.results import Hit
 from earshot.clips.selectors import count_clips, find_best_hits
 from earshot.clips.serializers import TermQuerySerializer
 from earshot.lexicon import selectors, serializers
+from earshot.lexicon.everyday_words import list_everyday_words
 from earshot.lexicon.representations import (
     represent_hit,
     represent_pronunciation,
@@ -126,7 +127,7 @@ class CommonWordsView(APIView):
     def get(self, request: Request) -> Response:
         """The everyday words and the guide terms, so that a phone can spot hard words itself."""
         language = parse_query(serializers.LanguageQuerySerializer, request)["lang"]
-        words = selectors.list_common_words(language)
+        words = list_everyday_words(language)
         response = Response({"words": words, "guideTerms": selectors.list_override_terms(language)})
         # The list is empty until the lexicon has loaded, and that answer must not be kept.
         max_age = COMMON_WORDS_MAX_AGE_SECONDS if words else 0
