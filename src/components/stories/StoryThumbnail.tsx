@@ -12,7 +12,9 @@ export function StoryThumbnail({ url, style, children }: Props) {
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.primaryContainer }, style]}>
-      <Image alt="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Image alt="" source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />
+      </View>
       {children}
     </View>
   );

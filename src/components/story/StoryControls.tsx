@@ -45,12 +45,13 @@ export function StoryControls({ story, player, shadowing, onQuizPress }: Props) 
     <BottomBar isRaised style={styles.bar}>
       <View style={styles.practiceTools}>
         <ShadowingSwitch isEnabled={shadowing.isEnabled} onChange={shadowing.setEnabled} />
-        <CompareSentenceButton
-          player={player}
-          segments={transcript}
-          lang={story.lang}
-          mediaUrl={story.videoUrl}
-          isSynthetic={story.isSynthetic}
+        <Button
+          label={t("quiz.title")}
+          variant="tonal"
+          size="small"
+          isDisabled={!onQuizPress}
+          onPress={() => onQuizPress?.()}
+          trailingIcon="chevron-forward"
         />
       </View>
       <Scrubber player={player} durationMs={durationMs} />
@@ -67,13 +68,12 @@ export function StoryControls({ story, player, shadowing, onQuizPress }: Props) 
         }}
         leading={<SpeedButton {...speed} />}
         trailing={
-          <Button
-            label={t("quiz.title")}
-            variant="tonal"
-            size="small"
-            isDisabled={!onQuizPress}
-            onPress={() => onQuizPress?.()}
-            style={styles.quizButton}
+          <CompareSentenceButton
+            player={player}
+            segments={transcript}
+            lang={story.lang}
+            mediaUrl={story.videoUrl}
+            isSynthetic={story.isSynthetic}
           />
         }
       />
@@ -83,6 +83,10 @@ export function StoryControls({ story, player, shadowing, onQuizPress }: Props) 
 
 const styles = StyleSheet.create({
   bar: { gap: 0, paddingTop: 6 },
-  practiceTools: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-  quizButton: { minWidth: 54, maxWidth: 76, paddingHorizontal: 8 },
+  practiceTools: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
 });
