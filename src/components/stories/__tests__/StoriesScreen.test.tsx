@@ -1,12 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { FakeApi } from "@/testing/fakeApi";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 import { createStory } from "@/testing/storyFactory";
 
 import { StoriesScreen } from "../StoriesScreen";
 
 const STORIES = [createStory("a"), createStory("b", { level: "B1", readingEase: 64 })];
+
+installFakeTimers();
 
 function renderStories(options: Parameters<typeof renderScreen>[1] = {}) {
   const api = new FakeApi({ "/stories": STORIES });
