@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent } from "react";
 
 import type { MediaSource } from "@/services/playback/mediaBackend";
 import type { Player } from "@/services/playback/player";
@@ -29,10 +29,12 @@ export function usePreloadingPlayer(
   const standbyPlayer = isEven ? oddPlayer : evenPlayer;
   const url = source?.url;
   const nextUrl = nextSource?.url;
-  // Preloading earlier would take bandwidth from the current source.
-  const isReady = usePlayerState(player, (state) => state.url === url && state.status === "ready");
-  // Creating a native player is slow, so it waits until the change of source has been drawn.
-  const canPreload = useDeferredValue(player) === player && isReady;
+  const startMs = source?.startMs ?? 0;
+  // Until the current source is moving, a preload would compete with it for bandwidth and CPU.
+  const canPreload = usePlayerState(
+    player,
+    (state) => state.url === url && state.positionMs > startMs,
+  );
   const loadSource = useEffectEvent(() =>
     source ? ensureLoaded(player, source) : player.unload(),
   );

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { POLL_INTERVAL_MS } from "@/services/playback/mediaBackend";
 import { createClip, createHit } from "@/testing/clipFactory";
 import { FakeApi } from "@/testing/fakeApi";
 import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
@@ -21,8 +22,14 @@ describe("playback", () => {
     expect(backend.getEngine(FIRST_URL).getPositionMs()).toBe(HIT.startMs - 150);
   });
 
+  test("the next clip does not load before the current one is moving", async () => {
+    const { backend } = await renderClipPlayer();
+    expect(backend.engines).toHaveLength(1);
+  });
+
   test("Next plays the preloaded engine at the current speed", async () => {
     const { backend } = await renderClipPlayer();
+    await advanceTime(POLL_INTERVAL_MS);
     const preloadedEngine = backend.getEngine(URLS[1]!);
     await pressControl("Speed: 1×");
     await pressControl("Next clip");
@@ -32,6 +39,7 @@ describe("playback", () => {
 
   test("Next does not seek the preloaded engine again", async () => {
     const { backend } = await renderClipPlayer();
+    await advanceTime(POLL_INTERVAL_MS);
     await pressControl("Next clip");
     expect(backend.getEngine(URLS[1]!).seeks).toHaveLength(1);
   });
@@ -83,6 +91,7 @@ describe("playback", () => {
 
   test("leaving releases every engine", async () => {
     const { backend } = await renderClipPlayer();
+    await advanceTime(POLL_INTERVAL_MS);
     screen.unmount();
     expect(backend.engines.map((engine) => engine.isReleased)).toEqual([true, true]);
   });
