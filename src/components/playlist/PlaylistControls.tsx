@@ -25,7 +25,6 @@ export function PlaylistControls({ playlist, items }: Props) {
         onPress={() => playFrom(0)}
         style={styles.playAll}
       />
-      {items[0] && <DrillButton title={playlist.name} lang={items[0].lang} items={items} />}
       <IconButton
         icon="repeat"
         size={52}
@@ -34,11 +33,21 @@ export function PlaylistControls({ playlist, items }: Props) {
         isChecked={playlist.isLooping}
         onPress={() => setLooping(playlist.id, !playlist.isLooping)}
       />
+      {items[0] && (
+        <DrillButton
+          title={playlist.name}
+          lang={items[0].lang}
+          items={items}
+          style={styles.drill}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 10 },
-  playAll: { flexGrow: 1 },
+  playAll: { flexGrow: 3 },
+  // On a narrow phone it wraps and fills its own row.
+  drill: { flexGrow: 1 },
 });
