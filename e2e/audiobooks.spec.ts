@@ -136,3 +136,29 @@ test("a captive portal's page is not cached as a chapter, and Retry downloads it
   await getButton(page, t("library.cacheActions.failed", { title })).click();
   await waitForCachedCount(page, t, 1);
 });
+
+test("after a seek, the spoken word is scrolled to the upper part of the text", async ({
+  app,
+  page,
+  t,
+}) => {
+  await app.open();
+  await openBook(page, t);
+  await playChapter(page, 2);
+  await expect(page.getByTestId("spoken-word")).toBeVisible();
+  await getButton(page, t("player.pause")).click();
+  const viewport = (await page.getByTestId("transcript").boundingBox())!;
+
+  async function getWordViewPosition() {
+    const word = await page.getByTestId("spoken-word").boundingBox();
+    return (word!.y - viewport.y) / viewport.height;
+  }
+
+  for (const x of [150, 75]) {
+    await page.getByRole("slider").click({ position: { x, y: 20 } });
+    await expect(async () => {
+      expect(await getWordViewPosition()).toBeGreaterThan(0.1);
+      expect(await getWordViewPosition()).toBeLessThan(0.55);
+    }).toPass({ timeout: 5000 });
+  }
+});

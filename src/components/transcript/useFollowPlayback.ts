@@ -7,8 +7,8 @@ import type { Player } from "@/services/playback/player";
 
 /** Where the active sentence rests, from 0 (top of the viewport) to 1 (bottom). */
 const RESTING_VIEW_POSITION = 0.3;
-/** A sentence with more tokens may be taller than the viewport, so it scrolls in steps. */
-const LONG_SENTENCE_TOKEN_COUNT = 30;
+/** A row with more tokens may be taller than the viewport, so it scrolls in steps. */
+const LONG_ROW_TOKEN_COUNT = 30;
 const TOKENS_PER_STEP = 8;
 
 /** Scroll events this soon after an automatic scroll belong to it. */
@@ -44,8 +44,12 @@ export function useFollowPlayback<Row extends Segment>(
       const isAdjacent = current !== undefined && Math.abs(target.index - current.index) <= 1;
       current = target;
       autoScrolledAt.current = Infinity;
+      // `viewPosition` alone would put a long row's last words at the bottom edge.
+      const viewOffset =
+        (target.viewPosition - RESTING_VIEW_POSITION) *
+        (listRef.current?.getWindowSize().height ?? 0);
       void listRef.current
-        ?.scrollToIndex({ ...target, animated: isAdjacent && !isMotionReduced })
+        ?.scrollToIndex({ ...target, viewOffset, animated: isAdjacent && !isMotionReduced })
         .then(() => (autoScrolledAt.current = Date.now()));
     }
 
@@ -74,7 +78,7 @@ export function useFollowPlayback<Row extends Segment>(
 function getScrollTarget(segments: readonly Segment[], positionMs: number): ScrollTarget {
   const index = findSegmentIndex(segments, positionMs);
   const tokens = segments[index]?.tokens ?? [];
-  if (tokens.length <= LONG_SENTENCE_TOKEN_COUNT) {
+  if (tokens.length <= LONG_ROW_TOKEN_COUNT) {
     return { index, viewPosition: RESTING_VIEW_POSITION };
   }
   const tokenIndex = Math.max(0, findTokenIndex(tokens, positionMs));
