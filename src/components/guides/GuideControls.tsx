@@ -25,21 +25,19 @@ export function GuideControls({ guide }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { title } = useGuideTopic(guide);
-  const queue = { title, lang: guide.lang, items: createQueueItems(guide.entries) };
-  const isDisabled = queue.items.length === 0;
+  const queue = { title, lang: guide.lang, items: createQueueItems(guide.entries, guide.lang) };
 
   return (
     <BottomBar isRaised style={styles.bar}>
       <Button
         icon="play"
         label={t("guides.playAll")}
-        isDisabled={isDisabled}
         onPress={() =>
           navigation.navigate("ClipQueue", { ...queue, drill: GUIDE_PLAYBACK_OPTIONS })
         }
         style={styles.playAll}
       />
-      <DrillButton {...queue} isDisabled={isDisabled} />
+      <DrillButton {...queue} />
     </BottomBar>
   );
 }

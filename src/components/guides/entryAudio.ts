@@ -1,7 +1,11 @@
 import type { GuideEntry, GuidePronunciation, Hit } from "@/data/generated";
-import type { TargetLanguage } from "@/domain/languages";
+import type { Accent, TargetLanguage } from "@/domain/languages";
 import type { QueueItem } from "@/domain/queuePlan";
-import { matchesTranscription, type SpokenTerm } from "@/domain/wordAudio";
+import { getSpeechLocale, matchesTranscription, type SpokenTerm } from "@/domain/wordAudio";
+
+function getAccent(pronunciation?: GuidePronunciation): Accent | undefined {
+  return pronunciation?.accent === "none" ? undefined : pronunciation?.accent;
+}
 
 /** A speaker of the other accent would contradict the IPA on screen. */
 function findMatchingHit(entry: GuideEntry, pronunciation?: GuidePronunciation): Hit | undefined {
@@ -14,23 +18,24 @@ export function createSpokenTerm(
   pronunciation: GuidePronunciation,
   lang: TargetLanguage,
 ): SpokenTerm {
-  const { accent, audioUrl } = pronunciation;
+  const { audioUrl } = pronunciation;
   const hit = findMatchingHit(entry, pronunciation);
   return {
     word: entry.term,
     lang,
-    accent: accent === "none" ? undefined : accent,
+    accent: getAccent(pronunciation),
     bestHit: hit?.clip.isSynthetic && audioUrl ? null : hit,
     audioUrl,
   };
 }
 
-/** Returns one item for each entry that has a clip or audio. */
-export function createQueueItems(entries: GuideEntry[]): QueueItem[] {
-  return entries.flatMap((entry): QueueItem[] => {
+/** Each entry plays from a clip, else from its own audio, else in the phone's voice. */
+export function createQueueItems(entries: GuideEntry[], lang: TargetLanguage): QueueItem[] {
+  return entries.map((entry) => {
     const { term, audioUrl, pronunciations } = entry;
     const hit = findMatchingHit(entry, pronunciations[0]);
-    if (hit) return [{ term, clipId: hit.clipId, startMs: hit.startMs, endMs: hit.endMs }];
-    return audioUrl ? [{ term, audioUrl, isSynthetic: true }] : [];
+    if (hit) return { term, clipId: hit.clipId, startMs: hit.startMs, endMs: hit.endMs };
+    if (audioUrl) return { term, audioUrl, isSynthetic: true };
+    return { term, locale: getSpeechLocale(lang, getAccent(pronunciations[0])) };
   });
 }

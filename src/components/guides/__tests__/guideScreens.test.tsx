@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { FakeMediaBackend } from "@/services/playback/__tests__/fakeMediaBackend";
 import { createPlaybackService } from "@/services/playback/playbackService";
 import { FakeApi, HttpFailure } from "@/testing/fakeApi";
-import { advanceTime } from "@/testing/fakeTimers";
+import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { GuideEntryScreen } from "../GuideEntryScreen";
@@ -14,8 +14,7 @@ import { createEntry, createGuide } from "./guideFactory";
 const QUERY_DELAY_MS = 50;
 const GUIDE = createGuide([createEntry("cache"), createEntry("schedule", [{ accent: "UK" }])]);
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 describe("GuidesScreen", () => {
   function renderTopics(topics: { topic: string; topicKey: string }[]) {
