@@ -19,7 +19,7 @@ const TOPIC_ART = {
   misleadingLetters: { icon: "text-outline", tintName: "teal" },
   silentLetters: { icon: "volume-mute-outline", tintName: "indigo" },
   nasalVowels: { icon: "flower-outline", tintName: "purple" },
-  roundedVowels: { icon: "radio-button-on-outline", tintName: "green" },
+  roundedVowels: { icon: "ellipse-outline", tintName: "green" },
   umlauts: { icon: "happy-outline", tintName: "amber" },
   chSounds: { icon: "chatbubble-ellipses-outline", tintName: "purple" },
 } satisfies Record<string, TopicArt>;

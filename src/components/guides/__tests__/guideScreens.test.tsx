@@ -102,7 +102,7 @@ describe("GuideEntryScreen", () => {
 
   it("opens the Lab on the guide's pronunciation", async () => {
     const { navigations } = await renderEntry("cache");
-    fireEvent.press(await screen.findByRole("button", { name: "See it in the Lab" }));
+    fireEvent.press(await screen.findByRole("button", { name: "Open Lab" }));
     expect(navigations).toMatchObject([
       { name: "Lab", params: { word: "cache", preferGuide: true } },
     ]);
