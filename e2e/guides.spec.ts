@@ -6,6 +6,8 @@ import { openGuide, openGuideEntry } from "./support/guides";
 import { getPhonemeChips } from "./support/lab";
 import { getPlayingUrls, recordPlaybackEvents, waitForPlayback } from "./support/search";
 
+const MAX_START_ERROR_MS = 250;
+
 async function fetchEntry(request: APIRequestContext, guideId: string, term: string) {
   const { entries }: Guide = await (await request.get(`${API_URL}/guides/${guideId}`)).json();
   return entries.find((entry) => entry.term === term)!;

@@ -4,7 +4,7 @@ import path from "node:path";
 export const FIXTURES_DIRECTORY = path.join(__dirname, "fixtures");
 
 /** Relative to the repository root, which is also their path in the mock API's URLs. */
-export const SAMPLE_DIRECTORIES = ["dev/samples", "content/stories"];
+export const SAMPLE_DIRECTORIES = ["dev/samples", "content/stories", "content/guides"];
 export const RECORDED_MEDIA_DIRECTORY = "dev/mock-api/fixtures/media";
 export const MEDIA_DIRECTORIES = [...SAMPLE_DIRECTORIES, RECORDED_MEDIA_DIRECTORY];
 
