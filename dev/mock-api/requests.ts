@@ -8,11 +8,13 @@ import type {
 } from "@/data/generated";
 import { ACCENTS, TARGET_LANGUAGES, type TargetLanguage } from "@/domain/languages";
 
-type RecordOptions = {
+type RecordOptions<Body> = {
   /** The mock API answers each request that has this URL's path and parameters. Default: `url`. */
   fixtureUrl?: string;
   /** Makes the request a POST. */
   requestBody?: unknown;
+  /** Reduces the body before it is stored. */
+  filterBody?: (body: Body) => Body;
   /** Cuts each array of the stored body to this length. */
   maxArrayLength?: number;
 };
@@ -21,7 +23,7 @@ type RecordOptions = {
 export type RecordResponse = <Body>(
   operationId: string,
   url: string,
-  options?: RecordOptions,
+  options?: RecordOptions<Body>,
 ) => Promise<Body>;
 
 const WORDS: Record<TargetLanguage, string[]> = {
@@ -67,9 +69,20 @@ async function recordStories(record: RecordResponse, lang: TargetLanguage) {
   }
 }
 
+/** Keeps the guides' own sample clips. A clip that is cut from a story would have to be copied. */
+function removeOtherClips(guide: GetGuideResponse): GetGuideResponse {
+  const entries = guide.entries.map((entry) => {
+    const hits = entry.hits.filter(({ clip }) => clip.source.id.startsWith("sample-guide-"));
+    return { ...entry, hits, clipIds: hits.map(({ clipId }) => clipId) };
+  });
+  return { ...guide, entries };
+}
+
 async function recordGuides(record: RecordResponse, lang: TargetLanguage) {
   for (const { id } of await record<ListGuidesResponse>("listGuides", `/guides?lang=${lang}`)) {
-    const { entries } = await record<GetGuideResponse>("getGuide", `/guides/${id}`);
+    const { entries } = await record<GetGuideResponse>("getGuide", `/guides/${id}`, {
+      filterBody: removeOtherClips,
+    });
     for (const clipId of new Set(entries.flatMap((entry) => entry.clipIds))) {
       await record("getClip", `/clips/${clipId}`);
     }

@@ -49,7 +49,7 @@ function truncateArrays(json: string, maxLength: number): string {
 async function fetchBodies(): Promise<Map<string, Map<string, string>>> {
   const bodiesByOperation = new Map<string, Map<string, string>>();
   await recordRequests(async (operationId, url, options = {}) => {
-    const { fixtureUrl = url, requestBody, maxArrayLength } = options;
+    const { fixtureUrl = url, requestBody, filterBody, maxArrayLength } = options;
     const response = await fetch(new URL(url, TEST_API_URL), {
       method: requestBody ? "POST" : "GET",
       headers: { "Content-Type": "application/json" },
@@ -58,8 +58,9 @@ async function fetchBodies(): Promise<Map<string, Map<string, string>>> {
     if (!response.ok) {
       throw new ScriptError(`${url} returned ${response.status}.`);
     }
-    const fullJson = await response.text();
-    const json = maxArrayLength ? truncateArrays(fullJson, maxArrayLength) : fullJson;
+    const body = JSON.parse(await response.text());
+    const filteredJson = JSON.stringify(filterBody?.(body) ?? body);
+    const json = maxArrayLength ? truncateArrays(filteredJson, maxArrayLength) : filteredJson;
     const bodies = bodiesByOperation.get(operationId) ?? new Map<string, string>();
     bodiesByOperation.set(operationId, bodies.set(fixtureUrl.replace(TEST_API_URL, ""), json));
     return JSON.parse(json);
