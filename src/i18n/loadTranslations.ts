@@ -4,7 +4,7 @@ import type { ResourceKey } from "i18next";
 import type { InterfaceLanguage } from "./interfaceLanguages";
 
 const LOCALE_LOADERS: Record<InterfaceLanguage, () => ResourceKey> = {
-  en: () => require("./locales/en").default,
+  en: () => require("./locales/en.json"),
   es: () => require("./locales/es.json"),
   fr: () => require("./locales/fr.json"),
   de: () => require("./locales/de.json"),
@@ -14,7 +14,7 @@ const LOCALE_LOADERS: Record<InterfaceLanguage, () => ResourceKey> = {
   uk: () => require("./locales/uk.json"),
   pl: () => require("./locales/pl.json"),
   tr: () => require("./locales/tr.json"),
-  ar: () => require("./locales/ar").default,
+  ar: () => require("./locales/ar.json"),
   fa: () => require("./locales/fa.json"),
   ur: () => require("./locales/ur.json"),
   hi: () => require("./locales/hi.json"),
