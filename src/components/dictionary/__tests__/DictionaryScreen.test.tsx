@@ -2,9 +2,12 @@ import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { FakeApi } from "@/testing/fakeApi";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { DictionaryScreen } from "../DictionaryScreen";
+
+installFakeTimers();
 
 const PAGE_SIZE = 2;
 
