@@ -1,6 +1,6 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import type { QueryClient } from "@tanstack/react-query";
+import { notifyManager, type QueryClient } from "@tanstack/react-query";
 import { act, render } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -23,6 +23,9 @@ type Options = {
   /** Seeds the database, the stores or the query cache before the first render. */
   prepare?: (stores: AppStores, queryClient: QueryClient) => unknown;
 };
+
+// Query results arrive on a timer. Outside `act`, their render can outlast the test's wait.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 const Stack = createNativeStackNavigator<any>();
 
