@@ -16,8 +16,6 @@ const TRANSFORMED_PACKAGES = [
 const sharedOptions = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
-    // The worklets of its CommonJS build capture all of react-native, and read every native module.
-    "^(@gorhom/bottom-sheet)$": "<rootDir>/node_modules/$1/src/index.ts",
     // Jest does not resolve the entry of packages that export ES modules only.
     "^(p-queue)$": "<rootDir>/node_modules/$1/dist/index.js",
     // Metro bundles this package from source. Worklets of its CommonJS build capture all of

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { App } from "@/App";
+import { FakeRecorder } from "@/services/__tests__/fakeRecorder";
 import type { Services } from "@/services/services";
 import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
 import { createSqlJsConnection } from "@/testing/sqlJsConnection";
@@ -83,4 +84,12 @@ it("gives the window the theme's background", async () => {
   const { systemAppearance } = await renderApp();
   await finishFirstRun();
   expect(systemAppearance.setBackgroundColor).toHaveBeenLastCalledWith("#F3F3F6");
+});
+
+it("deletes at launch the recording that a killed app left", async () => {
+  const recorder = new FakeRecorder();
+  recorder.fileUrls = ["file:///cache/recording-1.m4a"];
+  await renderApp({ recorder });
+  await screen.findByText("Which language are you learning?");
+  expect(recorder.fileUrls).toEqual([]);
 });

@@ -41,7 +41,7 @@ export function useSearchQuery(request: SearchRequest) {
 }
 
 /** The query is disabled while `clipId` is `undefined`. */
-export function createClipOptions(api: ApiClient, clipId: string | undefined) {
+function createClipOptions(api: ApiClient, clipId: string | undefined) {
   return queryOptions({
     queryKey: ["clip", clipId],
     queryFn:

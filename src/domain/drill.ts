@@ -28,7 +28,20 @@ export const drillOptionsSchema: z.ZodType<DrillOptions> = z.object({
   isShuffled: z.boolean(),
 });
 
-/** Each pronounceable term plays from its best clip, else a guide's audio, else the phone's voice. */
+/** A term plays from its best clip, else from a guide's audio, else in the phone's voice. */
+export function createQueueItem(
+  { term, bestHit, audioUrl }: Pick<TermSummary, "term" | "bestHit" | "audioUrl">,
+  lang: TargetLanguage,
+  accent: Accent | undefined,
+): QueueItem {
+  if (bestHit) {
+    return { term, clipId: bestHit.clipId, startMs: bestHit.startMs, endMs: bestHit.endMs };
+  }
+  if (audioUrl) return { term, audioUrl, isSynthetic: true };
+  return { term, locale: getSpeechLocale(lang, accent) };
+}
+
+/** Omits the terms that have no pronunciation. */
 export function createDrillItems(
   summaries: TermSummary[],
   lang: TargetLanguage,
@@ -36,11 +49,5 @@ export function createDrillItems(
 ): QueueItem[] {
   return summaries
     .filter(({ ipa }) => ipa !== null)
-    .map(({ term, bestHit, audioUrl }) => {
-      if (bestHit) {
-        return { term, clipId: bestHit.clipId, startMs: bestHit.startMs, endMs: bestHit.endMs };
-      }
-      if (audioUrl) return { term, audioUrl, isSynthetic: true };
-      return { term, locale: getSpeechLocale(lang, accent) };
-    });
+    .map((summary) => createQueueItem(summary, lang, accent));
 }

@@ -1,4 +1,4 @@
-export const ENTITLEMENT_CACHE_LIFETIME_MS = 72 * 60 * 60 * 1000;
+const ENTITLEMENT_CACHE_LIFETIME_MS = 72 * 60 * 60 * 1000;
 
 /** The subscription service's last answer. */
 export type EntitlementCheck = { isPro: boolean; isTrial: boolean; checkedAtMs: number };

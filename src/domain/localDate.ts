@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from "./timeUnits";
 
 /** Returns the calendar date, as YYYY-MM-DD, in the time zone with the given offset. */
 export function formatLocalDate(nowMs: number, utcOffsetMinutes: number): string {

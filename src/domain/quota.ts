@@ -2,8 +2,8 @@
 
 export const FREE_DAILY_SEARCH_LIMIT = 10;
 export const PRO_DAILY_SEARCH_LIMIT = 1000;
-export const FREE_DAILY_STORY_LIMIT = 1;
-export const FREE_PLAYLIST_LIMIT = 1;
+const FREE_DAILY_STORY_LIMIT = 1;
+const FREE_PLAYLIST_LIMIT = 1;
 
 export type UsageDay = { searches: number; storiesOpened: string[] };
 

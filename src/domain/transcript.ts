@@ -54,6 +54,14 @@ export function findTokenIndex(tokens: readonly Token[], positionMs: number): nu
   return tokens.filter((token) => token.startMs <= positionMs).length - 1;
 }
 
+/** Returns the text of the sentences that overlap `range`. */
+export function quoteTranscript(segments: readonly Segment[], range: TimeRange): string {
+  return segments
+    .filter(({ startMs, endMs }) => startMs < range.endMs && endMs > range.startMs)
+    .map((segment) => segment.text)
+    .join(" ");
+}
+
 export function isSameRange(first: TimeRange | null, second: TimeRange | null): boolean {
   return first?.startMs === second?.startMs && first?.endMs === second?.endMs;
 }

@@ -4,7 +4,9 @@ import { useEffect } from "react";
 import { subscribeToCatalog } from "@/services/catalogSocket";
 import { useServices } from "@/services/ServicesContext";
 
-/** Refetches queries when the catalog changes. A query opts out with `staleTime: "static"`. */
+import { isLocalQueryKey } from "./useLocalData";
+
+/** Refetches API queries when the catalog changes. One opts out with `staleTime: "static"`. */
 export function useCatalogUpdates(): void {
   const { apiUrl, openSocket } = useServices();
   const queryClient = useQueryClient();
@@ -13,7 +15,10 @@ export function useCatalogUpdates(): void {
     () =>
       subscribeToCatalog(apiUrl, openSocket, () => {
         // Cancelling requests in flight would starve a slow connection during a long import.
-        void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+        void queryClient.invalidateQueries(
+          { predicate: ({ queryKey }) => !isLocalQueryKey(queryKey) },
+          { cancelRefetch: false },
+        );
       }),
     [apiUrl, openSocket, queryClient],
   );

@@ -11,8 +11,14 @@ import type { Database } from "@/storage/database";
 
 import { useReportSaveFailure } from "./useToast";
 
+const LOCAL_KEY_PREFIX = "local";
+
 export function createLocalQueryKey(key: QueryKey): QueryKey {
-  return ["local", ...key];
+  return [LOCAL_KEY_PREFIX, ...key];
+}
+
+export function isLocalQueryKey(key: QueryKey): boolean {
+  return key[0] === LOCAL_KEY_PREFIX;
 }
 
 /** Reads the local database; the result stays current through `useLocalWrite`. */
@@ -25,7 +31,6 @@ export function useLocalQuery<Data>(
   return useQuery({
     queryKey: createLocalQueryKey(key),
     queryFn: () => read(database),
-    networkMode: "always",
     staleTime: Infinity,
     ...options,
   });

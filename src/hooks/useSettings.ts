@@ -1,5 +1,6 @@
 import { useStore } from "zustand";
 
+import { resolveAccent, type Accent, type TargetLanguage } from "@/domain/languages";
 import { useAppStores } from "@/storage/appStores";
 import { type Settings, writeSettings } from "@/storage/settingsRepository";
 
@@ -7,6 +8,11 @@ import { useReportSaveFailure } from "./useToast";
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
   return useStore(useAppStores().settings, (settings) => settings[name]);
+}
+
+/** The default accent for `lang`; `undefined` means any accent. */
+export function useDefaultAccent(lang: TargetLanguage): Accent | undefined {
+  return resolveAccent(lang, useSetting("accent"));
 }
 
 /** Applies the changes at once and then saves them. */

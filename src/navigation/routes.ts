@@ -30,7 +30,6 @@ export type RootStackParamList = {
   };
   ClipQueue: {
     title: string;
-    lang: TargetLanguage;
     items: QueueItem[];
     startIndex?: number;
     isLooping?: boolean;

@@ -6,7 +6,7 @@ import { Timer } from "@/utils/timer";
 import type { PlaybackService } from "./playback/playbackService";
 import type { ActiveRecording, Recorder } from "./recorder";
 
-export const LEVEL_INTERVAL_MS = 50;
+const LEVEL_INTERVAL_MS = 50;
 
 export type RecordingState = {
   status: "idle" | "starting" | "recording" | "stopping" | "recorded" | "denied" | "failed";

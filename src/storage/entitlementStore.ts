@@ -5,6 +5,8 @@ import { type EntitlementCheck, grantsPro } from "@/domain/entitlement";
 import type { BillingStatus } from "@/services/billing";
 import type { Services } from "@/services/services";
 
+import { readJsonValue, writeJsonValue } from "./jsonValues";
+
 const STORAGE_KEY = "entitlement";
 
 const checkSchema = z.object({ isPro: z.boolean(), isTrial: z.boolean(), checkedAtMs: z.number() });
@@ -23,18 +25,10 @@ export type EntitlementStore = StoreApi<EntitlementState>;
 
 type Dependencies = Pick<Services, "billing" | "clock" | "keyValueStore">;
 
-async function readCachedCheck({ keyValueStore }: Dependencies): Promise<EntitlementCheck | null> {
-  try {
-    return checkSchema.parse(JSON.parse((await keyValueStore.getItem(STORAGE_KEY)) ?? "null"));
-  } catch {
-    // A missing or unreadable cache means free until the service answers.
-    return null;
-  }
-}
-
 export async function loadEntitlementStore(dependencies: Dependencies): Promise<EntitlementStore> {
   const { billing, clock, keyValueStore } = dependencies;
-  const cachedCheck = await readCachedCheck(dependencies);
+  // A missing or unreadable cache means free until the service answers.
+  const cachedCheck = await readJsonValue(keyValueStore, STORAGE_KEY, checkSchema);
 
   return createStore<EntitlementState>((set, get) => ({
     lastCheck: cachedCheck,
@@ -43,7 +37,7 @@ export async function loadEntitlementStore(dependencies: Dependencies): Promise<
       const lastCheck = { isPro, isTrial: trial, checkedAtMs: clock.getNowMs() };
       set({ lastCheck });
       // A failed write loses only the cache, which the next check writes again.
-      keyValueStore.setItem(STORAGE_KEY, JSON.stringify(lastCheck)).catch(() => undefined);
+      writeJsonValue(keyValueStore, STORAGE_KEY, lastCheck).catch(() => undefined);
     },
     async refresh() {
       const checkBeforeRequest = get().lastCheck;

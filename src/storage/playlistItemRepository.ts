@@ -1,3 +1,4 @@
+import type { Hit } from "@/data/generated";
 import type { Accent, TargetLanguage } from "@/domain/languages";
 import type { SqlConnection } from "@/services/sqlConnection";
 
@@ -17,6 +18,12 @@ export type PlaylistClip = {
 };
 
 export type PlaylistItem = PlaylistClip & { id: string; playlistId: string; position: number };
+
+export function createPlaylistClip(term: string, hit: Hit): PlaylistClip {
+  const { clipId, startMs, endMs } = hit;
+  const { lang, accent, thumbnailUrl } = hit.clip;
+  return { clipId, term, lang, accent, thumbnailUrl, startMs, endMs };
+}
 
 function getItemList(playlistId: string): OrderedList {
   return { table: "playlist_items", playlistId };

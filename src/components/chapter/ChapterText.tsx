@@ -5,11 +5,8 @@ import { SourceButton } from "@/components/book/SourceButton";
 import { ParagraphTranscript } from "@/components/transcript/ParagraphTranscript";
 import { Button } from "@/components/ui/Button";
 import type { Chapter } from "@/data/generated";
-import { normalizeWord } from "@/domain/normalization";
-import { getSpeakerAccent } from "@/domain/speakerAccent";
-import type { Segment, Token } from "@/domain/transcript";
 import { useAudiobookServices } from "@/hooks/useAudiobooks";
-import { useWordSheet } from "@/hooks/useWordSheet";
+import { useWordLookup } from "@/hooks/useWordLookup";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { useChapterExercises } from "./useChapterExercises";
@@ -19,27 +16,15 @@ type Props = { chapter: Chapter; onSourcePress: () => void };
 export function ChapterText({ chapter, onSourcePress }: Props) {
   const { t } = useTranslation();
   const { player } = useAudiobookServices().session;
-  const openWordSheet = useWordSheet();
+  const lookUpWord = useWordLookup();
   const { openQuiz } = useChapterExercises(chapter);
-
-  function lookUpWord(token: Token, segment: Segment): void {
-    const keyWord = chapter.vocabulary.find(({ word }) => normalizeWord(word) === token.norm);
-    openWordSheet({
-      word: token.text,
-      lang: chapter.lang,
-      accent: getSpeakerAccent(chapter.accent),
-      context: segment.text,
-      gloss: keyWord?.meaning ?? undefined,
-      cachedSummary: keyWord && { ipa: keyWord.ipa, definition: null },
-    });
-  }
 
   return (
     <ParagraphTranscript
       segments={chapter.transcript}
       player={player}
       lang={chapter.lang}
-      onWordPress={lookUpWord}
+      onWordPress={(token, segment) => lookUpWord(chapter, token.text, segment.text)}
       footer={
         <View style={styles.footer}>
           {openQuiz && (

@@ -2,9 +2,10 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { OptionSheet } from "@/components/ui/OptionSheet";
+import { MS_PER_MINUTE } from "@/domain/timeUnits";
 import { usePlayerState } from "@/hooks/playback/usePlayer";
 import { useAudiobookServices } from "@/hooks/useAudiobooks";
-import { MS_PER_MINUTE, type SleepSetting } from "@/services/audiobooks/sleepTimer";
+import type { SleepSetting } from "@/services/audiobooks/sleepTimer";
 
 import { ToolButton } from "./ToolButton";
 

@@ -6,6 +6,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import type { Hit } from "@/data/generated";
 import { usePronunciation } from "@/data/pronunciationQueries";
 import { getSpeakerAccent } from "@/domain/speakerAccent";
+import { createPlaylistClip } from "@/storage/playlistItemRepository";
 
 import { type AccentChoice, AccentMenu } from "./AccentMenu";
 import type { HitList } from "./useHitSequence";
@@ -14,8 +15,7 @@ type Props = { term: string; hit: Hit; index: number; list: HitList; accentChoic
 
 export function ClipPlayerHeader({ term, hit, index, list, accentChoice }: Props) {
   const { t } = useTranslation();
-  const { clipId, startMs, endMs } = hit;
-  const { lang, accent, thumbnailUrl } = hit.clip;
+  const { lang, accent } = hit.clip;
   const ipa = usePronunciation({ word: term, lang, accent: getSpeakerAccent(accent) }).data?.ipa;
   const position = { position: index + 1, total: list.totalCount };
 
@@ -26,7 +26,7 @@ export function ClipPlayerHeader({ term, hit, index, list, accentChoice }: Props
       subtitle={t(list.isCountCapped ? "player.cappedPosition" : "common.position", position)}
     >
       {accentChoice && <AccentMenu {...accentChoice} />}
-      <AddToPlaylistButton clip={{ clipId, term, lang, accent, thumbnailUrl, startMs, endMs }} />
+      <AddToPlaylistButton clip={createPlaylistClip(term, hit)} />
       <BookmarkButton word={term} lang={lang} ipa={ipa} />
     </ScreenHeader>
   );

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ClipCaption } from "@/components/playback/ClipCaption";
-import { useClipWordLookup } from "@/components/playback/useClipWordLookup";
 import { Transcript } from "@/components/transcript/Transcript";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { PronunciationRow } from "@/components/word-sheet/PronunciationRow";
@@ -10,6 +9,7 @@ import type { Hit } from "@/data/generated";
 import { getSpeakerAccent } from "@/domain/speakerAccent";
 import { findTermTokens } from "@/domain/termMatching";
 import { getWordRange, type Segment, type Token } from "@/domain/transcript";
+import { useWordLookup } from "@/hooks/useWordLookup";
 import type { Player } from "@/services/playback/player";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
@@ -30,7 +30,7 @@ const MIN_HEIGHT_FOR_FIXED_CAPTION = 740;
 export function HitDetails({ term, hit, player, isEverySpeaker, setIsEverySpeaker }: Props) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  const lookUpWord = useClipWordLookup();
+  const lookUpWord = useWordLookup();
   const { clip } = hit;
   const accent = getSpeakerAccent(clip.accent);
   const termTokens = findTermTokens(clip.transcript, term);
@@ -38,7 +38,7 @@ export function HitDetails({ term, hit, player, isEverySpeaker, setIsEverySpeake
 
   function handleWordPress(token: Token, segment: Segment): void {
     setIsEverySpeaker(false);
-    lookUpWord(clip, token, segment);
+    lookUpWord(clip, token.text, segment.text);
   }
 
   function playWord(): void {

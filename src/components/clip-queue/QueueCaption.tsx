@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { CAPTION_HEIGHT, ClipCaption } from "@/components/playback/ClipCaption";
-import { useClipWordLookup } from "@/components/playback/useClipWordLookup";
 import { Text } from "@/components/ui/Text";
 import { findTermTokens } from "@/domain/termMatching";
+import { useWordLookup } from "@/hooks/useWordLookup";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -14,7 +14,7 @@ type Props = { queue: ClipQueue };
 /** The subtitle of the current clip, or just the term while there is no clip. */
 export function QueueCaption({ queue }: Props) {
   const { colors } = useTheme();
-  const lookUpWord = useClipWordLookup();
+  const lookUpWord = useWordLookup();
   const term = queue.item?.term ?? "";
   const hit = queue.entry?.hit;
 
@@ -37,7 +37,7 @@ export function QueueCaption({ queue }: Props) {
       onWordPress={(token, segment) => {
         // Word Sheet suspends a playing clip itself, but a gap would elapse behind it.
         if (queue.state.phase === "gap") queue.dispatch({ type: "paused" });
-        lookUpWord(hit.clip, token, segment);
+        lookUpWord(hit.clip, token.text, segment.text);
       }}
     />
   );

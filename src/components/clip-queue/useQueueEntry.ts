@@ -2,7 +2,12 @@ import { isNotFoundError } from "@/data/apiClient";
 import { useClipQuery } from "@/data/clipQueries";
 import type { Clip } from "@/data/generated";
 import { isClipItem, isSpeechItem, type DrillOptions, type QueueItem } from "@/domain/queuePlan";
-import { getEnclosingSentenceRange, getWordRange, type TimeRange } from "@/domain/transcript";
+import {
+  getEnclosingSentenceRange,
+  getWordRange,
+  quoteTranscript,
+  type TimeRange,
+} from "@/domain/transcript";
 import type { MediaSource } from "@/services/playback/mediaBackend";
 import { WHOLE_SOURCE } from "@/services/playback/playerState";
 
@@ -51,15 +56,7 @@ function createEntry(
   return {
     source: { kind: "video", url: clip.videoUrl, startMs: range.startMs, playsInBackground: true },
     range,
-    sentenceText: unit === "sentence" ? getSentenceText(clip, item) : undefined,
+    sentenceText: unit === "sentence" ? quoteTranscript(clip.transcript, item) : undefined,
     hit: { startMs: item.startMs, endMs: item.endMs, clip },
   };
-}
-
-/** A phrase may span two sentences. */
-function getSentenceText({ transcript }: Clip, term: TimeRange): string {
-  return transcript
-    .filter(({ startMs, endMs }) => startMs < term.endMs && endMs > term.startMs)
-    .map(({ text }) => text)
-    .join(" ");
 }

@@ -5,7 +5,7 @@ import { Badge } from "@/components/ui/Badge";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { findSpeechRange } from "@/domain/comparison";
-import { MS_PER_SECOND } from "@/services/playback/mediaBackend";
+import { MS_PER_SECOND } from "@/domain/timeUnits";
 import { useTheme } from "@/theme/ThemeContext";
 
 import { LevelMeter } from "./LevelMeter";

@@ -8,7 +8,6 @@ import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
-import type { TargetLanguage } from "@/domain/languages";
 import type { DrillOptions, QueueItem } from "@/domain/queuePlan";
 import { useQuota } from "@/hooks/useQuota";
 import { useQuotaGate } from "@/hooks/useQuotaGate";
@@ -20,7 +19,6 @@ import { useDrillOptions } from "./useDrillOptions";
 type Props = Pick<ComponentProps<typeof Button>, "variant" | "size" | "isDisabled" | "style"> & {
   /** The list's name. */
   title: string;
-  lang: TargetLanguage;
   /** The items, or a function that loads them when the drill starts. */
   items: QueueItem[] | ((options: DrillOptions) => Promise<QueueItem[]>);
   /** Shown below the options. */
@@ -28,7 +26,7 @@ type Props = Pick<ComponentProps<typeof Button>, "variant" | "size" | "isDisable
 };
 
 /** Opens the drill options for a list, and then plays the drill. */
-export function DrillButton({ title, lang, items, footnote, ...buttonProps }: Props) {
+export function DrillButton({ title, items, footnote, ...buttonProps }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLocked = useQuota().isToolLocked("practice");
@@ -36,7 +34,6 @@ export function DrillButton({ title, lang, items, footnote, ...buttonProps }: Pr
   const [options, updateOptions] = useDrillOptions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const itemLoading = useMutation({
-    networkMode: "always",
     mutationFn: async () => (Array.isArray(items) ? items : items(options)),
   });
 
@@ -53,7 +50,7 @@ export function DrillButton({ title, lang, items, footnote, ...buttonProps }: Pr
       itemLoading.mutate(undefined, {
         onSuccess: (loadedItems) => {
           setIsSheetOpen(false);
-          navigation.navigate("ClipQueue", { title, lang, items: loadedItems, drill: options });
+          navigation.navigate("ClipQueue", { title, items: loadedItems, drill: options });
         },
         // After a purchase the sheet is closed, and it must open again to show the error.
         onError: () => setIsSheetOpen(true),

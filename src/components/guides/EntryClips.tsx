@@ -8,6 +8,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
 import type { Hit } from "@/data/generated";
+import { getSpeakerAccent } from "@/domain/speakerAccent";
 import { useAppNavigation } from "@/navigation/routes";
 
 type Props = { hits: Hit[] };
@@ -16,7 +17,7 @@ function ClipRow({ hit }: { hit: Hit }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { term, clipId, clip } = hit;
-  const accent = clip.accent === "none" ? undefined : clip.accent;
+  const accent = getSpeakerAccent(clip.accent);
   const details = [
     accent ? t(`common.accentNames.${accent}`) : t(`common.languages.${clip.lang}`),
     clip.isSynthetic ? t("common.synthetic") : clip.source.speaker,

@@ -5,8 +5,7 @@ import { BottomBar } from "@/components/ui/BottomBar";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import type { Guide, GuideEntry } from "@/data/generated";
-import { resolveAccent } from "@/domain/languages";
-import { useSetting } from "@/hooks/useSettings";
+import { useDefaultAccent } from "@/hooks/useSettings";
 import { useAppNavigation } from "@/navigation/routes";
 
 type Props = { guide: Guide; entry: GuideEntry };
@@ -17,7 +16,7 @@ export function EntryControls({ guide, entry }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { lang, entries } = guide;
-  const accent = resolveAccent(lang, useSetting("accent"));
+  const accent = useDefaultAccent(lang);
   const previousEntry = entries[entries.indexOf(entry) - 1];
   const nextEntry = entries[entries.indexOf(entry) + 1];
 

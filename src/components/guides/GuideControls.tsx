@@ -25,7 +25,7 @@ export function GuideControls({ guide }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { title } = useGuideTopic(guide);
-  const queue = { title, lang: guide.lang, items: createQueueItems(guide.entries, guide.lang) };
+  const queue = { title, items: createQueueItems(guide.entries, guide.lang) };
 
   return (
     <BottomBar isRaised style={styles.bar}>

@@ -11,8 +11,7 @@ import { StateView } from "@/components/ui/StateView";
 import { isNotFoundError } from "@/data/apiClient";
 import type { Guide } from "@/data/generated";
 import { useGuide } from "@/data/guideQueries";
-import { resolveAccent } from "@/domain/languages";
-import { useSetting } from "@/hooks/useSettings";
+import { useDefaultAccent, useSetting } from "@/hooks/useSettings";
 import { useAppNavigation } from "@/navigation/routes";
 import { CORNER_RADIUS } from "@/theme/metrics";
 
@@ -41,7 +40,7 @@ export function RemovedGuideScreen() {
 
 /** Renders `children` with the guide, or else its loading, offline or removed screen. */
 export function GuideLoader({ guideId, children }: Props) {
-  const query = useGuide(guideId, resolveAccent(useSetting("targetLang"), useSetting("accent")));
+  const query = useGuide(guideId, useDefaultAccent(useSetting("targetLang")));
 
   if (isNotFoundError(query.error)) return <RemovedGuideScreen />;
   if (query.data) return children(query.data);

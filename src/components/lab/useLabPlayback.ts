@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 
 import type { Pronunciation } from "@/data/generated/types.gen";
 import { findSpokenVariantIndex } from "@/domain/articulation/speakerTiming";
+import { getSpeakerAccent } from "@/domain/speakerAccent";
 import { matchesTranscription, type SpokenTerm } from "@/domain/wordAudio";
 import { useQuota } from "@/hooks/useQuota";
 import { useQuotaGate } from "@/hooks/useQuotaGate";
@@ -38,7 +39,7 @@ export function useLabPlayback(pronunciation: Pronunciation) {
   const spokenTerm: SpokenTerm = {
     word,
     lang,
-    accent: accent === "none" ? undefined : accent,
+    accent: getSpeakerAccent(accent),
     bestHit: hit,
     audioUrl: variant.audioUrl,
   };

@@ -10,9 +10,9 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Audiobook } from "@/data/generated";
 import { getBookDurationMs, getHeardFraction } from "@/domain/bookProgress";
+import { MS_PER_MINUTE } from "@/domain/timeUnits";
 import { useAudiobookServices, useCachedChapterCount } from "@/hooks/useAudiobooks";
 import { useAppNavigation } from "@/navigation/routes";
-import { MS_PER_MINUTE } from "@/services/audiobooks/sleepTimer";
 
 type Props = { book: Audiobook };
 

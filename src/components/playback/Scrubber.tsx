@@ -5,8 +5,8 @@ import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
+import { MS_PER_SECOND } from "@/domain/timeUnits";
 import { usePlayerState } from "@/hooks/playback/usePlayer";
-import { MS_PER_SECOND } from "@/services/playback/mediaBackend";
 import type { Player } from "@/services/playback/player";
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";

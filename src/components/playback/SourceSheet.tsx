@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import type { ClipSource } from "@/data/generated";
-import { useShowToast } from "@/hooks/useToast";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 
 type Props = { source: Omit<ClipSource, "id" | "offsetMs">; onClose: () => void };
 
@@ -15,11 +15,7 @@ const WEB_URL_PATTERN = /^https?:\/\//i;
 
 export function SourceSheet({ source, onClose }: Props) {
   const { t } = useTranslation();
-  const showToast = useShowToast();
-
-  function openOriginal(): void {
-    Linking.openURL(source.url).catch(() => showToast({ message: t("player.source.openFailed") }));
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <Sheet title={t("player.source.heading")} onClose={onClose}>
@@ -38,7 +34,7 @@ export function SourceSheet({ source, onClose }: Props) {
           label={t("player.source.open")}
           icon="open-outline"
           variant="tonal"
-          onPress={openOriginal}
+          onPress={() => openUrl(source.url)}
         />
       )}
     </Sheet>

@@ -33,14 +33,7 @@ export function PlaylistControls({ playlist, items }: Props) {
         isChecked={playlist.isLooping}
         onPress={() => setLooping(playlist.id, !playlist.isLooping)}
       />
-      {items[0] && (
-        <DrillButton
-          title={playlist.name}
-          lang={items[0].lang}
-          items={items}
-          style={styles.drill}
-        />
-      )}
+      <DrillButton title={playlist.name} items={items} style={styles.drill} />
     </View>
   );
 }

@@ -9,16 +9,11 @@ export function usePlayPlaylist(
 ): (startIndex: number) => void {
   const navigation = useAppNavigation();
 
-  return (startIndex) => {
-    const startItem = items[startIndex];
-    if (startItem) {
-      navigation.navigate("ClipQueue", {
-        title: playlist.name,
-        lang: startItem.lang,
-        items,
-        startIndex,
-        isLooping: playlist.isLooping,
-      });
-    }
-  };
+  return (startIndex) =>
+    navigation.navigate("ClipQueue", {
+      title: playlist.name,
+      items,
+      startIndex,
+      isLooping: playlist.isLooping,
+    });
 }

@@ -5,8 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import type { Question } from "@/data/generated";
-import { quoteTranscript } from "@/domain/quiz";
-import type { Segment } from "@/domain/transcript";
+import { quoteTranscript, type Segment } from "@/domain/transcript";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { AnswerOption, type OptionState } from "./AnswerOption";

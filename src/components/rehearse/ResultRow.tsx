@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { TermSummary } from "@/data/generated";
 import type { Accent, TargetLanguage } from "@/domain/languages";
+import { getSpeakerAccent } from "@/domain/speakerAccent";
 import { useWordAudio } from "@/hooks/useWordAudio";
 import { useAppNavigation } from "@/navigation/routes";
 
@@ -26,8 +27,15 @@ export function ResultRow({ summary, lang, accent }: Props) {
 
   function openTerm() {
     audio.stopWord();
-    if (bestHit) navigation.navigate("ClipPlayer", { term, lang, clipId: bestHit.clipId });
-    else navigation.navigate("Lab", { word: term, lang, accent });
+    if (!bestHit) return navigation.navigate("Lab", { word: term, lang, accent });
+    // Among all accents, the clip might not be on the first page of results.
+    const { clipId, clip } = bestHit;
+    navigation.navigate("ClipPlayer", {
+      term,
+      lang,
+      accent: getSpeakerAccent(clip.accent),
+      clipId,
+    });
   }
 
   return (

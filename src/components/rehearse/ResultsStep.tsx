@@ -9,10 +9,9 @@ import { ListCell } from "@/components/ui/ListCell";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
-import type { TermSummary } from "@/data/generated";
 import { createDrillItems } from "@/domain/drill";
 import { useServices } from "@/services/ServicesContext";
-import type { PlaylistClip } from "@/storage/playlistItemRepository";
+import { createPlaylistClip } from "@/storage/playlistItemRepository";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { MakePlaylistButton } from "./MakePlaylistButton";
@@ -21,21 +20,14 @@ import type { Rehearsal } from "./useRehearsal";
 
 type Props = { rehearsal: Rehearsal };
 
-function listPlaylistClips(summaries: TermSummary[]): PlaylistClip[] {
-  return summaries.flatMap(({ term, bestHit }) => {
-    if (!bestHit) return [];
-    const { clipId, startMs, endMs, clip } = bestHit;
-    const { lang, accent, thumbnailUrl } = clip;
-    return { clipId, term, lang, accent, thumbnailUrl, startMs, endMs };
-  });
-}
-
 export function ResultsStep({ rehearsal: { summaries, lang, accent } }: Props) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const [date] = useState(() => new Date(clock.getNowMs()));
   const name = t("practice.rehearse.playlistName", { date });
-  const clips = listPlaylistClips(summaries);
+  const clips = summaries.flatMap(({ term, bestHit }) =>
+    bestHit ? createPlaylistClip(term, bestHit) : [],
+  );
 
   const header = (
     <View style={styles.header}>
@@ -71,7 +63,6 @@ export function ResultsStep({ rehearsal: { summaries, lang, accent } }: Props) {
         <DrillButton
           variant="filled"
           title={name}
-          lang={lang}
           items={createDrillItems(summaries, lang, accent)}
           style={styles.button}
         />

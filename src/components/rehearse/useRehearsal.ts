@@ -4,7 +4,7 @@ import { useRef, useState } from "react";
 import type { TermSummary } from "@/data/generated";
 import { lookUpTerms } from "@/data/termQueries";
 import { useApiClient } from "@/data/useApiClient";
-import { type Accent, resolveAccent, type TargetLanguage } from "@/domain/languages";
+import type { Accent, TargetLanguage } from "@/domain/languages";
 import {
   type EditablePick,
   listSelectedTerms,
@@ -15,7 +15,7 @@ import { Vocabulary } from "@/domain/script/vocabulary";
 import { useCommonWords } from "@/hooks/useCommonWords";
 import { useQuota } from "@/hooks/useQuota";
 import { useQuotaGate } from "@/hooks/useQuotaGate";
-import { useSetting } from "@/hooks/useSettings";
+import { useDefaultAccent, useSetting } from "@/hooks/useSettings";
 
 type Step = "script" | "picks" | "results";
 
@@ -40,7 +40,7 @@ export type Rehearsal = {
 export function useRehearsal(): Rehearsal {
   const api = useApiClient();
   const lang = useSetting("targetLang");
-  const accent = resolveAccent(lang, useSetting("accent"));
+  const accent = useDefaultAccent(lang);
   const isLocked = useQuota().isToolLocked("practice");
   const { requireProTool, requireSearch, recordSearch } = useQuotaGate();
   const loadCommonWords = useCommonWords(lang, !isLocked);
@@ -51,7 +51,6 @@ export function useRehearsal(): Rehearsal {
   const isLookupPendingRef = useRef(false);
 
   const picking = useMutation({
-    networkMode: "always",
     mutationFn: async (text: string) =>
       pickTerms(text, new Vocabulary(await loadCommonWords(), lang)),
     onSuccess: (foundPicks) => {
@@ -61,7 +60,6 @@ export function useRehearsal(): Rehearsal {
   });
 
   const lookup = useMutation({
-    networkMode: "always",
     mutationFn: (terms: string[]) => lookUpTerms(api, { terms, lang, accent }),
     onSuccess: () => {
       recordSearch();

@@ -4,9 +4,9 @@ import { DrillButton } from "@/components/drill/DrillButton";
 import { lookUpTerms } from "@/data/termQueries";
 import { useApiClient } from "@/data/useApiClient";
 import { createDrillItems } from "@/domain/drill";
-import { resolveAccent, type TargetLanguage } from "@/domain/languages";
+import type { TargetLanguage } from "@/domain/languages";
 import type { DrillOptions, QueueItem } from "@/domain/queuePlan";
-import { useSetting } from "@/hooks/useSettings";
+import { useDefaultAccent } from "@/hooks/useSettings";
 import { useAppStores } from "@/storage/appStores";
 import { listBookmarks, sampleBookmarks } from "@/storage/bookmarkRepository";
 
@@ -19,7 +19,7 @@ export function BookmarkDrillButton({ lang, bookmarkCount }: Props) {
   const { t } = useTranslation();
   const api = useApiClient();
   const { database } = useAppStores();
-  const accent = resolveAccent(lang, useSetting("accent"));
+  const accent = useDefaultAccent(lang);
   const limit = MAX_DRILLED_BOOKMARK_COUNT;
 
   async function loadItems({ isShuffled }: DrillOptions): Promise<QueueItem[]> {
@@ -32,7 +32,6 @@ export function BookmarkDrillButton({ lang, bookmarkCount }: Props) {
     <DrillButton
       size="small"
       title={t("saved.bookmarks")}
-      lang={lang}
       items={loadItems}
       footnote={bookmarkCount > limit ? t("practice.drill.bookmarkLimit", { limit }) : undefined}
     />

@@ -3,9 +3,8 @@ import { useId } from "react";
 import { FlashcardDeck } from "@/components/flashcards/FlashcardDeck";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { resolveAccent } from "@/domain/languages";
 import { useLocalQuery } from "@/hooks/useLocalData";
-import { useSetting } from "@/hooks/useSettings";
+import { useDefaultAccent } from "@/hooks/useSettings";
 import type { ScreenProps } from "@/navigation/routes";
 import { sampleBookmarks } from "@/storage/bookmarkRepository";
 
@@ -15,7 +14,7 @@ const REVIEW_CARD_COUNT = 20;
 
 export function BookmarkReviewScreen({ route, navigation }: ScreenProps<"BookmarkReview">) {
   const { lang } = route.params;
-  const accent = resolveAccent(lang, useSetting("accent"));
+  const accent = useDefaultAccent(lang);
   // Each visit draws its own sample, which then stays fixed.
   const reviewId = useId();
   const {

@@ -6,6 +6,7 @@ import { IpaText } from "@/components/ui/IpaText";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useRemoveBookmark } from "@/hooks/useBookmarks";
+import { useDefaultAccent } from "@/hooks/useSettings";
 import { useAppNavigation } from "@/navigation/routes";
 import type { Bookmark } from "@/storage/bookmarkRepository";
 
@@ -18,6 +19,7 @@ export function BookmarkRow({ bookmark }: Props) {
   const navigation = useAppNavigation();
   const removeBookmark = useRemoveBookmark();
   const { word, lang, ipa } = bookmark;
+  const accent = useDefaultAccent(lang);
 
   return (
     <View style={styles.row}>
@@ -35,7 +37,7 @@ export function BookmarkRow({ bookmark }: Props) {
         icon="flask-outline"
         color="textSecondary"
         label={t("saved.openLab", { term: word })}
-        onPress={() => navigation.navigate("Lab", { word, lang })}
+        onPress={() => navigation.navigate("Lab", { word, lang, accent })}
       />
       <IconButton
         icon="bookmark"

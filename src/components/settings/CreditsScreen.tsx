@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -9,7 +9,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
-import { useShowToast } from "@/hooks/useToast";
+import { useOpenUrl } from "@/hooks/useOpenUrl";
 
 import { CREDITS } from "./credits";
 
@@ -17,11 +17,7 @@ const SECTIONS = ["dictionaries", "voices", "fonts"] as const;
 
 export function CreditsScreen() {
   const { t } = useTranslation();
-  const showToast = useShowToast();
-
-  function openUrl(url: string) {
-    Linking.openURL(url).catch(() => showToast({ message: t("settings.credits.linkFailed") }));
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <Screen>

@@ -7,9 +7,8 @@ import { Transcript } from "@/components/transcript/Transcript";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import type { Story } from "@/data/generated";
-import { getSpeakerAccent } from "@/domain/speakerAccent";
 import type { StoryProgress } from "@/domain/stories";
-import { useWordSheet } from "@/hooks/useWordSheet";
+import { useWordLookup } from "@/hooks/useWordLookup";
 import { useAppNavigation } from "@/navigation/routes";
 
 import { InsightsSheet } from "./InsightsSheet";
@@ -25,22 +24,15 @@ type Props = { story: Story; progress: StoryProgress | undefined };
 export function StoryPlayer({ story, progress }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openWordSheet = useWordSheet();
+  const lookUpWord = useWordLookup();
   const { player, hasLoaded } = useStoryPlayback(story, progress?.positionMs ?? 0);
   const shadowing = useShadowing(player, story.transcript);
   const [openSheet, setOpenSheet] = useState<"insights" | "source" | null>(null);
   const openQuiz = () => navigation.navigate("StoryQuiz", { storyId: story.id });
 
-  function lookUpWord(word: string, context: string | undefined): void {
-    const keyWord = story.vocabulary.find((item) => item.word.toLowerCase() === word.toLowerCase());
+  function lookUpStoryWord(word: string, context: string | undefined): void {
     shadowing.cancelGap();
-    openWordSheet({
-      word,
-      lang: story.lang,
-      accent: getSpeakerAccent(story.accent),
-      context,
-      gloss: keyWord?.meaning ?? undefined,
-    });
+    lookUpWord(story, word, context);
   }
 
   function lookUpHardWord(word: string): void {
@@ -48,7 +40,7 @@ export function StoryPlayer({ story, progress }: Props) {
       tokens.some(({ text }) => text === word),
     );
     setOpenSheet(null);
-    lookUpWord(word, sentence?.text);
+    lookUpStoryWord(word, sentence?.text);
   }
 
   return (
@@ -67,7 +59,7 @@ export function StoryPlayer({ story, progress }: Props) {
         segments={story.transcript}
         player={player}
         lang={story.lang}
-        onWordPress={(token, segment) => lookUpWord(token.text, segment.text)}
+        onWordPress={(token, segment) => lookUpStoryWord(token.text, segment.text)}
         header={<InsightsStrip story={story} onPress={() => setOpenSheet("insights")} />}
         footer={hasLoaded ? <StoryExercises story={story} progress={progress} /> : undefined}
       />

@@ -8,7 +8,7 @@ export type Keyframe = { timeMs: number; pose: MouthPose };
 /** Keyframes in time order. */
 export type Track = readonly [Keyframe, ...Keyframe[]];
 
-export function interpolatePose(from: MouthPose, to: MouthPose, fraction: number): MouthPose {
+function interpolatePose(from: MouthPose, to: MouthPose, fraction: number): MouthPose {
   return {
     jawOpening: interpolateNumber(from.jawOpening, to.jawOpening, fraction),
     lipOpening: interpolateNumber(from.lipOpening, to.lipOpening, fraction),

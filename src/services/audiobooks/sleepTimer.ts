@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import type { Clock } from "../clock";
 import type { Player } from "../playback/player";
 
-export const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from "@/domain/timeUnits";
 
 /** A number is a duration in minutes. */
 export type SleepSetting = "off" | "chapterEnd" | number;

@@ -1,12 +1,9 @@
 import type { AudioStatus } from "expo-audio";
 
 import type { AudioPlayerPool } from "./audioPlayerPool";
-import {
-  MS_PER_SECOND,
-  type MediaEngine,
-  type MediaEvents,
-  type MediaSource,
-} from "./mediaBackend";
+import type { MediaEngine, MediaEvents, MediaSource } from "./mediaBackend";
+
+import { MS_PER_SECOND } from "@/domain/timeUnits";
 
 export function createAudioEngine(
   source: MediaSource,

@@ -41,4 +41,3 @@ export type MediaBackend = {
 };
 
 export const POLL_INTERVAL_MS = 100;
-export const MS_PER_SECOND = 1000;

@@ -1,12 +1,13 @@
 import { createVideoPlayer } from "expo-video";
 
 import {
-  MS_PER_SECOND,
   POLL_INTERVAL_MS,
   type MediaEngine,
   type MediaEvents,
   type MediaSource,
 } from "./mediaBackend";
+
+import { MS_PER_SECOND } from "@/domain/timeUnits";
 
 export function createVideoEngine(source: MediaSource, events: MediaEvents): MediaEngine {
   const player = createVideoPlayer(source.url);

@@ -22,7 +22,7 @@ async function renderQueue(params: object = {}, routes: FakeApi["routes"] = ROUT
   const backend = new FakeMediaBackend();
   const api = new FakeApi({ ...routes });
   const { services } = await renderScreen(ClipQueueScreen, {
-    params: { title: "Friday's talk", lang: "en", items: ITEMS, ...params },
+    params: { title: "Friday's talk", items: ITEMS, ...params },
     services: { httpAdapter: api.adapter, playback: createPlaybackService(backend) },
   });
   await advanceTime(0);

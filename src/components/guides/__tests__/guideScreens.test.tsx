@@ -48,7 +48,7 @@ describe("GuideScreen", () => {
   function renderGuide(response: unknown) {
     const api = new FakeApi({ "/guides/work": response });
     const services = { httpAdapter: api.adapter };
-    return renderScreen(GuideScreen, { params: { guideId: "work" }, services });
+    return renderScreen(GuideScreen, { params: { guideId: "work" }, services, isPro: true });
   }
 
   it("plays every entry in order", async () => {
@@ -56,6 +56,19 @@ describe("GuideScreen", () => {
     fireEvent.press(await screen.findByRole("button", { name: "Play all" }));
     const items = [{ term: "cache" }, { term: "schedule" }];
     expect(navigations).toMatchObject([{ name: "ClipQueue", params: { title: "At work", items } }]);
+  });
+
+  it("drills every entry with the chosen options", async () => {
+    const { navigations } = await renderGuide(GUIDE);
+    fireEvent.press(await screen.findByRole("button", { name: "Drill" }));
+    await advanceTime(QUERY_DELAY_MS);
+    fireEvent.press(screen.getByRole("radio", { name: "3" }));
+    await advanceTime(QUERY_DELAY_MS);
+    fireEvent.press(screen.getByRole("button", { name: "Start drill" }));
+    await advanceTime(QUERY_DELAY_MS);
+
+    const params = { items: [{ term: "cache" }, { term: "schedule" }], drill: { repeatCount: 3 } };
+    expect(navigations).toMatchObject([{ name: "ClipQueue", params }]);
   });
 
   it("says when the guide was removed", async () => {
