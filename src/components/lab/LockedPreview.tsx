@@ -9,25 +9,30 @@ import { useQuotaGate } from "@/hooks/useQuotaGate";
 import { PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
-import { VIEW_NAMES } from "./mouth/layers";
-import { MouthIllustration } from "./mouth/MouthIllustration";
+import { DRAWINGS, VIEW_NAMES } from "./mouth/layers";
+import { MouthDrawing } from "./mouth/MouthDrawing";
+import { SAMPLE_WORD, useSampleAnimation } from "./useSampleAnimation";
 
-/** A still of both views, in place of the animation that the free plan lacks. */
+/** Both views of a sample word, in place of the user's word, which the free plan locks. */
 export function LockedPreview() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { openPaywall } = useQuotaGate();
+  const { pose, timeMs } = useSampleAnimation();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.views}>
+      <View aria-hidden style={styles.views}>
         {VIEW_NAMES.map((view) => (
           <View key={view} style={styles.view}>
-            <MouthIllustration view={view} size="100%" />
+            <MouthDrawing drawing={DRAWINGS[view]} pose={pose} timeMs={timeMs} />
           </View>
         ))}
         <View style={[styles.lock, { backgroundColor: colors.mediaOverlay }]}>
-          <Icon name="lock-closed" size={20} color="onMediaOverlay" />
+          <Icon name="lock-closed" size={14} color="onMediaOverlay" />
+          <Text variant="caption" weight="600" color="onMediaOverlay">
+            {t("lab.sampleWord", { word: SAMPLE_WORD })}
+          </Text>
         </View>
       </View>
       <View style={styles.texts}>
@@ -50,9 +55,18 @@ export function LockedPreview() {
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  views: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
-  view: { flex: 1, aspectRatio: 1, opacity: 0.7 },
-  lock: { position: "absolute", padding: 12, borderRadius: PILL_RADIUS },
+  views: { flexDirection: "row", alignItems: "flex-end", justifyContent: "center" },
+  view: { flex: 1, aspectRatio: 1 },
+  lock: {
+    position: "absolute",
+    bottom: 8,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 5,
+    borderRadius: PILL_RADIUS,
+  },
   texts: { gap: 2, paddingHorizontal: 16, paddingVertical: 12 },
   button: { marginTop: 6 },
 });

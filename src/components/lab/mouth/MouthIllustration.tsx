@@ -6,7 +6,7 @@ import { DRAWINGS, getLayerAttributes, getLayerShape, type ViewName } from "./la
 
 type Props = {
   view: ViewName;
-  size: number | "100%";
+  size: number;
 };
 
 /** A still, decorative drawing of the mouth. */
