@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -10,10 +11,11 @@ type Props = { message: string; children?: ReactNode };
 /** Covers a stage with a message and the user's next step. */
 export function StageMessage({ message, children }: Props) {
   const { colors } = useTheme();
+  useAnnouncement(message);
 
   return (
     <View
-      aria-live="polite"
+      role="status"
       style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.mediaOverlay }]}
     >
       <Text isCentered variant="bodyStrong" color="onMediaOverlay" maxFontSizeMultiplier={1.3}>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import type { Question } from "@/data/generated";
 import { quoteTranscript, type Segment } from "@/domain/transcript";
 import { SCREEN_GUTTER } from "@/theme/metrics";
@@ -36,6 +37,8 @@ export function QuestionView({
   const isAuthored = questionKind === "authored";
   const isAnswered = chosenIndex !== undefined;
   const isCorrect = chosenIndex === correctIndex;
+  const feedback = t(isCorrect ? "quiz.correct" : "quiz.incorrect");
+  useAnnouncement(isAnswered ? feedback : undefined);
 
   function getOptionState(optionIndex: number): OptionState {
     if (!isAnswered) return "open";
@@ -80,13 +83,8 @@ export function QuestionView({
       </LeftToRight>
       {isAnswered && (
         <View style={styles.group}>
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="bodyStrong"
-            color={isCorrect ? "success" : "danger"}
-          >
-            {t(isCorrect ? "quiz.correct" : "quiz.incorrect")}
+          <Text role="alert" variant="bodyStrong" color={isCorrect ? "success" : "danger"}>
+            {feedback}
           </Text>
           {isAuthored && range && (
             <ListenCard
