@@ -16,9 +16,12 @@ const SUGGESTION_KINDS = ["spelling", "soundAlike", "phraseWord"] as const;
 export function SuggestionList({ term, lang, accent }: Props) {
   const { t } = useTranslation();
   const submitSearch = useSubmitSearch();
-  const { data: suggestions = [], isPending } = useSuggestions(term, lang, accent);
+  const { data: suggestions, isPending } = useSuggestions(term, lang, accent);
 
   if (isPending) return <SkeletonList rowCount={2} rowHeight={52} />;
+  if (!suggestions) return null;
+  // Where the accent filter leaves nothing, clips in other accents are still a next step.
+  if (suggestions.length === 0 && accent) return <SuggestionList term={term} lang={lang} />;
 
   return SUGGESTION_KINDS.map((kind) => {
     const rows = suggestions.filter(({ suggestionKind }) => suggestionKind === kind);

@@ -47,3 +47,16 @@ it("offers the accents that have clips", async () => {
   fireEvent.press(screen.getByRole("button", { name: "British, 2 clips" }));
   expect(onSelectAccent).toHaveBeenCalledWith("UK");
 });
+
+it("suggests a sound-alike from another accent when the filtered accent has none", async () => {
+  const soundAlike = { word: "weather", clipCount: 2, suggestionKind: "soundAlike" };
+  const api = new FakeApi({
+    "/suggestions": ({ accent }) => ({ results: accent ? [] : [soundAlike] }),
+  });
+  const { navigations } = await renderScreen(
+    () => <NoClipsYet term="whether" lang="en" accent="AU" onSelectAccent={jest.fn()} />,
+    { services: { httpAdapter: api.adapter } },
+  );
+  fireEvent.press(await screen.findByRole("button", { name: "weather, 2 clips" }));
+  expect(navigations).toMatchObject([{ params: { term: "weather", accent: undefined } }]);
+});
