@@ -31,7 +31,7 @@ export function BookScreen({ route }: ScreenProps<"Book">) {
     if (books) return <StateView icon="book-outline" title={t("library.bookGone")} />;
     if (isOffline) return <OfflineState onRetry={refetch} isRetrying={isFetching} />;
     return (
-      <ScrollBody>
+      <ScrollBody scrollEnabled={false}>
         <SkeletonList rowCount={3} rowHeight={130} />
       </ScrollBody>
     );

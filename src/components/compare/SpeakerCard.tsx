@@ -1,25 +1,17 @@
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/ui/Badge";
+import { Headword } from "@/components/ui/Headword";
 import { IpaText } from "@/components/ui/IpaText";
 import { LeftToRight } from "@/components/ui/LeftToRight";
-import { Text } from "@/components/ui/Text";
 import type { ComparisonTarget } from "@/domain/comparison";
-import type { TextVariant } from "@/theme/typography";
 
 import type { Comparison } from "./useComparison";
 import { VoiceCard } from "./VoiceCard";
 
 type Props = { target: ComparisonTarget; comparison: Comparison };
 
-/** The most characters that each size fits beside the play button of a narrow phone. */
-const MAX_DISPLAY_LENGTH = 10;
-const MAX_TITLE_LENGTH = 14;
-
-function getTextVariant({ length }: string): TextVariant {
-  if (length <= MAX_DISPLAY_LENGTH) return "display";
-  return length <= MAX_TITLE_LENGTH ? "title" : "heading";
-}
+const PADDING_AND_BUTTON_WIDTH = 106;
 
 export function SpeakerCard({ target, comparison }: Props) {
   const { t } = useTranslation();
@@ -39,9 +31,7 @@ export function SpeakerCard({ target, comparison }: Props) {
       }
     >
       <LeftToRight>
-        <Text isTargetLanguage variant={getTextVariant(target.word)}>
-          {target.word}
-        </Text>
+        <Headword text={target.word} reservedWidth={PADDING_AND_BUTTON_WIDTH} />
         {target.ipa !== undefined && <IpaText size={20}>{target.ipa}</IpaText>}
       </LeftToRight>
     </VoiceCard>

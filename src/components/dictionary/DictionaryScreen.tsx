@@ -29,7 +29,7 @@ function DictionaryBody() {
     return query.isError ? (
       <OfflineState onRetry={() => void query.refetch()} isRetrying={query.isFetching} />
     ) : (
-      <ScrollBody>
+      <ScrollBody scrollEnabled={false}>
         <Skeleton height={LETTER_INDEX_HEIGHT} radius={CORNER_RADIUS} />
         <SkeletonList rowCount={6} rowHeight={WORD_ROW_HEIGHT} />
       </ScrollBody>

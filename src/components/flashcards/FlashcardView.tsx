@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 
 import { Card } from "@/components/ui/Card";
+import { Headword } from "@/components/ui/Headword";
 import { IpaText } from "@/components/ui/IpaText";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
@@ -26,6 +27,8 @@ export type Flashcard = {
 };
 
 type Props = { card: Flashcard; lang: TargetLanguage; accent?: Accent; isRevealed: boolean };
+
+const CARD_PADDING_WIDTH = 32;
 
 export function FlashcardView({ card, lang, accent, isRevealed }: Props) {
   const { t } = useTranslation();
@@ -67,9 +70,7 @@ export function FlashcardView({ card, lang, accent, isRevealed }: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.front}>
-        <Text isTargetLanguage isCentered role="heading" variant="display">
-          {word}
-        </Text>
+        <Headword isCentered role="heading" text={word} reservedWidth={CARD_PADDING_WIDTH} />
         <View style={styles.ipa}>{ipa !== undefined && <IpaText size={22}>{ipa}</IpaText>}</View>
         <PlayWordButton word={word} audio={audio} />
         <View style={styles.voice}>

@@ -37,12 +37,13 @@ export function GuideControls({ guide }: Props) {
         }
         style={styles.playAll}
       />
-      <DrillButton {...queue} />
+      <DrillButton {...queue} style={styles.drill} />
     </BottomBar>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", flexWrap: "wrap" },
-  playAll: { flexGrow: 1 },
+  playAll: { flexGrow: 3 },
+  drill: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { BookmarkButton } from "@/components/saved/BookmarkButton";
+import { Headword } from "@/components/ui/Headword";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -38,9 +39,7 @@ function EntryDetails({ guide, term }: Props) {
           <Text variant="eyebrow" style={{ color: tint.foreground }}>
             {t("common.position", { position: entryIndex + 1, total: guide.entries.length })}
           </Text>
-          <Text isTargetLanguage role="heading" variant="display">
-            {term}
-          </Text>
+          <Headword role="heading" text={term} />
         </View>
         <ListGroup>
           {entry.pronunciations.map((pronunciation) => (
@@ -52,12 +51,18 @@ function EntryDetails({ guide, term }: Props) {
             />
           ))}
         </ListGroup>
-        <SectionHeader title={t("guides.tips")} />
-        <AdviceCard texts={[entry.tips]} icon="bulb-outline" iconColor="primary" />
-        <SectionHeader title={t("guides.mistakes")} />
-        <AdviceCard texts={entry.mistakes} icon="close-circle-outline" iconColor="danger" />
-        <SectionHeader title={t("guides.clips")} />
-        <EntryClips hits={entry.hits} />
+        <View>
+          <SectionHeader title={t("guides.tips")} />
+          <AdviceCard texts={[entry.tips]} icon="bulb-outline" iconColor="primary" />
+        </View>
+        <View>
+          <SectionHeader title={t("guides.mistakes")} />
+          <AdviceCard texts={entry.mistakes} icon="close-circle-outline" iconColor="danger" />
+        </View>
+        <View>
+          <SectionHeader title={t("guides.clips")} />
+          <EntryClips hits={entry.hits} />
+        </View>
       </ScrollBody>
       <EntryControls guide={guide} entry={entry} />
     </Screen>

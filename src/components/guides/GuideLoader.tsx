@@ -50,7 +50,7 @@ export function GuideLoader({ guideId, children }: Props) {
       {query.isError ? (
         <OfflineState onRetry={() => void query.refetch()} isRetrying={query.isFetching} />
       ) : (
-        <ScrollBody>
+        <ScrollBody scrollEnabled={false}>
           <Skeleton height={104} radius={CORNER_RADIUS} />
           <SkeletonList rowCount={6} rowHeight={68} />
         </ScrollBody>

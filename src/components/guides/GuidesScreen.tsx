@@ -51,7 +51,7 @@ function GuideTiles() {
     );
   }
   return (
-    <ScrollBody>
+    <ScrollBody scrollEnabled={guides !== undefined}>
       {guides ? (
         <View style={styles.grid}>
           {guides.map((guide) => (

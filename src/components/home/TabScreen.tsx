@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -15,6 +15,8 @@ import { TargetLanguageSheet } from "./TargetLanguageSheet";
 type Props = { title: string; hasLanguagePicker?: boolean; children: ReactNode };
 
 const MAX_TITLE_FONT_SCALE = 1.3;
+/** Below this width a `display` title rarely fits beside the actions. */
+const MIN_DISPLAY_TITLE_WINDOW_WIDTH = 360;
 
 /** The frame of a home tab: its title, the target-language picker and Settings. */
 export function TabScreen({ title, hasLanguagePicker = true, children }: Props) {
@@ -22,11 +24,13 @@ export function TabScreen({ title, hasLanguagePicker = true, children }: Props) 
   const navigation = useAppNavigation();
   const languageName = t(`common.languages.${useSetting("targetLang")}`);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { width } = useWindowDimensions();
+  const titleVariant = width < MIN_DISPLAY_TITLE_WINDOW_WIDTH ? "title" : "display";
 
   return (
     <Screen hasBottomInset={false}>
       <View style={styles.header}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </Text>
         <View style={styles.actions}>

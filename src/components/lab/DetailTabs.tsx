@@ -52,12 +52,12 @@ export function DetailTabs({ selectedTab, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, borderBottomWidth: 1 },
-  tabs: { flexGrow: 1, paddingHorizontal: 6 },
+  tabs: { flexGrow: 1, paddingHorizontal: 4 },
   tab: {
     flexGrow: 1,
     justifyContent: "center",
     minHeight: MIN_TOUCH_SIZE + 2,
-    paddingHorizontal: 8,
+    paddingHorizontal: 3,
     paddingTop: 3,
     borderBottomWidth: 3,
   },

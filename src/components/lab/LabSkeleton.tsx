@@ -6,7 +6,7 @@ import { CORNER_RADIUS } from "@/theme/metrics";
 
 export function LabSkeleton() {
   return (
-    <ScrollBody>
+    <ScrollBody scrollEnabled={false}>
       <Skeleton width="50%" height={34} />
       <Skeleton width="35%" height={23} />
       <View style={styles.views}>

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Phoneme } from "@/data/generated/types.gen";
-import { MIN_TOUCH_SIZE } from "@/theme/metrics";
+import { MIN_TOUCH_SIZE, SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { SERIF_FONT_FAMILY } from "@/theme/typography";
 
@@ -21,7 +21,9 @@ const MAX_CHIPS_PER_ROW = 7;
 export function PhonemeChips({ phonemes, activeIndex, onSelect }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const rowCount = Math.ceil(phonemes.length / MAX_CHIPS_PER_ROW);
+  const { width } = useWindowDimensions();
+  const fittingChipCount = Math.floor((width - 2 * SCREEN_GUTTER) / MIN_TOUCH_SIZE);
+  const rowCount = Math.ceil(phonemes.length / Math.min(MAX_CHIPS_PER_ROW, fittingChipCount));
   const widthPercent = Math.floor(1000 / Math.ceil(phonemes.length / rowCount)) / 10;
 
   return (

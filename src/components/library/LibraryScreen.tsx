@@ -15,6 +15,7 @@ import { StateView } from "@/components/ui/StateView";
 import type { Audiobook } from "@/data/generated";
 import { getLatestResumePoint } from "@/domain/bookProgress";
 import { useLibrary, useListeningProgress } from "@/hooks/useAudiobooks";
+import { useAppNavigation } from "@/navigation/routes";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { BookCard } from "./BookCard";
@@ -31,6 +32,7 @@ export function LibraryScreen() {
 
 function LibraryContent() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const { books, isOffline, isFetching, refetch } = useLibrary();
 
   if (isOffline && !books?.length) {
@@ -38,7 +40,7 @@ function LibraryContent() {
   }
   if (!books) {
     return (
-      <ScrollBody>
+      <ScrollBody scrollEnabled={false}>
         <SkeletonList rowCount={3} rowHeight={150} />
       </ScrollBody>
     );
@@ -50,7 +52,12 @@ function LibraryContent() {
         title={t("library.emptyTitle")}
         message={t("library.emptyMessage")}
       >
-        <Button label={t("common.retry")} icon="refresh" isBusy={isFetching} onPress={refetch} />
+        <Button
+          label={t("common.tabs.stories")}
+          icon="play-circle-outline"
+          onPress={() => navigation.navigate("Home", { screen: "Stories" })}
+        />
+        <Button variant="link" label={t("common.retry")} isBusy={isFetching} onPress={refetch} />
       </StateView>
     );
   }

@@ -40,7 +40,7 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant="heading"
-            numberOfLines={1}
+            numberOfLines={subtitle === undefined ? 2 : 1}
             isTargetLanguage={isTargetLanguage}
           >
             {title}
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     minHeight: 56,
     paddingStart: 4,
-    paddingEnd: 8,
+    paddingEnd: 12,
   },
   titles: { flexShrink: 1 },
   subtitle: { marginTop: -2, fontVariant: ["tabular-nums"] },

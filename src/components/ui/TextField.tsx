@@ -47,5 +47,8 @@ const styles = StyleSheet.create({
     borderRadius: 14,
     fontFamily: SANS_FONT_FAMILIES["400"],
     fontSize: 16,
+    // The caret shows the focus, and an outline would cover the error colour.
+    outlineWidth: 0,
+    outlineStyle: "solid",
   },
 });

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
+import { Headword } from "@/components/ui/Headword";
 import { IpaText } from "@/components/ui/IpaText";
 import { Skeleton } from "@/components/ui/Skeleton";
-import { Text } from "@/components/ui/Text";
 import { useTheme } from "@/theme/ThemeContext";
 
 type Props = {
@@ -18,8 +18,8 @@ type Props = {
   children: ReactNode;
 };
 
-/** Above this many characters a word no longer fits a narrow phone at the display size. */
-const MAX_DISPLAY_LENGTH = 14;
+/** Some parents are cards. */
+const CARD_PADDING_WIDTH = 32;
 
 export function WordHeading({ word, ipa, isLoading, isEstimated, isSynthetic, children }: Props) {
   const { t } = useTranslation();
@@ -30,13 +30,7 @@ export function WordHeading({ word, ipa, isLoading, isEstimated, isSynthetic, ch
     <View style={styles.container}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <Text
-            isTargetLanguage
-            role="heading"
-            variant={word.length > MAX_DISPLAY_LENGTH ? "title" : "display"}
-          >
-            {word}
-          </Text>
+          <Headword role="heading" text={word} reservedWidth={CARD_PADDING_WIDTH} />
           {ipa ? <IpaText size={20}>{ipa}</IpaText> : null}
           {!ipa && isLoading && <Skeleton width={110} height={21} style={styles.ipaSkeleton} />}
         </View>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { Headword } from "@/components/ui/Headword";
 import { IpaText } from "@/components/ui/IpaText";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
@@ -17,6 +18,8 @@ import { useTheme } from "@/theme/ThemeContext";
 type Props = { lang: TargetLanguage; accent?: Accent };
 
 const CARD_HEIGHT = 120;
+
+const PADDING_AND_BUTTON_WIDTH = 108;
 
 /** Opens the word's clips without using a search. Hidden offline and with an empty catalog. */
 export function WordOfTheDayCard({ lang, accent }: Props) {
@@ -41,9 +44,7 @@ export function WordOfTheDayCard({ lang, accent }: Props) {
           <Text variant="eyebrow" color="onPrimary">
             {title}
           </Text>
-          <Text isTargetLanguage variant="display" color="onPrimary">
-            {word}
-          </Text>
+          <Headword text={word} color="onPrimary" reservedWidth={PADDING_AND_BUTTON_WIDTH} />
           <View style={styles.details}>
             <IpaText color="onPrimary">{ipa}</IpaText>
             <Text variant="caption" color="onPrimary">
