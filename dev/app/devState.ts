@@ -12,7 +12,8 @@ export type DevState = {
   afterTrial: "active" | "expired";
   /** True from a reinstall until a restore or a purchase. */
   needsRestore: boolean;
-  billingConnection: "normal" | "slow" | "unreachable";
+  /** `unavailable` has no offers, like a build without a billing service. */
+  billingConnection: "normal" | "slow" | "unreachable" | "unavailable";
   purchaseOutcome: "purchased" | "pending" | "cancelled";
   clockOffsetMs: number;
   connectionType: "wifi" | "cellular" | "none";

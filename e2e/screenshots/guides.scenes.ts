@@ -24,7 +24,7 @@ defineScene("guides-empty", async ({ app, page, t }) => {
   await app.open();
   await page.route(`${API_URL}/guides?*`, (route) => route.fulfill({ json: [] }));
   await openGuidesTab(page, t);
-  await expect(page.getByText(t("guides.emptyTitle"))).toBeVisible();
+  await expect(page.getByRole("heading", { name: t("guides.emptyTitle") })).toBeVisible();
 });
 
 defineScene("guide", async ({ app, page, t }) => {

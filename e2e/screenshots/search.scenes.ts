@@ -2,11 +2,14 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { SearchPage } from "../../src/data/generated";
+import { PRO_DAILY_SEARCH_LIMIT } from "../../src/domain/quota";
 import { API_URL, expect } from "../support/fixtures";
 import { buildPlaylistSql, fetchFirstHits, openSaved } from "../support/saved";
 import { defineScene } from "../support/scene";
 
 const SCHEDULE_PATH = "/search?q=schedule";
+/** Fixed, so that the README's image does not change with the day. */
+const WORD_OF_THE_DAY_DATE = "2027-01-10";
 const RECENT_SEARCHES_SQL = `INSERT INTO recent_searches (term, term_key, lang, accent) VALUES
   ('would you mind', 'would you mind', 'en', 'US'),
   ('Worcestershire', 'worcestershire', 'en', 'all'),
@@ -24,6 +27,11 @@ defineScene("search-first-use", async ({ app, page, t }) => {
 });
 
 defineScene("search", async ({ app, page, t }) => {
+  await page.route(`${API_URL}/word-of-the-day?*`, (route) => {
+    const url = new URL(route.request().url());
+    url.searchParams.set("date", WORD_OF_THE_DAY_DATE);
+    return route.continue({ url: url.href });
+  });
   await app.open({ sql: [RECENT_SEARCHES_SQL] });
   await expect(page.getByText(t("search.recent"), { exact: true })).toBeVisible();
   await page.waitForLoadState("networkidle");
@@ -33,6 +41,17 @@ defineScene("search-completions", async ({ app, page }) => {
   await app.open();
   await page.getByRole("searchbox").fill("th");
   await expect(page.getByRole("button", { name: /^the,/i })).toBeVisible();
+});
+
+defineScene("search-pro-limit", async ({ app, page, t }) => {
+  await app.open({
+    subscription: "active",
+    sql: [`INSERT INTO usage_days VALUES (date('now'), ${PRO_DAILY_SEARCH_LIMIT}, '[]')`],
+  });
+  await page.getByRole("searchbox").fill("water");
+  await page.getByRole("searchbox").press("Enter");
+  const message = t("paywall.proLimitReached", { limit: PRO_DAILY_SEARCH_LIMIT });
+  await expect(page.getByText(message)).toBeVisible();
 });
 
 defineScene("clip-player", async ({ app, page, t }) => {
@@ -56,6 +75,14 @@ defineScene("clip-player-source", async ({ app, page, t }) => {
   await stopOnTerm(page, t);
   await page.getByTestId("clip-credit").click();
   await expect(page.getByText(t("player.source.license"), { exact: true })).toBeInViewport();
+});
+
+defineScene("clip-player-add-to-playlist", async ({ app, page, t }) => {
+  const hits = await fetchFirstHits(page.request, ["thorough", "water"]);
+  await app.open({ path: SCHEDULE_PATH, sql: buildPlaylistSql("Friday talk", hits) });
+  await stopOnTerm(page, t);
+  await page.getByRole("button", { name: t("saved.addToPlaylist") }).click();
+  await expect(page.getByRole("button", { name: t("saved.newPlaylist") })).toBeInViewport();
 });
 
 defineScene("clip-player-loading", async ({ app, page, t }) => {

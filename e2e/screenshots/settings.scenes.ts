@@ -44,3 +44,15 @@ defineScene("paywall-unreachable", async ({ app, page, t }) => {
   await openPaywall(page, t);
   await expect(page.getByText(t("paywall.notices.failed"))).toBeVisible();
 });
+
+defineScene("paywall-unavailable", async ({ app, page, t }) => {
+  await app.open();
+  await app.setDevState({ billingConnection: "unavailable" });
+  await openPaywall(page, t);
+  await expect(page.getByText(t("paywall.unavailable"))).toBeVisible();
+});
+
+defineScene("storage-error", async ({ app, page }) => {
+  await app.open({ sql: ["DROP TABLE usage_days"] });
+  await expect(page.getByRole("button")).toHaveCount(1);
+});

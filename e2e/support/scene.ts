@@ -2,10 +2,8 @@ import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import path from "node:path";
 
-import { ARTIFACTS_DIRECTORY } from "../../dev/scripts/lib/environment";
+import { SCREENSHOTS_DIRECTORY } from "../../dev/scripts/lib/environment";
 import { expect, test, type AppFixtures } from "./fixtures";
-
-export const SCREENSHOTS_DIRECTORY = path.join(ARTIFACTS_DIRECTORY, "screenshots");
 
 /** Covers the app's own transitions, which run in JavaScript where Playwright cannot end them. */
 const TRANSITION_DURATION_MS = 500;
@@ -14,7 +12,9 @@ const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
 type SceneSetup = (fixtures: AppFixtures & { page: Page }) => Promise<void>;
 
 async function listAccessibilityViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+  // The default mode opens a second page to merge the results of frames, and the app has none.
+  const axe = new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS);
+  const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
   );

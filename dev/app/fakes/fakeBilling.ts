@@ -59,7 +59,7 @@ export function createFakeBilling(store: DevStore): Billing {
     },
     async getOffers() {
       await simulateRequest();
-      return OFFERS;
+      return store.getState().billingConnection === "unavailable" ? [] : OFFERS;
     },
     async purchase(plan) {
       await simulateRequest();

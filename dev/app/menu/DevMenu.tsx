@@ -48,7 +48,12 @@ export function DevMenu({ onRestart, onClose }: Props) {
       />
       <MenuSection
         title="Billing service"
-        items={createStateItems("billingConnection", ["normal", "slow", "unreachable"])}
+        items={createStateItems("billingConnection", [
+          "normal",
+          "slow",
+          "unreachable",
+          "unavailable",
+        ])}
       />
       <MenuSection
         title="Next purchase"

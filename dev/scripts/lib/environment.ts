@@ -4,6 +4,7 @@ export const REPOSITORY_ROOT = path.resolve(__dirname, "../../..");
 export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, "server");
 export const DEV_DIRECTORY = path.join(REPOSITORY_ROOT, "dev");
 export const ARTIFACTS_DIRECTORY = path.join(REPOSITORY_ROOT, "artifacts");
+export const SCREENSHOTS_DIRECTORY = path.join(ARTIFACTS_DIRECTORY, "screenshots");
 
 export const LOOPBACK_HOST = "127.0.0.1";
 export const DATABASE_URL = process.env.DATABASE_URL ?? `postgres://${LOOPBACK_HOST}:5432/earshot`;
