@@ -3,6 +3,7 @@
 from typing import Any
 
 import orjson
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from earshot.text import Accent, Language
@@ -43,6 +44,14 @@ class AccentFilterField(serializers.ChoiceField):
 class PageNumberField(serializers.IntegerField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=1, max_value=MAX_PAGE_NUMBER, default=1, **kwargs)
+
+
+@extend_schema_field({"type": "string", "format": "uri"})
+class MediaUrlField(serializers.CharField):
+    """A storage name or a FieldFile, which a CamelCaseSerializer turns into an absolute URL.
+
+    The serializer needs `request` in its context.
+    """
 
 
 class StoredJsonField(serializers.Field[str, Any, Any, Any]):

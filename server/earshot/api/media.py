@@ -2,6 +2,7 @@
 
 from django.conf import settings
 from django.core.files.storage import default_storage
+from django.utils.encoding import filepath_to_uri
 from rest_framework.request import Request
 from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.exceptions import ExceptionMiddleware
@@ -10,9 +11,17 @@ from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp, Scope
 
 
+def build_media_base_url(request: Request) -> str:
+    """Return the absolute URL of the default storage's root, on disk or on S3."""
+    return request.build_absolute_uri(default_storage.url(""))
+
+
+def join_media_url(media_base_url: str, storage_name: str) -> str:
+    return media_base_url + filepath_to_uri(storage_name)
+
+
 def build_media_url(request: Request, storage_name: str) -> str:
-    """Return the absolute URL of a file in the default storage, on disk or on S3."""
-    return request.build_absolute_uri(default_storage.url(storage_name))
+    return join_media_url(build_media_base_url(request), storage_name)
 
 
 class ImmutableFiles(StaticFiles):

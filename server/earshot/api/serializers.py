@@ -1,12 +1,13 @@
 """Serializer building blocks for every endpoint."""
 
+from functools import cache
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from rest_framework.request import Request
 
-from earshot.api.media import build_media_url
+from earshot.api.media import build_media_base_url
+from earshot.api.representation import compile_serializer
 
 
 def to_camel_case(name: str) -> str:
@@ -23,22 +24,23 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
             public_name = to_camel_case(name)
             if public_name != name and field.source is None:
                 field.source = name
-            if isinstance(field, serializers.SerializerMethodField) and not field.method_name:
-                field.method_name = f"get_{name}"
             fields[public_name] = field
         return fields
 
-
-@extend_schema_field({"type": "string", "format": "uri"})
-class MediaUrlField(serializers.CharField):
-    """A storage name or a FieldFile as an absolute URL. Needs `request` in the context."""
-
-    def to_representation(self, value: Any) -> Any:
-        return build_media_url(self.context["request"], str(value)) if value else None
+    def to_representation(self, instance: Any) -> Any:
+        request = self.context.get("request")
+        media_base_url = build_media_base_url(request) if request else ""
+        return compile_serializer(type(self))(instance, media_base_url)
 
 
 def parse_query(serializer_class: type[serializers.Serializer[Any]], request: Request) -> Any:
     """Return the validated query parameters, or raise the ValidationError that becomes a 400."""
-    serializer = serializer_class(data=request.query_params)
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data
+    return _get_shared_serializer(serializer_class).run_validation(request.query_params)
+
+
+@cache
+def _get_shared_serializer(
+    serializer_class: type[serializers.Serializer[Any]],
+) -> serializers.Serializer[Any]:
+    """Building the fields costs more than validating, and `run_validation` changes no state."""
+    return serializer_class()

@@ -8,11 +8,12 @@ from earshot.api.fields import (
     AccentField,
     AccentFilterField,
     LanguageField,
+    MediaUrlField,
     PageNumberField,
     StoredJsonField,
 )
 from earshot.api.pagination import PageSerializer
-from earshot.api.serializers import CamelCaseSerializer, MediaUrlField
+from earshot.api.serializers import CamelCaseSerializer
 from earshot.clips.alphabet import ALL_LETTERS
 from earshot.text import Language
 

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
-from earshot.api.fields import AccentField, AccentFilterField, LanguageField
-from earshot.api.serializers import CamelCaseSerializer, MediaUrlField
+from earshot.api.fields import AccentField, AccentFilterField, LanguageField, MediaUrlField
+from earshot.api.serializers import CamelCaseSerializer
 from earshot.clips.serializers import HitSerializer
 
 AUDIO_HELP_TEXT = "Always a synthetic voice, made from the IPA. Null if none was generated."

@@ -4,9 +4,8 @@ A pronunciation has about 300 nested fields, and serializers take several millis
 The classes in `serializers` document these bodies, and the API tests validate against them.
 """
 
-from functools import cache, lru_cache
-from typing import Any, NamedTuple
-from urllib.parse import urljoin
+from functools import cache
+from typing import Any
 
 from rest_framework.request import Request
 
@@ -22,8 +21,6 @@ from earshot.phonetics.symbols import Variety, get_variety
 from earshot.text import Accent, Language
 
 JsonObject = dict[str, Any]
-
-MAX_CACHED_ORIGIN_COUNT = 8
 
 _SHOWN_ACCENTS = {Variety.ENGLISH_US: Accent.US, Variety.ENGLISH_UK: Accent.UK}
 _SOUND_FIELD_NAMES = ("ipa", "syllables", "phonemes", "isEstimated", "audioUrl")
@@ -80,24 +77,7 @@ def represent_definition(definition: Definition) -> JsonObject:
 
 
 def represent_hit(hit: Hit | None, request: Request) -> JsonObject | None:
-    if hit is None:
-        return None
-    return _get_hit_serializer(_Origin(request.build_absolute_uri("/"))).to_representation(hit)
-
-
-class _Origin(NamedTuple):
-    """The part of a request that `MediaUrlField` uses, as a cache key."""
-
-    url: str
-
-    def build_absolute_uri(self, location: str) -> str:
-        return urljoin(self.url, location)
-
-
-@lru_cache(maxsize=MAX_CACHED_ORIGIN_COUNT)
-def _get_hit_serializer(origin: _Origin) -> HitSerializer:
-    """Building the nested fields takes over a millisecond, and using them changes no state."""
-    return HitSerializer(context={"request": origin})
+    return HitSerializer(context={"request": request}).to_representation(hit) if hit else None
 
 
 def _build_audio_url(variant: Variant, request: Request) -> str | None:

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
-from earshot.api.fields import AccentField, LanguageField
-from earshot.api.serializers import CamelCaseSerializer, MediaUrlField
+from earshot.api.fields import AccentField, LanguageField, MediaUrlField
+from earshot.api.serializers import CamelCaseSerializer
 from earshot.lessons.serializers.lesson import (
     LessonDetailSerializer,
     LessonSourceSerializer,

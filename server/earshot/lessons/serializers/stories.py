@@ -3,8 +3,8 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from earshot.api.fields import AccentField, LanguageField
-from earshot.api.serializers import CamelCaseSerializer, MediaUrlField
+from earshot.api.fields import AccentField, LanguageField, MediaUrlField
+from earshot.api.serializers import CamelCaseSerializer
 from earshot.lessons.levels import LEVEL_CHOICES
 from earshot.lessons.models import Story
 from earshot.lessons.selectors.insights import compute_level_insights
