@@ -16,9 +16,10 @@ class LoadStep:
 
 LOAD_STEPS = [
     LoadStep("sample clips", "import_clips", "dev/samples/clips"),
-    LoadStep("stories", "import_stories", "content/stories"),
     LoadStep("guides", "load_guides", "content/guides"),
-    LoadStep("guide clips", "import_clips", "dev/samples/guide-clips"),
+    # Search works without the rest, and the app reloads its lists when an import finishes.
+    LoadStep("stories", "import_stories", "content/stories", is_background=True),
+    LoadStep("guide clips", "import_clips", "dev/samples/guide-clips", is_background=True),
     LoadStep("lexicon", "load_lexicon", "server/earshot/lexicon/sources", is_background=True),
     # Their key words and quizzes are generated from the lexicon.
     LoadStep("sample books", "import_audiobooks", "dev/samples/audiobooks", is_background=True),

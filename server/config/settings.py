@@ -1,5 +1,6 @@
 """Settings for every process, read from the environment. See docs/operations.md."""
 
+import mimetypes
 import os
 from pathlib import Path
 from typing import Any
@@ -73,6 +74,8 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))).resolve()
 MEDIA_URL = "/media/"
+# The Content-Type of thumbnails, on disk and on S3. Python knows it only from 3.13.
+mimetypes.add_type("image/webp", ".webp")
 S3_BUCKET = env.str("S3_BUCKET", default="")
 
 STORAGES: dict[str, dict[str, Any]] = {

@@ -9,7 +9,11 @@ from earshot.ingest.items import RecordingItem
 from earshot.ingest.media.decoding import DecodedMedia, decode_media
 from earshot.ingest.media.encoding import encode_range
 from earshot.ingest.media.probe import probe_media
-from earshot.ingest.media.thumbnails import save_frame_thumbnail, save_waveform_poster
+from earshot.ingest.media.thumbnails import (
+    THUMBNAIL_SUFFIX,
+    save_frame_thumbnail,
+    save_waveform_poster,
+)
 from earshot.ingest.transcripts.reader import Transcript, parse_transcript, read_transcript
 from earshot.text import Language, Segment
 
@@ -67,7 +71,7 @@ def transcode_range(
         keep_video=keep_video,
         allow_stream_copy=allow_stream_copy,
     )
-    thumbnail_path = output_stem.with_suffix(".jpg")
+    thumbnail_path = output_stem.with_suffix(THUMBNAIL_SUFFIX)
     if encoded.frame_path is None:
         pcm_path = recording.media.alignment_pcm_path
         save_waveform_poster(pcm_path, start_ms, end_ms, recording.language, thumbnail_path)

@@ -66,7 +66,11 @@ def encode_range(
     if is_whole and is_delivery_format(media):
         shutil.copyfile(media.info.path, output.path)
         if video:
-            _extract_frame(media, video, end_ms // 3, output)
+            run_ffmpeg(
+                [*_build_frame_input(media, 0, end_ms), *_build_frame_output(0, video, output)],
+                media.info.path,
+                output_stem.parent,
+            )
         return output
 
     arguments = _build_audio_input(media, start_ms)
@@ -79,7 +83,8 @@ def encode_range(
         arguments += ["-ss", f"{start_ms}ms", *build_input_arguments(media.info.path)]
         output_arguments += ["-map", f"1:{video.index}", "-c:v", "copy"]
         output_arguments += ["-t", f"{end_ms - start_ms}ms"]
-        _extract_frame(media, video, start_ms + (end_ms - start_ms) // 3, output)
+        # A third input, not a second process: starting ffmpeg costs more than decoding the frame.
+        arguments += _build_frame_input(media, start_ms, end_ms)
     elif video:
         arguments += _build_video_input(media, start_ms)
         filter_graph += (
@@ -88,7 +93,9 @@ def encode_range(
         )
         output_arguments += ["-map", "[video]", *_build_video_codec_arguments(video)]
     output_arguments += ["-movflags", "+faststart", "-fflags", "+bitexact", output.path.name]
-    if output.frame_path and not is_video_copied:
+    if video and is_video_copied:
+        output_arguments += _build_frame_output(2, video, output)
+    elif output.frame_path:
         output_arguments += ["-map", "[frame]", "-frames:v", "1", output.frame_path.name]
     run_ffmpeg(
         [*arguments, "-filter_complex", filter_graph, *output_arguments],
@@ -154,18 +161,20 @@ def _build_video_codec_arguments(video: VideoStream) -> list[str]:
     ]
 
 
-def _extract_frame(
-    media: DecodedMedia, video: VideoStream, time_ms: int, output: EncodedMedia
-) -> None:
-    """Write the most typical of the frames from the keyframe before `time_ms`, so not a blink."""
-    frame_filter = f"setpts=0,thumbnail={THUMBNAIL_CANDIDATE_COUNT},{SCALE_FILTER}"
-    run_ffmpeg(
-        [
-            *("-noaccurate_seek", "-ss", f"{time_ms}ms"),
-            *build_input_arguments(media.info.path),
-            *("-map", f"0:{video.index}", "-vf", frame_filter, "-frames:v", "1"),
-            output.path.with_suffix(".ppm").name,
-        ],
-        media.info.path,
-        output.path.parent,
+def _build_frame_input(media: DecodedMedia, start_ms: int, end_ms: int) -> list[str]:
+    """Read from the keyframe before the first third of the range ends."""
+    time_ms = start_ms + (end_ms - start_ms) // 3
+    return ["-noaccurate_seek", "-ss", f"{time_ms}ms", *build_input_arguments(media.info.path)]
+
+
+def _build_frame_output(input_index: int, video: VideoStream, output: EncodedMedia) -> list[str]:
+    """Write the most typical of the input's first frames, so not a blink."""
+    # Without the trim, ffmpeg decodes this input to its end while it writes the other outputs.
+    frame_filter = (
+        f"trim=end_frame={THUMBNAIL_CANDIDATE_COUNT},setpts=0,"
+        f"thumbnail={THUMBNAIL_CANDIDATE_COUNT},{SCALE_FILTER}"
     )
+    return [
+        *("-map", f"{input_index}:{video.index}", "-vf", frame_filter, "-frames:v", "1"),
+        output.path.with_suffix(".ppm").name,
+    ]

@@ -9,7 +9,9 @@ from earshot.alignment import SAMPLE_RATE_HZ
 from earshot.text import Language
 
 THUMBNAIL_SIZE = (640, 360)
-JPEG_QUALITY = 80
+# Half the bytes of JPEG, which matters in a list of thumbnails on a slow network.
+THUMBNAIL_SUFFIX = ".webp"
+WEBP_QUALITY = 78
 
 # Top and bottom of the gradient, around the app's colour for each language.
 POSTER_COLORS = {
@@ -30,7 +32,7 @@ SUPERSAMPLING_FACTOR = 3
 def save_frame_thumbnail(frame_path: Path, output_path: Path) -> None:
     with Image.open(frame_path) as frame:
         frame.thumbnail(THUMBNAIL_SIZE, Image.Resampling.LANCZOS)
-        frame.save(output_path, quality=JPEG_QUALITY, optimize=True)
+        frame.save(output_path, quality=WEBP_QUALITY)
 
 
 def save_waveform_poster(
@@ -40,7 +42,7 @@ def save_waveform_poster(
     gradient = Image.linear_gradient("L").resize(THUMBNAIL_SIZE)
     poster = ImageOps.colorize(gradient, top_color, bottom_color)
     poster.paste("white", mask=_draw_bars(_measure_levels(pcm_path, start_ms, end_ms)))
-    poster.save(output_path, quality=JPEG_QUALITY, optimize=True)
+    poster.save(output_path, quality=WEBP_QUALITY)
 
 
 def _measure_levels(pcm_path: Path, start_ms: int, end_ms: int) -> list[float]:
