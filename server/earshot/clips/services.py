@@ -17,7 +17,14 @@ from earshot.clips.vocabulary import VocabularyChange
 from earshot.text import normalize_spelling
 from earshot.websocket.notifications import notify_catalog_changed
 
-__all__ = ["ClipDraft", "RecordingDraft", "build_clip_id", "remove_recording", "store_recording"]
+__all__ = [
+    "ClipDraft",
+    "RecordingDraft",
+    "build_clip",
+    "build_clip_id",
+    "remove_recording",
+    "store_recording",
+]
 
 CLIP_BATCH_SIZE = 200
 
@@ -43,7 +50,7 @@ def store_recording(draft: RecordingDraft, clip_drafts: Sequence[ClipDraft]) -> 
     recording.extra_file_names = list(draft.extra_file_names)
     recording.save()
     clips = Clip.objects.bulk_create(
-        (_build_clip(recording, index, clip) for index, clip in enumerate(clip_drafts)),
+        (build_clip(recording, index, clip) for index, clip in enumerate(clip_drafts)),
         batch_size=CLIP_BATCH_SIZE,
     )
     insert_postings(recording, clips)
@@ -78,7 +85,7 @@ def _lock_recording(recording_id: str) -> Recording | None:
     return Recording.objects.filter(id=recording_id).first()
 
 
-def _build_clip(recording: Recording, clip_index: int, draft: ClipDraft) -> Clip:
+def build_clip(recording: Recording, clip_index: int, draft: ClipDraft) -> Clip:
     tokens = draft.tokens
     # A token's position in these texts is its index, so each must be exactly one word.
     spellings = ["".join(normalize_spelling(token.text).split()) for token in tokens]

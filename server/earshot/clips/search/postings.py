@@ -5,7 +5,6 @@ up to three words is then a range of the index that is already in rank order, so
 on the cap of the results and not on the size of the catalog.
 """
 
-from collections import Counter
 from collections.abc import Iterator, Sequence
 
 from django.db import connection
@@ -50,7 +49,7 @@ def build_postings(
     language, accent = Language(recording.language), Accent(recording.accent)
     # Recordings without a speaker's name count as different speakers.
     speaker_hash = hash_text(recording.speaker or recording.id, 4)
-    repeat_counts: Counter[tuple[int, int]] = Counter()
+    repeat_counts: dict[tuple[int, int], int] = {}
     for clip in sorted(clips, key=lambda clip: -clip.quality):
         tiers = {
             are_words_verified: compute_tier(
@@ -64,8 +63,9 @@ def build_postings(
         occurrences = find_best_occurrences(clip, language, accent)
         for key, (are_words_verified, token_index) in occurrences.items():
             tier = tiers[are_words_verified]
-            rank = compute_rank(tier, repeat_counts[key, tier], clip.quality)
-            repeat_counts[key, tier] += 1
+            repeat_index = repeat_counts.get((key, tier), 0)
+            repeat_counts[key, tier] = repeat_index + 1
+            rank = compute_rank(tier, repeat_index, clip.quality)
             yield key, rank, clip.id, speaker_hash, token_index
 
 

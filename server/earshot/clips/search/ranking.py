@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
+from functools import lru_cache
 from itertools import chain, groupby
 from typing import NamedTuple
 
@@ -14,6 +15,8 @@ AUDIO_ONLY_BIT = 1
 QUALITY_LEVELS = 1000
 MAX_REPEAT_INDEX = 999
 TIER_SIZE = (MAX_REPEAT_INDEX + 1) * QUALITY_LEVELS
+# The hundred postings of a clip share a few ranks.
+RANK_CACHE_SIZE = 256
 
 
 class Candidate(NamedTuple):
@@ -39,6 +42,7 @@ def mark_words_unverified(rank: int) -> int:
     return (tier | UNVERIFIED_WORDS_BIT) * TIER_SIZE + rank_in_tier
 
 
+@lru_cache(maxsize=RANK_CACHE_SIZE)
 def compute_rank(tier: int, repeat_index: int, quality: float) -> int:
     """Combine the criteria. `repeat_index` counts the better clips of the same recording.
 
