@@ -2,12 +2,15 @@ import cors from "cors";
 import express, { type Express, type RequestHandler, type Response } from "express";
 import path from "node:path";
 
-import type { LookUpTermsResponse } from "@/data/generated";
+import type { Clip, LookUpTermsResponse } from "@/data/generated";
 import { zLookUpTermsBody } from "@/data/generated/zod.gen";
 
 import { REPOSITORY_ROOT } from "../scripts/lib/environment";
+import { getDictionaryPage, listCompletions, searchClips } from "./catalog";
 import { findFixture, MEDIA_DIRECTORIES, ORIGIN_PLACEHOLDER, type Fixture } from "./fixtures";
 import { MOCK_API_MODES, MODE_PATH, type MockApiMode } from "./modes";
+
+type QueryParameters = Partial<Record<string, string>>;
 
 const DELAY_MS = 3000;
 
@@ -42,11 +45,26 @@ export function createMockApi(fixtures: Fixture[]): Express {
     api.use(`/${directory}`, express.static(path.join(REPOSITORY_ROOT, directory)));
   }
 
-  // A playlist can ask for any set of ids, so the batch is built from the single clips.
-  api.get("/clips", (request, response) => {
-    const clipIds = String(request.query.ids).split(",");
-    const results = clipIds.flatMap((id) => findFixture(fixtures, `/clips/${id}`)?.body ?? []);
-    sendBody(response, { results });
+  function listClips(lang = "en"): Clip[] {
+    return fixtures
+      .filter(({ operationId }) => operationId === "getClip")
+      .map(({ body }) => body as Clip)
+      .filter((clip) => clip.lang === lang);
+  }
+
+  api.get("/search", (request, response) => {
+    const { q = "", lang, accent } = request.query as QueryParameters;
+    sendBody(response, searchClips(listClips(lang), q, accent));
+  });
+
+  api.get("/completions", (request, response) => {
+    const { q = "", lang, accent } = request.query as QueryParameters;
+    sendBody(response, { results: listCompletions(listClips(lang), q, accent) });
+  });
+
+  api.get("/dictionary", (request, response) => {
+    const { letter = "A", lang } = request.query as QueryParameters;
+    sendBody(response, getDictionaryPage(listClips(lang), letter));
   });
 
   api.post("/pronunciations", express.json(), (request, response) => {

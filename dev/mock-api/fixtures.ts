@@ -4,9 +4,13 @@ import path from "node:path";
 export const FIXTURES_DIRECTORY = path.join(__dirname, "fixtures");
 
 /** Relative to the repository root, which is also their path in the mock API's URLs. */
-export const SAMPLE_DIRECTORIES = ["dev/samples", "content/stories", "content/guides"];
-export const RECORDED_MEDIA_DIRECTORY = "dev/mock-api/fixtures/media";
-export const MEDIA_DIRECTORIES = [...SAMPLE_DIRECTORIES, RECORDED_MEDIA_DIRECTORY];
+export const MEDIA_DIRECTORIES = [
+  "dev/samples",
+  "content/stories",
+  "content/guides",
+  "dev/mock-api/images",
+];
+export const PLACEHOLDER_IMAGE_PATH = "dev/mock-api/images/placeholder.svg";
 
 /** Replaces the origin in recorded URLs, because a phone and a browser use different hosts. */
 export const ORIGIN_PLACEHOLDER = "{origin}";

@@ -1,133 +1,128 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
 import type {
-  GetDictionaryResponse,
+  Guide,
   ListAudiobooksResponse,
-  ListStoriesResponse,
-  GetGuideResponse,
   ListGuidesResponse,
-  SearchClipsResponse,
+  ListStoriesResponse,
+  SearchPage,
+  WordOfTheDay,
 } from "@/data/generated";
-import { ACCENTS, TARGET_LANGUAGES, type TargetLanguage } from "@/domain/languages";
+import { TARGET_LANGUAGES, type TargetLanguage } from "@/domain/languages";
+import type { Segment } from "@/domain/transcript";
 
-type RecordOptions<Body> = {
-  /** The mock API answers each request that has this URL's path and parameters. Default: `url`. */
-  fixtureUrl?: string;
-  /** Makes the request a POST. */
-  requestBody?: unknown;
-  /** Reduces the body before it is stored. */
-  filterBody?: (body: Body) => Body;
-  /** Cuts each array of the stored body to this length. */
-  maxArrayLength?: number;
-};
+import { REPOSITORY_ROOT } from "../scripts/lib/environment";
+import type { FixtureRecorder } from "./FixtureRecorder";
 
-/** Requests `url` from the real API and stores the response's body under `operationId`. */
-export type RecordResponse = <Body>(
-  operationId: string,
-  url: string,
-  options?: RecordOptions<Body>,
-) => Promise<Body>;
-
+/** The words that have a recorded pronunciation. */
 const WORDS: Record<TargetLanguage, string[]> = {
-  en: ["schedule", "water", "hello", "thorough"],
-  es: ["hola"],
-  fr: ["bonjour"],
-  de: ["hallo"],
+  en: ["schedule", "water", "thorough", "comfortable", "hello"],
+  es: ["hola", "gracias", "perro", "agua"],
+  fr: ["bonjour", "merci", "croissant", "écureuil"],
+  de: ["hallo", "danke", "Brötchen", "Eichhörnchen"],
 };
+const CLIP_DIRECTORIES = ["dev/samples/clips", "dev/samples/guide-clips"];
+const OPENING_WORD_COUNT = 5;
+const COMMON_WORD_COUNT = 3000;
+const DAYS_IN_YEAR = 365;
 const WORD_WITHOUT_CLIPS = "zzzzzzzzzz";
-const RECORDED_DATE = "2027-01-01";
 
-async function recordWord(record: RecordResponse, lang: TargetLanguage, word: string) {
-  const searchUrl = `/search?lang=${lang}&q=${word}`;
-  const { results } = await record<SearchClipsResponse>("searchClips", searchUrl);
-  for (const accent of lang === "en" ? ACCENTS : []) {
-    await record("searchClips", `${searchUrl}&accent=${accent}`);
-    await record("getPronunciation", `/pronunciation/${lang}/${word}?accent=${accent}`);
-  }
-  await record("getPronunciation", `/pronunciation/${lang}/${word}`);
-  for (const { clipId } of results) {
-    await record("getClip", `/clips/${clipId}`);
-  }
-  for (let length = 1; length <= word.length; length++) {
-    await record("getCompletions", `/completions?lang=${lang}&q=${word.slice(0, length)}`);
-  }
+function readJson<Content>(...pathParts: string[]): Content {
+  return JSON.parse(readFileSync(path.join(REPOSITORY_ROOT, ...pathParts), "utf8"));
 }
 
-async function recordDictionary(record: RecordResponse, lang: TargetLanguage) {
-  const dictionaryUrl = `/dictionary?lang=${lang}`;
-  const { letters } = await record<GetDictionaryResponse>("getDictionary", dictionaryUrl);
-  for (const { letter } of letters) {
-    let url: string | null = `${dictionaryUrl}&letter=${encodeURIComponent(letter)}`;
-    while (url) {
-      const page: GetDictionaryResponse = await record("getDictionary", url);
-      url = page.next;
+/** The API has no list of clips, so each one is found by its opening words. */
+async function recordClips(recorder: FixtureRecorder, directory: string) {
+  const manifest = readJson<{ lang: string; transcript: string }[]>(directory, "manifest.json");
+  for (const { lang, transcript } of manifest) {
+    const { segments } = readJson<{ segments: Segment[] }>(directory, transcript);
+    const openingTokens = segments.flatMap(({ tokens }) => tokens).slice(0, OPENING_WORD_COUNT);
+    const query = new URLSearchParams({ lang, q: openingTokens.map(({ text }) => text).join(" ") });
+    for (const { clipId } of (await recorder.fetchBody<SearchPage>(`/search?${query}`)).results) {
+      await recorder.record("getClip", `/clips/${clipId}`);
     }
   }
 }
 
-async function recordStories(record: RecordResponse, lang: TargetLanguage) {
-  for (const { id } of await record<ListStoriesResponse>("listStories", `/stories?lang=${lang}`)) {
-    await record("getStory", `/stories/${id}`);
+async function recordPronunciations(
+  recorder: FixtureRecorder,
+  lang: TargetLanguage,
+  words: string[],
+) {
+  for (const word of words) {
+    for (const query of lang === "en" ? ["", "?accent=UK", "?accent=AU"] : [""]) {
+      await recorder.record("getPronunciation", `/pronunciation/${lang}/${word}${query}`);
+    }
+  }
+  await recorder.record("lookUpTerms", "/pronunciations", {
+    fixtureUrl: `/pronunciations?lang=${lang}`,
+    requestBody: { lang, terms: words },
+  });
+}
+
+/** Records the first word of a year whose clip the mock API can serve, and returns that word. */
+async function recordWordOfTheDay(recorder: FixtureRecorder, lang: TargetLanguage) {
+  const fixtureUrl = `/word-of-the-day?lang=${lang}`;
+  for (let day = 1; day <= DAYS_IN_YEAR; day++) {
+    const date = new Date(Date.UTC(2027, 0, day)).toISOString().slice(0, 10);
+    const url = `${fixtureUrl}&date=${date}`;
+    const { result } = await recorder.record<WordOfTheDay>("getWordOfTheDay", url, { fixtureUrl });
+    if (result?.bestHit) return result.word;
+  }
+  throw new Error(`No word of the day for lang ${lang} has a sample clip`);
+}
+
+async function recordStories(recorder: FixtureRecorder, lang: TargetLanguage) {
+  const stories = await recorder.record<ListStoriesResponse>(
+    "listStories",
+    `/stories?lang=${lang}`,
+  );
+  for (const { id } of stories) {
+    await recorder.record("getStory", `/stories/${id}`);
   }
 }
 
-/** Keeps the guides' own sample clips. A clip that is cut from a story would have to be copied. */
-function removeOtherClips(guide: GetGuideResponse): GetGuideResponse {
-  const entries = guide.entries.map((entry) => {
-    const hits = entry.hits.filter(({ clip }) => clip.source.id.startsWith("sample-guide-"));
-    return { ...entry, hits, clipIds: hits.map(({ clipId }) => clipId) };
-  });
+/** Makes `clipIds` agree with `hits`, from which the recorder has removed some. */
+function updateClipIds(guide: Guide): Guide {
+  const entries = guide.entries.map((entry) => ({
+    ...entry,
+    clipIds: entry.hits.map(({ clipId }) => clipId),
+  }));
   return { ...guide, entries };
 }
 
-async function recordGuides(record: RecordResponse, lang: TargetLanguage) {
-  for (const { id } of await record<ListGuidesResponse>("listGuides", `/guides?lang=${lang}`)) {
-    const { entries } = await record<GetGuideResponse>("getGuide", `/guides/${id}`, {
-      filterBody: removeOtherClips,
-    });
-    for (const clipId of new Set(entries.flatMap((entry) => entry.clipIds))) {
-      await record("getClip", `/clips/${clipId}`);
-    }
+async function recordGuides(recorder: FixtureRecorder, lang: TargetLanguage) {
+  const guides = await recorder.record<ListGuidesResponse>("listGuides", `/guides?lang=${lang}`);
+  for (const { id } of guides) {
+    await recorder.record("getGuide", `/guides/${id}`, { transformBody: updateClipIds });
   }
 }
 
-async function recordAudiobooks(record: RecordResponse) {
-  for (const book of await record<ListAudiobooksResponse>("listAudiobooks", "/audiobooks")) {
-    for (const { id } of book.chapters) {
-      await record("getChapter", `/chapters/${id}`);
-    }
+async function recordAudiobooks(recorder: FixtureRecorder) {
+  const books = await recorder.record<ListAudiobooksResponse>("listAudiobooks", "/audiobooks");
+  for (const { id } of books.flatMap((book) => book.chapters)) {
+    await recorder.record("getChapter", `/chapters/${id}`);
   }
 }
 
-async function recordLanguage(record: RecordResponse, lang: TargetLanguage) {
-  await recordStories(record, lang);
-  await recordGuides(record, lang);
-  await recordDictionary(record, lang);
-  await record("getWordOfTheDay", `/word-of-the-day?lang=${lang}&date=${RECORDED_DATE}`, {
-    fixtureUrl: `/word-of-the-day?lang=${lang}`,
+/** Records every response that the mock API does not derive from the clips. */
+export async function recordRequests(recorder: FixtureRecorder): Promise<void> {
+  await recorder.record("getHealth", "/health");
+  await recorder.record("getSuggestions", `/suggestions?lang=en&q=${WORD_WITHOUT_CLIPS}`, {
+    fixtureUrl: "/suggestions",
   });
-  await record("getCommonWords", `/common-words?lang=${lang}`, { maxArrayLength: 3000 });
-  await record("lookUpTerms", "/pronunciations", {
-    fixtureUrl: `/pronunciations?lang=${lang}`,
-    requestBody: { lang, terms: WORDS[lang] },
-  });
-  for (const word of WORDS[lang]) {
-    await recordWord(record, lang, word);
+  await recordAudiobooks(recorder);
+  for (const directory of CLIP_DIRECTORIES) {
+    await recordClips(recorder, directory);
   }
-}
-
-/** Every request that the mock API can answer. */
-export async function recordRequests(record: RecordResponse): Promise<void> {
-  await record("getHealth", "/health");
-  await recordAudiobooks(record);
   for (const lang of TARGET_LANGUAGES) {
-    await recordLanguage(record, lang);
-  }
-
-  // Every other word gets these empty results.
-  for (const [operationId, path] of [
-    ["searchClips", "/search"],
-    ["getCompletions", "/completions"],
-    ["getSuggestions", "/suggestions"],
-  ] as const) {
-    await record(operationId, `${path}?lang=en&q=${WORD_WITHOUT_CLIPS}`, { fixtureUrl: path });
+    await recordStories(recorder, lang);
+    await recordGuides(recorder, lang);
+    const wordOfTheDay = await recordWordOfTheDay(recorder, lang);
+    await recordPronunciations(recorder, lang, [...WORDS[lang], wordOfTheDay]);
+    await recorder.record("getCommonWords", `/common-words?lang=${lang}`, {
+      maxArrayLength: COMMON_WORD_COUNT,
+    });
   }
 }

@@ -16,7 +16,7 @@ runScript(async () => {
   await requireDevPorts();
   const server = createMockApi(readFixtures()).listen(DEV_PORTS.apiPort, BIND_HOST);
   printAppAddresses();
-  console.log('The mock API has clips for a few words only. Search for "schedule" or "water".\n');
+  console.log('The mock API has the sample content only. Search for "schedule" or "water".\n');
 
   await runServers([createExpoCommand({ EXPO_PUBLIC_MOCK_API: "1" })]);
   server.close().closeAllConnections();

@@ -50,20 +50,42 @@ test("every media URL of the fixtures answers a range request", async () => {
   }
 });
 
-test("the fixture with the most matching parameters answers", async () => {
-  const { results } = await fetchJson("/search?q=Schedule&accent=UK&lang=en&page=1");
+test("no fixture names the server that it was recorded from", () => {
+  expect(JSON.stringify(fixtures)).not.toContain("127.0.0.1");
+});
 
+test("the fixture with the most matching parameters answers", async () => {
+  const { accent } = await fetchJson("/pronunciation/en/Schedule?context=Late&accent=UK");
+  expect(accent).toBe("UK");
+});
+
+test.each([
+  ["/search?q=schedule&lang=en", schemas.zSearchPage],
+  ["/completions?q=sch&lang=en", schemas.zCompletions],
+  ["/dictionary?letter=B&lang=de", schemas.zDictionaryPage],
+])("%s has results that match the generated schema", async (url, schema) => {
+  expect(schema.parse(await fetchJson(url)).results).not.toEqual([]);
+});
+
+test("a search keeps only the requested accent", async () => {
+  const { results } = await fetchJson("/search?q=Schedule&accent=UK&lang=en&page=1");
   expect(new Set(results.map(({ clip }) => clip.accent))).toEqual(new Set(["UK"]));
 });
 
-test("a search without a fixture has no results", async () => {
+test("a search for a word that no clip has is empty", async () => {
   expect(await fetchJson("/search?q=xylophone&lang=en")).toMatchObject({ count: 0, results: [] });
 });
 
-test("a batch of clips omits unknown ids", async () => {
-  const [{ clip }] = (await fetchJson("/search?q=water&lang=en")).results;
+test("a search finds each clip of a guide entry", async () => {
+  const guides = fixtures.filter(({ operationId }) => operationId === "getGuide");
+  const hits = guides.flatMap(({ body }) => body.entries).flatMap((entry) => entry.hits);
 
-  expect(await fetchJson(`/clips?ids=unknown,${clip.id}`)).toEqual({ results: [clip] });
+  expect(hits).not.toEqual([]);
+  for (const { term, clipId, clip, startMs, endMs } of hits) {
+    const query = new URLSearchParams({ q: term, lang: clip.lang });
+    const { results } = await fetchJson(`/search?${query}`);
+    expect(results).toContainEqual(expect.objectContaining({ term, clipId, startMs, endMs }));
+  }
 });
 
 test("the 500 mode fails every request", async () => {
