@@ -58,6 +58,13 @@ export function DrillButton({ title, items, footnote, ...buttonProps }: Props) {
     );
   }
 
+  // The error replaces the pitch, so that a small phone still shows the start button.
+  function renderIntroduction() {
+    if (itemLoading.isError) return <Notice isError message={t("practice.drill.loadFailed")} />;
+    if (isLocked) return <ProToolPitch message={t("practice.drill.pitch")} />;
+    return <Text color="textSecondary">{t("practice.drill.pitch")}</Text>;
+  }
+
   return (
     <>
       <Button
@@ -70,18 +77,13 @@ export function DrillButton({ title, items, footnote, ...buttonProps }: Props) {
       />
       {isSheetOpen && (
         <Sheet title={t("practice.drill.title")} onClose={closeSheet}>
-          {isLocked ? (
-            <ProToolPitch message={t("practice.drill.pitch")} />
-          ) : (
-            <Text color="textSecondary">{t("practice.drill.pitch")}</Text>
-          )}
+          {renderIntroduction()}
           <DrillOptionFields options={options} onChange={updateOptions} />
           {footnote !== undefined && (
             <Text variant="caption" color="textSecondary">
               {footnote}
             </Text>
           )}
-          {itemLoading.isError && <Notice isError message={t("practice.drill.loadFailed")} />}
           <Button
             icon={isLocked ? "lock-closed" : "play"}
             label={t("practice.drill.start")}

@@ -33,7 +33,7 @@ export function StoriesScreen() {
     }
     if (!stories || !progressById) {
       return (
-        <ScrollBody scrollEnabled={false} scrollEnabled={false}>
+        <ScrollBody scrollEnabled={false}>
           <Skeleton height={250} radius={CORNER_RADIUS} />
           <SkeletonList rowCount={3} rowHeight={96} />
         </ScrollBody>

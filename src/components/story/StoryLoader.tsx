@@ -42,11 +42,7 @@ export function StoryLoader({ storyId, children }: Props) {
     return (
       <>
         <StageFrame />
-        <ScrollBody
-          scrollEnabled={false}
-          scrollEnabled={false}
-          contentContainerStyle={styles.skeleton}
-        >
+        <ScrollBody scrollEnabled={false} contentContainerStyle={styles.skeleton}>
           <SkeletonList rowCount={5} rowHeight={48} />
         </ScrollBody>
       </>

@@ -5,6 +5,7 @@ import { useTheme } from "@/theme/ThemeContext";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 type Props = { message: string; isError?: boolean };
 
@@ -12,12 +13,12 @@ type Props = { message: string; isError?: boolean };
 export function Notice({ message, isError = false }: Props) {
   const { colors } = useTheme();
   const color = isError ? "danger" : "onPrimaryContainer";
+  useAnnouncement(message);
 
   return (
     <View
       accessible
       role="alert"
-      aria-live="polite"
       style={[
         styles.notice,
         { backgroundColor: isError ? colors.dangerContainer : colors.primaryContainer },

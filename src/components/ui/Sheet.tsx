@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { BackHandler, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from "@/theme/metrics";
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 import { useRegisterOpenSheet } from "./openSheets";
@@ -25,8 +25,6 @@ type Props = {
   onClose: () => void;
   children: ReactNode;
 };
-
-const MAX_HEIGHT_FRACTION = 0.85;
 
 function SheetBackdrop(backdropProps: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -89,7 +87,8 @@ export function Sheet({ title, isTitleHidden = false, onClose, children }: Props
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      maxDynamicContentSize={windowHeight * MAX_HEIGHT_FRACTION}
+      // A strip of the backdrop stays visible, for a tap that closes the sheet.
+      maxDynamicContentSize={windowHeight - insets.top - MIN_TOUCH_SIZE}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
