@@ -4,13 +4,13 @@ import type { Chapter } from "../src/data/generated";
 import {
   buildProgressSql,
   fetchChapter,
-  getButton,
   minimizePlayer,
   openBook,
   playChapter,
   trackPlayedMedia,
   waitForCachedCount,
 } from "./support/audiobooks";
+import { getButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 /** Generous, since tests share their cores. The highlight benchmark measures the real lag. */

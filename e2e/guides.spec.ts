@@ -1,6 +1,7 @@
 import type { APIRequestContext } from "@playwright/test";
 
 import type { Guide } from "../src/data/generated";
+import { goBack } from "./support/controls";
 import { API_URL, expect, test } from "./support/fixtures";
 import { openGuide, openGuideEntry } from "./support/guides";
 import { getPhonemeChips } from "./support/lab";
@@ -34,7 +35,7 @@ test("an entry's clip plays from the term and uses no search", async ({
   const { positionMs } = await waitForPlayback(page, hit.clip.videoUrl);
   expect(Math.abs(positionMs - hit.startMs)).toBeLessThanOrEqual(MAX_START_ERROR_MS);
   for (let screenIndex = 0; screenIndex < 3; screenIndex++) {
-    await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+    await goBack(page, t);
   }
   await page.getByRole("tab", { name: t("common.tabs.search") }).click();
   await expect(page.getByText(t("search.searchesLeft", { count: 10 }))).toBeVisible();

@@ -1,11 +1,11 @@
 import type { Page, Request } from "@playwright/test";
 
 import { countScriptWords } from "../src/domain/script/scriptLimits";
+import { getButton, goBack } from "./support/controls";
 import { API_URL, expect, test } from "./support/fixtures";
 import {
   confirmPicks,
   findHardWords,
-  getButton,
   getScriptField,
   openComparison,
   openDrillOptions,
@@ -181,10 +181,10 @@ test("practice: an overlong script is refused, and is discarded only after a que
   await app.open({ subscription: "active" });
   await pasteScript(page, t, script);
   await expect(page.getByText(t("practice.rehearse.tooLong", { limit: 5000 }))).toBeVisible();
-  await getButton(page, t("common.back")).click();
+  await goBack(page, t);
   await getButton(page, t("common.cancel")).click();
   await expect(getScriptField(page, t)).toHaveValue(script);
-  await getButton(page, t("common.back")).click();
+  await goBack(page, t);
   await getButton(page, t("practice.rehearse.discard")).click();
   await expect(page.getByRole("searchbox")).toBeVisible();
 });

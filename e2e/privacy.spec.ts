@@ -1,5 +1,6 @@
 import type { Request } from "@playwright/test";
 
+import { goBack } from "./support/controls";
 import { API_URL, expect, test } from "./support/fixtures";
 import { openPaywall } from "./support/saved";
 import { submitSearch } from "./support/search";
@@ -43,11 +44,11 @@ test("a whole visit sends no identifier and contacts only the API", async ({
   await openPaywall(page, t);
   await page.getByRole("button", { name: t("paywall.startTrial", { count: 3 }) }).click();
   await expect(page.getByText(t("settings.trialPlan"))).toBeVisible();
-  await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+  await goBack(page, t);
   await submitSearch(page, t, "water");
   await page.getByRole("switch", { name: t("saved.bookmark") }).click();
   await page.getByRole("button", { name: t("player.nextClip") }).click();
-  await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+  await goBack(page, t);
   for (const tab of ["stories", "library", "guides", "saved"] as const) {
     await page.getByRole("tab", { name: t(`common.tabs.${tab}`) }).click();
   }

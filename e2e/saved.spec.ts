@@ -1,23 +1,41 @@
+import { goBack } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { buildPlaylistSql, fetchFirstHits, openSaved } from "./support/saved";
-import { getPlaybackEvents, recordPlaybackEvents, submitSearch, waitForPlayback } from "./support/search";
+import {
+  getPlaybackEvents,
+  recordPlaybackEvents,
+  submitSearch,
+  waitForPlayback,
+} from "./support/search";
 
-test("acceptance check 5: a word bookmarked in Word Sheet survives a restart", async ({ app, page, t }) => {
+test("acceptance check 5: a word bookmarked in Word Sheet survives a restart", async ({
+  app,
+  page,
+  t,
+}) => {
   await app.open();
   await submitSearch(page, t, "thorough");
   await page.getByRole("button", { name: t("player.pause"), exact: true }).click();
   await page.getByTestId("subtitle").getByTestId("highlighted-term").first().click();
-  const bookmarkSwitch = page.getByRole("dialog").getByRole("switch", { name: t("saved.bookmark") });
+  const bookmarkSwitch = page
+    .getByRole("dialog")
+    .getByRole("switch", { name: t("saved.bookmark") });
   await bookmarkSwitch.click();
   await expect(bookmarkSwitch).toBeChecked();
 
   await app.restart();
   await openSaved(page, t, "bookmarks");
 
-  await expect(page.getByRole("button", { name: t("saved.openClips", { term: "thorough" }) })).toContainText("θ");
+  await expect(
+    page.getByRole("button", { name: t("saved.openClips", { term: "thorough" }) }),
+  ).toContainText("θ");
 });
 
-test("acceptance check 6: a free user's second playlist opens Paywall", async ({ app, page, t }) => {
+test("acceptance check 6: a free user's second playlist opens Paywall", async ({
+  app,
+  page,
+  t,
+}) => {
   await app.open();
   await openSaved(page, t, "playlists");
   await page.getByRole("button", { name: t("saved.newPlaylist") }).click();
@@ -30,7 +48,12 @@ test("acceptance check 6: a free user's second playlist opens Paywall", async ({
   await expect(page.getByText(t("paywall.reasons.playlists.title"))).toBeVisible();
 });
 
-test("acceptance check 7: Play All plays three clips in order with no taps", async ({ app, page, t, request }) => {
+test("acceptance check 7: Play All plays three clips in order with no taps", async ({
+  app,
+  page,
+  t,
+  request,
+}) => {
   const hits = await fetchFirstHits(request, ["hello", "thorough", "schedule"]);
   const expectedUrls = hits.map((hit) => hit.clip.videoUrl);
   await recordPlaybackEvents(page);
@@ -49,14 +72,21 @@ test("a clip added from Clip Player appears in its playlist", async ({ app, page
   await submitSearch(page, t, "squirrel");
   await page.getByRole("button", { name: t("saved.addToPlaylist") }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Talk" }).click();
-  await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+  await goBack(page, t);
 
   await openSaved(page, t, "playlists");
 
-  await expect(page.getByRole("button", { name: `Talk, ${t("common.clipCount", { count: 1 })}` })).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: `Talk, ${t("common.clipCount", { count: 1 })}` }),
+  ).toBeVisible();
 });
 
-test("a clip dragged offline keeps its new position after a restart", async ({ app, page, t, request }) => {
+test("a clip dragged offline keeps its new position after a restart", async ({
+  app,
+  page,
+  t,
+  request,
+}) => {
   const hits = await fetchFirstHits(request, ["hello", "thorough", "schedule"]);
   const handles = page.getByRole("button", { name: t("saved.reorder", { name: "" }) });
   async function openPlaylist() {

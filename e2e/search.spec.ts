@@ -1,4 +1,5 @@
 import type { SearchPage } from "../src/data/generated";
+import { goBack } from "./support/controls";
 import { API_URL, expect, test } from "./support/fixtures";
 import {
   fetchSearchPage,
@@ -44,7 +45,7 @@ test("a deep link plays the word and uses one search", async ({ app, page, t, re
   const { results } = await fetchSearchPage(request, { q: "water" });
   await app.open({ path: "/search?q=water" });
   await waitForPlayback(page, results[0]!.clip.videoUrl);
-  await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+  await goBack(page, t);
   await expect(page.getByText(t("search.searchesLeft", { count: 9 }))).toBeVisible();
   expect(await getPlayingUrls(page)).toEqual([]);
 });
@@ -58,7 +59,7 @@ test("a double tap on a word opens one player and uses one search", async ({ app
       button.click();
     });
   await expect(page.getByTestId("subtitle")).toBeVisible();
-  await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+  await goBack(page, t);
   await expect(page.getByText(t("search.searchesLeft", { count: 9 }))).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import { getSentenceRange } from "../src/domain/transcript";
+import { goBack } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { getPlaybackEvents, getPlayingUrls, recordPlaybackEvents } from "./support/search";
 import {
@@ -20,7 +21,7 @@ test("acceptance check 2: a second story opens Paywall, and the first still play
   const [firstStory, secondStory] = [await fetchStory(page, 0), await fetchStory(page, 1)];
   await app.open();
   await playStory(page, t, firstStory);
-  await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+  await goBack(page, t);
 
   await getStoryCard(page, secondStory).click();
 

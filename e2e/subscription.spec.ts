@@ -1,14 +1,19 @@
 import { DAY_MS } from "../dev/app/devState";
+import { goBack } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { openPaywall, openSettings } from "./support/saved";
 import { submitSearch } from "./support/search";
 
-test("acceptance check 1: the eleventh search opens Paywall and the counter reads 0", async ({ app, page, t }) => {
+test("acceptance check 1: the eleventh search opens Paywall and the counter reads 0", async ({
+  app,
+  page,
+  t,
+}) => {
   await app.open();
   for (let searchesLeft = 9; searchesLeft >= 0; searchesLeft--) {
     await submitSearch(page, t, "water");
     await expect(page.getByTestId("subtitle")).toBeVisible();
-    await page.getByRole("button", { name: t("common.back"), exact: true }).click();
+    await goBack(page, t);
     await expect(page.getByText(t("search.searchesLeft", { count: searchesLeft }))).toBeVisible();
   }
 
@@ -16,7 +21,9 @@ test("acceptance check 1: the eleventh search opens Paywall and the counter read
 
   await expect(page.getByText(t("paywall.reasons.searches.title", { limit: 10 }))).toBeVisible();
   await page.getByRole("button", { name: t("common.close") }).click();
-  await expect(page.getByText(t("search.searchesLeft", { count: 0 }), { exact: true })).toBeVisible();
+  await expect(
+    page.getByText(t("search.searchesLeft", { count: 0 }), { exact: true }),
+  ).toBeVisible();
 });
 
 test("acceptance check 12: Restore activates Pro after a reinstall", async ({ app, page, t }) => {

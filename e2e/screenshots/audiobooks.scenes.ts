@@ -3,13 +3,13 @@ import type { Page } from "@playwright/test";
 import {
   buildProgressSql,
   fetchBook,
-  getButton,
   minimizePlayer,
   openBook,
   openLibrary,
   playChapter,
   waitForCachedCount,
 } from "../support/audiobooks";
+import { getButton } from "../support/controls";
 import { API_URL, expect, type AppFixtures } from "../support/fixtures";
 import { defineScene } from "../support/scene";
 

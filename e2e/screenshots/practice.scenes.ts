@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
+import { getButton } from "../support/controls";
 import {
   confirmPicks,
   findHardWords,
-  getButton,
   openComparison,
   openDrillOptions,
   pasteScript,

@@ -1,10 +1,11 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { Audiobook, Chapter } from "../../src/data/generated";
+import { getButton } from "./controls";
 import { API_URL, expect } from "./fixtures";
 
-export const BOOK_ID = "sample-wizard-of-oz";
+const BOOK_ID = "sample-wizard-of-oz";
 
 export async function fetchBook(page: Page): Promise<Audiobook> {
   const books: Audiobook[] = await (await page.request.get(`${API_URL}/audiobooks`)).json();
@@ -13,11 +14,6 @@ export async function fetchBook(page: Page): Promise<Audiobook> {
 
 export async function fetchChapter(page: Page, index: number): Promise<Chapter> {
   return (await page.request.get(`${API_URL}/chapters/${BOOK_ID}-chapter-${index}`)).json();
-}
-
-/** Screens below the top one stay in the page, hidden. */
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name, exact: true });
 }
 
 export async function openLibrary(page: Page, t: TFunction): Promise<void> {

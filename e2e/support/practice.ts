@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
+import { getButton } from "./controls";
 import { openLab } from "./lab";
 
 /** 500 words. The sample clips cover some of its hard words, and the rest have no clip. */
@@ -19,10 +20,6 @@ That person is the one who knocks on your door when you would rather stay at hom
 I do not want to make this sound easy. Many of the places we visited are still losing their young people, and kindness alone will not pay the rent. But the numbers surprised us. Where those three things were present, twice as many shops were still open after ten years, and the school was usually open too.
 
 So here is what I am asking of you today. Go home, find that room and ask who has the key. Think of one reason to open it next month. Then knock on five doors, even if it feels strange, and invite the people who answer. You may be turned away, but you will probably be offered some tea. Thank you.`;
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 export async function openComparison(page: Page, t: TFunction, term: string) {
   await openLab(page, t, term);

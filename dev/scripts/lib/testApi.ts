@@ -40,15 +40,19 @@ async function waitUntilHealthy(hasExited: () => boolean): Promise<void> {
   throw new ScriptError(`The API did not start at ${TEST_API_URL}.`);
 }
 
-/** Loads the sample content into a database of its own, and returns the server's environment. */
-export async function prepareTestDatabase(): Promise<NodeJS.ProcessEnv> {
-  const env = {
+export async function getTestServerEnvironment(): Promise<NodeJS.ProcessEnv> {
+  return {
     ...(await getServerEnvironment()),
     DATABASE_URL: getTestDatabaseUrl(),
     DJANGO_ALLOWED_HOSTS: LOOPBACK_HOST,
     MEDIA_ROOT: TEST_MEDIA_ROOT,
     S3_BUCKET: "",
   };
+}
+
+/** Loads the sample content into a database of its own, and returns the server's environment. */
+export async function prepareTestDatabase(): Promise<NodeJS.ProcessEnv> {
+  const env = await getTestServerEnvironment();
   await prepareDatabase(env, ["--disposable"]);
   return env;
 }

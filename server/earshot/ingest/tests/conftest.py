@@ -28,3 +28,11 @@ def create_audio(tmp_path):
         return path
 
     return create
+
+
+@pytest.fixture
+def search(client):
+    def get_hits(query, language="en"):
+        return client.get("/search", {"q": query, "lang": language}).json()["results"]
+
+    return get_hits

@@ -21,14 +21,6 @@ DEFAULT_OPTIONS = ("--lang", "en", "--license", "CC0-1.0")
 
 
 @pytest.fixture
-def search(client):
-    def get_hits(query, language="en"):
-        return client.get("/search", {"q": query, "lang": language}).json()["results"]
-
-    return get_hits
-
-
-@pytest.fixture
 def imported_manifest(tmp_path, create_audio):
     manifest = create_manifest(tmp_path, build_entry(create_audio("talk.wav")))
     assert run_command("import_clips", manifest)[0]
