@@ -22,7 +22,7 @@ export function FirstRunScreen() {
   return (
     <Screen hasBottomInset={false}>
       <ScrollBody contentContainerStyle={styles.body}>
-        <Image alt="" source={APP_ICON} style={styles.icon} />
+        <Image accessibilityLabel="" source={APP_ICON} style={styles.icon} />
         <View style={styles.intro}>
           <Text role="heading" variant="display">
             {t("common.appName")}

@@ -40,7 +40,7 @@ export function LanguageTile({ lang, isSelected, onSelect }: Props) {
       ]}
     >
       <View style={styles.header}>
-        <Text variant="eyebrow" style={[styles.name, textStyle]}>
+        <Text variant="caption" weight="600" style={[styles.name, textStyle]}>
           {name}
         </Text>
         <Icon name={isSelected ? "checkmark-circle" : "ellipse-outline"} colorValue={primary} />

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MouthIllustration } from "@/components/lab/mouth/MouthIllustration";
 import { Icon } from "@/components/ui/Icon";
@@ -21,21 +21,26 @@ const BENEFITS = [
 ] as const;
 
 const ILLUSTRATION_SIZE = 76;
+/** In a shorter window the illustrations would push the price out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 720;
 
 /** Names the limit that opened Paywall, and what Pro adds. */
 export function ProPitch({ reason }: Props) {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
 
   return (
     <View style={styles.pitch}>
-      <View style={styles.illustrations}>
-        {(["front", "side"] as const).map((view) => (
-          <View key={view} style={styles.illustration}>
-            <MouthIllustration view={view} size={ILLUSTRATION_SIZE} />
-          </View>
-        ))}
-      </View>
-      <Text role="heading" variant="display" style={styles.title}>
+      {!isCompact && (
+        <View style={styles.illustrations}>
+          {(["front", "side"] as const).map((view) => (
+            <View key={view} style={styles.illustration}>
+              <MouthIllustration view={view} size={ILLUSTRATION_SIZE} />
+            </View>
+          ))}
+        </View>
+      )}
+      <Text role="heading" variant="title" style={!isCompact && styles.largeTitle}>
         {t(`paywall.reasons.${reason}.title`, { limit: FREE_DAILY_SEARCH_LIMIT })}
       </Text>
       <Text color="textSecondary">{t(`paywall.reasons.${reason}.message`)}</Text>
@@ -57,7 +62,7 @@ const styles = StyleSheet.create({
   pitch: { gap: 6 },
   illustrations: { flexDirection: "row", gap: 10, marginBottom: 8 },
   illustration: { borderRadius: 20, overflow: "hidden" },
-  title: { fontSize: 28, lineHeight: 35 },
+  largeTitle: { fontSize: 28, lineHeight: 35 },
   benefits: { gap: 11, marginVertical: 10 },
   benefit: { flexDirection: "row", alignItems: "center", gap: 12 },
   benefitText: { flex: 1 },

@@ -47,13 +47,15 @@ export function BookmarkList({ lang }: Props) {
         <Text variant="eyebrow" color="textSecondary" style={styles.count}>
           {t("common.wordCount", { count: totalCount })}
         </Text>
-        <BookmarkDrillButton lang={lang} bookmarkCount={totalCount} />
-        <Button
-          size="small"
-          icon="albums-outline"
-          label={t("saved.review")}
-          onPress={() => navigation.navigate("BookmarkReview", { lang })}
-        />
+        <View style={styles.actions}>
+          <BookmarkDrillButton lang={lang} bookmarkCount={totalCount} />
+          <Button
+            size="small"
+            icon="albums-outline"
+            label={t("saved.review")}
+            onPress={() => navigation.navigate("BookmarkReview", { lang })}
+          />
+        </View>
       </View>
       <FlashList
         data={bookmarks}
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 12,
   },
+  actions: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, gap: 8 },
   count: { flexGrow: 1 },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingBottom: 24 },
 });

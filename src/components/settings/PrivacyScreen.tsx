@@ -21,7 +21,8 @@ export function PrivacyScreen() {
   return (
     <Screen>
       <ScreenHeader title={t("settings.privacy.title")} />
-      <ScrollBody>
+      {/* Nothing inside takes the focus, so a keyboard needs this to scroll. */}
+      <ScrollBody tabIndex={0}>
         <Text variant="title">{t("settings.privacy.headline")}</Text>
         {TOPICS.map(({ key, icon }) => (
           <Card key={key} style={styles.topic}>

@@ -90,7 +90,13 @@ export function TranscriptSentence({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", marginHorizontal: 10, borderRadius: 14 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginHorizontal: 10,
+    paddingEnd: 4,
+    borderRadius: 14,
+  },
   paragraphStart: { marginTop: 14 },
   sentence: {
     flex: 1,
