@@ -4,6 +4,7 @@ import runpy
 from pathlib import Path
 
 import pytest
+from django.core.cache import cache
 from django.core.files.storage import default_storage
 from hypothesis import settings as hypothesis_settings
 
@@ -34,6 +35,11 @@ def media_root(settings, tmp_path_factory):
         }
     }
     return settings.MEDIA_ROOT
+
+
+@pytest.fixture(autouse=True)
+def _clear_cache():
+    cache.clear()
 
 
 @pytest.fixture(scope="session")

@@ -3,6 +3,9 @@
 import math
 from collections.abc import Mapping
 from dataclasses import dataclass
+from hashlib import sha256
+
+from django.core.cache import cache
 
 from earshot.lessons.levels import Level
 from earshot.lessons.models import Story
@@ -15,6 +18,7 @@ EVERYDAY_LEVELS = (Level.A1, Level.A2)
 # Such as the `t` of `a-t-il`.
 MAX_PARTICLE_LENGTH = 2
 HARDEST_WORD_COUNT = 6
+CACHE_TIMEOUT_SECONDS = 3600
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,7 +31,7 @@ class LevelInsights:
 
 def compute_level_insights(story: Story) -> LevelInsights:
     word_counts: Mapping[str, int] = story.word_counts
-    ranks = _rank_words(list(word_counts), Language(story.recording.language))
+    ranks = _get_cached_ranks(list(word_counts), Language(story.recording.language))
     hard_words = [word for word, rank in ranks.items() if rank > MAX_EVERYDAY_RANK]
     ranked_count = sum(word_counts[word] for word in ranks)
     hard_count = sum(word_counts[word] for word in hard_words)
@@ -40,13 +44,24 @@ def compute_level_insights(story: Story) -> LevelInsights:
     )
 
 
+def _get_cached_ranks(words: list[str], language: Language) -> dict[str, float]:
+    """Ranking takes most of a story's response time. A result without the lexicon is not reused."""
+    key = f"word-ranks:{language}:{sha256(' '.join(words).encode()).hexdigest()}"
+    ranks: dict[str, float] | None = cache.get(key)
+    if not ranks:
+        ranks = _rank_words(words, language)
+        cache.set(key, ranks, CACHE_TIMEOUT_SECONDS)
+    return ranks
+
+
 def _rank_words(words: list[str], language: Language) -> dict[str, float]:
     """Return the frequency rank of each word that can be judged; nothing without a lexicon."""
     spelled_words = [word for word in words if not any(map(str.isdigit, word))]
     descriptions = describe_terms(spelled_words, language)
     if not any(description.frequency_rank for description in descriptions.values()):
         return {}
-    lemmas = describe_terms({description.lemma for description in descriptions.values()}, language)
+    other_lemmas = {item.lemma for item in descriptions.values()} - descriptions.keys()
+    lemmas = descriptions | describe_terms(other_lemmas, language)
     ranks = {
         word: min(_get_rank(description, language), _get_rank(lemmas[description.lemma], language))
         for word, description in descriptions.items()

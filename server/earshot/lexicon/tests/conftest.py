@@ -1,5 +1,4 @@
 import pytest
-from django.core.cache import cache
 
 from earshot.lexicon.building import build_records
 from earshot.lexicon.similar_words import clear_common_words_cache
@@ -18,7 +17,6 @@ reading receive record resume right saw schedule see tomato water went word
 def _clear_common_words_cache():
     yield
     clear_common_words_cache()
-    cache.clear()
 
 
 @pytest.fixture(scope="session")

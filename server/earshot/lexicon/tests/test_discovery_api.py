@@ -2,6 +2,7 @@
 
 import pytest
 
+from earshot.clips.services import remove_recording
 from earshot.clips.tests.factories import create_recording
 from earshot.lexicon import entries, overrides
 from earshot.lexicon.serializers import MAX_BATCH_TERM_COUNT, TermSummariesSerializer
@@ -103,6 +104,14 @@ def test_word_of_the_day_changes_with_the_date_alone(client):
     words = [get_word_of_the_day(client, date)["word"] for date in dates]
     assert len(set(words)) > 1
     assert get_word_of_the_day(client, dates[0])["word"] == words[0]
+
+
+def test_word_of_the_day_is_replaced_when_its_clips_are_removed(client):
+    recording = create_recording("tomato")
+    assert get_word_of_the_day(client, "2030-01-01")["word"] == "tomato"
+    remove_recording(recording.id)
+    create_recording("library")
+    assert get_word_of_the_day(client, "2030-01-01")["word"] == "library"
 
 
 def test_common_words_omit_names_and_list_guide_terms(client):
