@@ -74,7 +74,7 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 MEDIA_ROOT = Path(env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))).resolve()
 MEDIA_URL = "/media/"
-# The Content-Type of thumbnails, on disk and on S3. Python knows it only from 3.13.
+# The Content-Type of images, on disk and on S3. Python knows it only from 3.13.
 mimetypes.add_type("image/webp", ".webp")
 S3_BUCKET = env.str("S3_BUCKET", default="")
 

@@ -53,7 +53,7 @@ class PreparedChapter:
 
 def prepare_chapter(item: ChapterItem, work_directory: Path) -> PreparedChapter:
     recording = align_recording(item, work_directory)
-    cover_path = work_directory / "cover.jpg"
+    cover_path = work_directory / "cover.webp"
     save_cover(item.book_id, item.book_title, item.author, cover_path)
     return PreparedChapter(
         segments=recording.segments,

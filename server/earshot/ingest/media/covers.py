@@ -13,7 +13,7 @@ COVER_COLORS = ("#853812", "#0a5c6b", "#5b2c6f", "#7a2434", "#2b3a7e", "#1f5c3d"
 LABEL_COLOR = "#f8f1e1"
 PATTERN_COLOR = (240, 205, 130, 105)
 SPINE_SHADOW_COLOR = (0, 0, 0, 70)
-JPEG_QUALITY = 85
+WEBP_QUALITY = 75
 
 # Lengths are in pixels of the canvas. Pillow draws without antialiasing, so it is then reduced.
 CANVAS_SIZE = (960, 1320)
@@ -74,7 +74,7 @@ def save_cover(book_id: str, title: str, author: str, output_path: Path) -> None
     _draw_label(draw, color)
     _draw_fitted_text(draw, title, TITLE_BOUNDS, "Bold", MAX_TITLE_FONT_SIZE, color)
     _draw_fitted_text(draw, author, AUTHOR_BOUNDS, "SemiboldIt", MAX_AUTHOR_FONT_SIZE, color)
-    canvas.reduce(SUPERSAMPLING_FACTOR).save(output_path, quality=JPEG_QUALITY, optimize=True)
+    canvas.reduce(SUPERSAMPLING_FACTOR).save(output_path, quality=WEBP_QUALITY)
 
 
 def _draw_pattern(draw: ImageDraw.ImageDraw, book_id: str) -> None:

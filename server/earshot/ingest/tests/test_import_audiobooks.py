@@ -134,6 +134,6 @@ def test_dimmed_white_text_is_readable_on_each_book_color(color):
 
 @pytest.mark.parametrize("title", ["Emma", "W" * 300, "long title " * 90, "白鯨"])
 def test_any_title_makes_a_cover(title, tmp_path):
-    save_cover("book", title, "", tmp_path / "cover.jpg")
-    with Image.open(tmp_path / "cover.jpg") as cover:
+    save_cover("book", title, "", tmp_path / "cover.webp")
+    with Image.open(tmp_path / "cover.webp") as cover:
         assert cover.size == (480, 660)
