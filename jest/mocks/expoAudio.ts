@@ -1,5 +1,3 @@
-import { useEffect, useMemo } from "react";
-
 import { MockSharedObject } from "./MockSharedObject";
 
 /** Every player that the current test has created, in creation order. */
@@ -67,14 +65,6 @@ class MockAudioPlayer extends MockSharedObject {
 export function createAudioPlayer(source) {
   const player = new MockAudioPlayer(source);
   audioPlayers.push(player);
-  return player;
-}
-
-export function useAudioPlayer(source) {
-  const sourceKey = JSON.stringify(source);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- expo-audio compares sources by value.
-  const player = useMemo(() => createAudioPlayer(source), [sourceKey]);
-  useEffect(() => () => player.release(), [player]);
   return player;
 }
 

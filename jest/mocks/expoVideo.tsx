@@ -1,4 +1,3 @@
-import { useEffect, useMemo } from "react";
 import { View } from "react-native";
 
 import { MockSharedObject } from "./MockSharedObject";
@@ -48,18 +47,6 @@ class MockVideoPlayer extends MockSharedObject {
 export function createVideoPlayer(source) {
   const player = new MockVideoPlayer(source);
   videoPlayers.push(player);
-  return player;
-}
-
-export function useVideoPlayer(source, setup) {
-  const sourceKey = JSON.stringify(source);
-  const player = useMemo(() => {
-    const newPlayer = createVideoPlayer(source);
-    setup?.(newPlayer);
-    return newPlayer;
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- expo-video compares sources by value.
-  }, [sourceKey]);
-  useEffect(() => () => player.release(), [player]);
   return player;
 }
 

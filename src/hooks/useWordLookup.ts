@@ -21,7 +21,7 @@ export function useWordLookup(): LookUpWord {
       accent: getSpeakerAccent(accent),
       context,
       gloss: keyWord?.meaning ?? undefined,
-      cachedSummary: keyWord && { ipa: keyWord.ipa, definition: null },
+      cachedIpa: keyWord?.ipa ?? undefined,
     });
   };
 }

@@ -1,4 +1,3 @@
-import type { TermSummary } from "@/data/generated/types.gen";
 import type { PronunciationRequest } from "@/data/pronunciationQueries";
 import { createRequiredContext } from "@/utils/createRequiredContext";
 
@@ -6,7 +5,7 @@ export type WordSheetRequest = PronunciationRequest & {
   /** An author's own definition, which is shown before the dictionary's. */
   gloss?: string;
   /** Shown while the API has not answered, and so offline. */
-  cachedSummary?: Pick<TermSummary, "ipa" | "definition">;
+  cachedIpa?: string;
 };
 
 type OpenWordSheet = (request: WordSheetRequest) => void;

@@ -14,7 +14,6 @@ import { useTheme } from "@/theme/ThemeContext";
 type Props = {
   player: Player;
   durationMs: number;
-  colors?: { track: string; fill: string; label: string };
 };
 
 const ACCESSIBILITY_STEP_MS = 10_000;
@@ -22,17 +21,16 @@ const THUMB_SIZE = 14;
 const TRACK_HEIGHT = 6;
 
 /** A timeline with the elapsed and total time. It seeks when a tap or a drag ends. */
-export function Scrubber({ player, durationMs, colors }: Props) {
+export function Scrubber({ player, durationMs }: Props) {
   const { t } = useTranslation();
-  const theme = useTheme().colors;
+  const { colors } = useTheme();
   const [width, setWidth] = useState(1);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const playedSeconds = usePlayerState(player, (state) =>
     Math.floor(state.positionMs / MS_PER_SECOND),
   );
   const positionMs = draggedMs ?? playedSeconds * MS_PER_SECOND;
-  const fillStyle = { backgroundColor: colors?.fill ?? theme.primary };
-  const labelStyle = [styles.time, { color: colors?.label ?? theme.textSecondary }];
+  const fillStyle = { backgroundColor: colors.primary };
 
   const clampPosition = (timeMs: number) => Math.min(Math.max(timeMs, 0), durationMs);
   const getTouchMs = (event: GestureResponderEvent) =>
@@ -63,15 +61,15 @@ export function Scrubber({ player, durationMs, colors }: Props) {
       }}
       style={styles.scrubber}
     >
-      <View style={[styles.track, { backgroundColor: colors?.track ?? theme.surfaceMuted }]}>
+      <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
         <View style={[styles.fill, fillStyle, { width: `${(positionMs / durationMs) * 100}%` }]} />
         <View style={[styles.thumb, fillStyle]} />
       </View>
       <View style={styles.times}>
-        <Text variant="caption" style={labelStyle}>
+        <Text variant="caption" color="textSecondary" style={styles.time}>
           {formatDuration(positionMs)}
         </Text>
-        <Text variant="caption" style={labelStyle}>
+        <Text variant="caption" color="textSecondary" style={styles.time}>
           {formatDuration(durationMs)}
         </Text>
       </View>

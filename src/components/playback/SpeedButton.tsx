@@ -4,13 +4,12 @@ import { StyleSheet } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { PlaybackSpeed } from "@/hooks/playback/usePlaybackSpeed";
-import type { Tint } from "@/theme/colors";
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
-type Props = PlaybackSpeed & { tint?: Tint };
+type Props = PlaybackSpeed;
 
-export function SpeedButton({ speed, cycleSpeed, tint }: Props) {
+export function SpeedButton({ speed, cycleSpeed }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -18,13 +17,9 @@ export function SpeedButton({ speed, cycleSpeed, tint }: Props) {
     <Touchable
       aria-label={t("player.speedLabel", { speed })}
       onPress={cycleSpeed}
-      style={[styles.button, { backgroundColor: tint?.background ?? colors.primaryContainer }]}
+      style={[styles.button, { backgroundColor: colors.primaryContainer }]}
     >
-      <Text
-        variant="label"
-        maxFontSizeMultiplier={1.2}
-        style={{ color: tint?.foreground ?? colors.onPrimaryContainer }}
-      >
+      <Text variant="label" maxFontSizeMultiplier={1.2} color="onPrimaryContainer">
         {t("player.speed", { speed })}
       </Text>
     </Touchable>

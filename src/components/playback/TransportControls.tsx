@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Touchable } from "@/components/ui/Touchable";
-import type { Tint } from "@/theme/colors";
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -20,8 +19,6 @@ type Props = {
   /** Controls at the two ends of the row. */
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** The play button's colours. Its background also colours the skip buttons. */
-  tint?: Tint;
 };
 
 export const PLAY_BUTTON_SIZE = 64;
@@ -34,7 +31,6 @@ export function TransportControls({
   next,
   leading,
   trailing,
-  tint,
 }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -47,7 +43,7 @@ export function TransportControls({
         onPress={action.onPress}
         style={styles.skipButton}
       >
-        <Icon name={icon} size={24} colorValue={tint?.background} />
+        <Icon name={icon} size={24} />
       </Touchable>
     );
   }
@@ -61,13 +57,9 @@ export function TransportControls({
       <Touchable
         aria-label={t(isPlaying ? "player.pause" : "player.play")}
         onPress={onTogglePlayback}
-        style={[styles.playButton, { backgroundColor: tint?.background ?? colors.primary }]}
+        style={[styles.playButton, { backgroundColor: colors.primary }]}
       >
-        <Icon
-          name={isPlaying ? "pause" : "play"}
-          size={30}
-          colorValue={tint?.foreground ?? colors.onPrimary}
-        />
+        <Icon name={isPlaying ? "pause" : "play"} size={30} color="onPrimary" />
       </Touchable>
       <View style={styles.side}>
         {renderSkipButton(next, "play-skip-forward")}

@@ -16,7 +16,6 @@ type Props = {
   message?: string;
   confirmLabel: string;
   isDestructive?: boolean;
-  isBusy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   /** Input fields. */
@@ -31,7 +30,6 @@ export function Dialog({
   message,
   confirmLabel,
   isDestructive = false,
-  isBusy,
   onConfirm,
   onCancel,
   children,
@@ -72,7 +70,6 @@ export function Dialog({
             <Button
               variant={isDestructive ? "danger" : "filled"}
               label={confirmLabel}
-              isBusy={isBusy}
               onPress={onConfirm}
               style={styles.action}
             />

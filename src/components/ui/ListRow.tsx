@@ -21,7 +21,6 @@ type Props = {
   /** Replaces the chevron; `null` shows nothing. Must not be interactive. */
   trailing?: ReactNode;
   isTargetLanguage?: boolean;
-  isDisabled?: boolean;
 };
 
 export function ListRow({
@@ -35,12 +34,10 @@ export function ListRow({
   leading,
   trailing,
   isTargetLanguage,
-  isDisabled,
 }: Props) {
   return (
     <Touchable
       aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
-      disabled={isDisabled}
       onPress={onPress}
       style={styles.row}
     >

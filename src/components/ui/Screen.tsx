@@ -7,12 +7,11 @@ import { useTheme } from "@/theme/ThemeContext";
 
 type Props = {
   children: ReactNode;
-  backgroundColor?: string;
   /** False when a tab bar or a `BottomBar` already clears the home indicator. */
   hasBottomInset?: boolean;
 };
 
-export function Screen({ children, backgroundColor, hasBottomInset = true }: Props) {
+export function Screen({ children, hasBottomInset = true }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
@@ -21,7 +20,7 @@ export function Screen({ children, backgroundColor, hasBottomInset = true }: Pro
       style={[
         styles.screen,
         {
-          backgroundColor: backgroundColor ?? colors.background,
+          backgroundColor: colors.background,
           paddingTop: insets.top,
           paddingBottom: hasBottomInset ? insets.bottom : 0,
           paddingHorizontal: Math.max(insets.left, insets.right),

@@ -25,7 +25,7 @@ type Props = {
 };
 
 export function WordSheet({ request, onDismiss, onNavigate }: Props) {
-  const { gloss, cachedSummary, ...pronunciationRequest } = request;
+  const { gloss, cachedIpa, ...pronunciationRequest } = request;
   const { word, lang, accent, context } = request;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -39,8 +39,7 @@ export function WordSheet({ request, onDismiss, onNavigate }: Props) {
     refetch,
   } = usePronunciation(pronunciationRequest);
   const audio = useWordAudio({ ...pronunciation, word, lang, accent });
-  const ipa = pronunciation?.ipa ?? cachedSummary?.ipa;
-  const cachedDefinitions = cachedSummary?.definition ? [cachedSummary.definition] : [];
+  const ipa = pronunciation?.ipa ?? cachedIpa;
   const clipCount = pronunciation?.clipCount;
 
   const playOnOpen = useEffectEvent(() => void audio.playWord());
@@ -80,7 +79,7 @@ export function WordSheet({ request, onDismiss, onNavigate }: Props) {
       <ContextDefinition
         word={word}
         gloss={gloss}
-        definitions={pronunciation?.definitions ?? cachedDefinitions}
+        definitions={pronunciation?.definitions ?? []}
         hasContext={Boolean(context)}
         isLoading={isFetching}
         onRetry={isError ? () => void refetch() : undefined}
