@@ -136,5 +136,5 @@ defineScene("story-vocabulary", async ({ app, page, t }) => {
   await completeQuiz(page, t, await openQuiz({ app, page, t }));
   await pressButton(page, t("quiz.practiseWords"));
   await pressButton(page, t("flashcards.reveal"));
-  await expect(page.getByText(t("flashcards.knew"))).toBeVisible();
+  await expect(page.getByText(t("flashcards.knew"), { exact: true })).toBeVisible();
 });

@@ -85,7 +85,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
           onPress={restore}
         />
       </ScreenHeader>
-      <ScrollBody>
+      <ScrollBody isTextOnly={offers.length === 0}>
         <ProPitch reason={route.params.reason} />
         {offersQuery.isPending && <SkeletonList rowCount={PLAN_ORDER.length} rowHeight={68} />}
         {offers.length > 0 && (

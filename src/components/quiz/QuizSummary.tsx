@@ -26,7 +26,7 @@ export function QuizSummary({ title, questions, answers }: Props) {
   const score = scoreQuiz(questions, answers);
 
   return (
-    <ScrollBody>
+    <ScrollBody isTextOnly>
       <View style={styles.heading}>
         <ScoreRing {...score} />
         <Text isCentered role="heading" variant="title">

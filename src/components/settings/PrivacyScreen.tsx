@@ -21,8 +21,7 @@ export function PrivacyScreen() {
   return (
     <Screen>
       <ScreenHeader title={t("settings.privacy.title")} />
-      {/* Nothing inside takes the focus, so a keyboard needs this to scroll. */}
-      <ScrollBody tabIndex={0}>
+      <ScrollBody isTextOnly>
         <Text variant="title">{t("settings.privacy.headline")}</Text>
         {TOPICS.map(({ key, icon }) => (
           <Card key={key} style={styles.topic}>

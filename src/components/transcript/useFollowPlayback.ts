@@ -43,13 +43,20 @@ export function useFollowPlayback<Row extends Segment>(
       if (target.index === current?.index && target.viewPosition === current.viewPosition) return;
       const isAdjacent = current !== undefined && Math.abs(target.index - current.index) <= 1;
       current = target;
+      const animated = isAdjacent && !isMotionReduced;
+      // At its resting position the first row would cut through the list's header.
+      if (target.index === 0 && target.viewPosition <= RESTING_VIEW_POSITION) {
+        autoScrolledAt.current = Date.now();
+        listRef.current?.scrollToTop({ animated });
+        return;
+      }
       autoScrolledAt.current = Infinity;
       // `viewPosition` alone would put a long row's last words at the bottom edge.
       const viewOffset =
         (target.viewPosition - RESTING_VIEW_POSITION) *
         (listRef.current?.getWindowSize().height ?? 0);
       void listRef.current
-        ?.scrollToIndex({ ...target, viewOffset, animated: isAdjacent && !isMotionReduced })
+        ?.scrollToIndex({ ...target, viewOffset, animated })
         .then(() => (autoScrolledAt.current = Date.now()));
     }
 
