@@ -30,7 +30,7 @@ export function PlaybackBar({ playback }: Props) {
       <View accessible style={styles.texts}>
         <Text variant="label">{getVoiceLabel()}</Text>
         {!isLocked && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {getTimingLabel()}
           </Text>
         )}

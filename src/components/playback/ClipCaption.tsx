@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Subtitle } from "@/components/transcript/Subtitle";
 import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
+import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Clip } from "@/data/generated";
@@ -48,7 +49,7 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
         termTokens={termTokens}
         onWordPress={onWordPress}
       />
-      <View style={styles.footer}>
+      <LeftToRight style={styles.footer}>
         {clip.isSynthetic && <Badge label={t("common.synthetic")} tint={markTint} />}
         {!isVerified && <Badge label={t("player.unverified")} tint={markTint} />}
         <Touchable
@@ -77,7 +78,7 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
           </Text>
           <Icon name="information-circle-outline" size={15} color="textSecondary" />
         </Touchable>
-      </View>
+      </LeftToRight>
       {shownSource && <SourceSheet source={shownSource} onClose={() => setShownSource(null)} />}
     </View>
   );

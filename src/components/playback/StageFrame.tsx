@@ -5,7 +5,7 @@ import { useTheme } from "@/theme/ThemeContext";
 
 type Props = { children?: ReactNode };
 
-const MAX_WINDOW_HEIGHT_SHARE = 0.32;
+const MAX_WINDOW_HEIGHT_SHARE = 0.34;
 
 /** The 16:9 area of a video, shortened on a low screen to leave room for the text. */
 export function StageFrame({ children }: Props) {
