@@ -11,6 +11,7 @@ from earshot.alignment import SAMPLE_RATE_HZ as ALIGNMENT_SAMPLE_RATE_HZ
 from earshot.ingest.errors import IngestError
 from earshot.ingest.limits import MAX_DURATION_MS
 from earshot.ingest.media.ffmpeg import build_input_arguments, get_last_log_message, run_ffmpeg
+from earshot.ingest.media.frames import build_frame_input, build_frame_output
 from earshot.ingest.media.loudness import (
     MOMENTARY_LOUDNESS_KEY,
     LoudnessProfile,
@@ -33,6 +34,8 @@ class DecodedMedia:
     alignment_pcm_path: Path
     delivery_pcm_path: Path
     loudness: LoudnessProfile
+    # A still of the whole video. The file exists only if the video may be served as it is.
+    frame_path: Path
 
 
 def decode_media(info: MediaInfo, directory: Path) -> DecodedMedia:
@@ -44,14 +47,21 @@ def decode_media(info: MediaInfo, directory: Path) -> DecodedMedia:
         "[meter]ebur128=metadata=1,"
         f"ametadata=print:key={MOMENTARY_LOUDNESS_KEY}:file=loudness.log[measured]"
     )
+    frame_path = directory / "source.ppm"
+    frame_input, frame_output = [], []
+    if info.video and info.video.codec == "h264" and "mp4" in info.container.split(","):
+        frame_input = build_frame_input(info.path, 0, info.declared_duration_ms or 0)
+        frame_output = build_frame_output(1, info.video, frame_path)
     log = run_ffmpeg(
         [
             *build_input_arguments(info.path),
+            *frame_input,
             *("-filter_complex", filter_graph),
             *("-map", "[delivery]", "-f", "s16le", "delivery.pcm"),
             *("-map", "[alignment]", "-ar", str(ALIGNMENT_SAMPLE_RATE_HZ)),
             *("-f", "s16le", "alignment.pcm"),
             *("-map", "[measured]", "-f", "null", "-"),
+            *frame_output,
         ],
         info.path,
         directory,
@@ -70,4 +80,5 @@ def decode_media(info: MediaInfo, directory: Path) -> DecodedMedia:
         alignment_pcm_path=directory / "alignment.pcm",
         delivery_pcm_path=directory / "delivery.pcm",
         loudness=parse_loudness_log((directory / "loudness.log").read_text()),
+        frame_path=frame_path,
     )

@@ -11,29 +11,21 @@ from earshot.ingest.media.decoding import (
 )
 from earshot.ingest.media.delivery_format import is_delivery_format
 from earshot.ingest.media.ffmpeg import build_input_arguments, run_ffmpeg
+from earshot.ingest.media.frames import SCALE_FILTER, build_frame_input, build_frame_output
 from earshot.ingest.media.probe import VideoStream
 
-MAX_LONG_SIDE_PIXELS = 960
 MIN_FRAME_RATE = 10
 MAX_FRAME_RATE = 30
 # A seek downloads from the previous keyframe, which these two limit to about 0.5 s at 4 Mbit/s.
 KEYFRAME_INTERVAL_SECONDS = 2
 MAX_VIDEO_BIT_RATE = "900k"
 VIDEO_QUALITY_CRF = 26
-THUMBNAIL_CANDIDATE_COUNT = 15
 AUDIO_BIT_RATE = "64k"
 PEAK_LIMIT = 0.84  # -1.5 dBFS
 LIMITER_LOOKAHEAD_MS = 5
 # These containers have no index, so a seek lands between keyframes: decoding starts earlier.
 UNINDEXED_CONTAINERS = frozenset({"mpeg", "mpegts"})
 UNINDEXED_PREROLL_MS = 10_000
-
-# Square pixels, even dimensions, no upscaling. ffmpeg applies a rotation before this filter.
-SCALE_FACTOR = f"min(1,{MAX_LONG_SIDE_PIXELS}/max(iw*sar,ih))"
-SCALE_FILTER = (
-    f"scale=w='2*round(iw*sar*{SCALE_FACTOR}/2)':h='2*round(ih*{SCALE_FACTOR}/2)':out_range=tv,"
-    "setsar=1,format=yuv420p"
-)
 
 
 @dataclass(frozen=True)
@@ -65,12 +57,8 @@ def encode_range(
     is_whole = (start_ms, end_ms) == (0, media.duration_ms) and video == media.info.video
     if is_whole and is_delivery_format(media):
         shutil.copyfile(media.info.path, output.path)
-        if video:
-            run_ffmpeg(
-                [*_build_frame_input(media, 0, end_ms), *_build_frame_output(0, video, output)],
-                media.info.path,
-                output_stem.parent,
-            )
+        if output.frame_path and media.frame_path.exists():
+            shutil.copyfile(media.frame_path, output.frame_path)
         return output
 
     arguments = _build_audio_input(media, start_ms)
@@ -83,8 +71,7 @@ def encode_range(
         arguments += ["-ss", f"{start_ms}ms", *build_input_arguments(media.info.path)]
         output_arguments += ["-map", f"1:{video.index}", "-c:v", "copy"]
         output_arguments += ["-t", f"{end_ms - start_ms}ms"]
-        # A third input, not a second process: starting ffmpeg costs more than decoding the frame.
-        arguments += _build_frame_input(media, start_ms, end_ms)
+        arguments += build_frame_input(media.info.path, start_ms, end_ms)
     elif video:
         arguments += _build_video_input(media, start_ms)
         filter_graph += (
@@ -94,7 +81,7 @@ def encode_range(
         output_arguments += ["-map", "[video]", *_build_video_codec_arguments(video)]
     output_arguments += ["-movflags", "+faststart", "-fflags", "+bitexact", output.path.name]
     if video and is_video_copied:
-        output_arguments += _build_frame_output(2, video, output)
+        output_arguments += build_frame_output(2, video, output_stem.with_suffix(".ppm"))
     elif output.frame_path:
         output_arguments += ["-map", "[frame]", "-frames:v", "1", output.frame_path.name]
     run_ffmpeg(
@@ -158,23 +145,4 @@ def _build_video_codec_arguments(video: VideoStream) -> list[str]:
         *("-c:v", "libx264", "-preset", "veryfast", "-crf", str(VIDEO_QUALITY_CRF)),
         *("-maxrate", MAX_VIDEO_BIT_RATE, "-bufsize", MAX_VIDEO_BIT_RATE),
         *("-g", str(keyframe_interval), "-threads", "1"),
-    ]
-
-
-def _build_frame_input(media: DecodedMedia, start_ms: int, end_ms: int) -> list[str]:
-    """Read from the keyframe before the first third of the range ends."""
-    time_ms = start_ms + (end_ms - start_ms) // 3
-    return ["-noaccurate_seek", "-ss", f"{time_ms}ms", *build_input_arguments(media.info.path)]
-
-
-def _build_frame_output(input_index: int, video: VideoStream, output: EncodedMedia) -> list[str]:
-    """Write the most typical of the input's first frames, so not a blink."""
-    # Without the trim, ffmpeg decodes this input to its end while it writes the other outputs.
-    frame_filter = (
-        f"trim=end_frame={THUMBNAIL_CANDIDATE_COUNT},setpts=0,"
-        f"thumbnail={THUMBNAIL_CANDIDATE_COUNT},{SCALE_FILTER}"
-    )
-    return [
-        *("-map", f"{input_index}:{video.index}", "-vf", frame_filter, "-frames:v", "1"),
-        output.path.with_suffix(".ppm").name,
     ]
