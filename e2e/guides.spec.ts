@@ -5,9 +5,12 @@ import { goBack } from "./support/controls";
 import { API_URL, expect, test } from "./support/fixtures";
 import { openGuide, openGuideEntry } from "./support/guides";
 import { getPhonemeChips } from "./support/lab";
-import { getPlayingUrls, recordPlaybackEvents, waitForPlayback } from "./support/search";
-
-const MAX_START_ERROR_MS = 250;
+import {
+  getPlayingUrls,
+  MAX_START_ERROR_MS,
+  recordPlaybackEvents,
+  waitForPlayback,
+} from "./support/search";
 
 async function fetchEntry(request: APIRequestContext, guideId: string, term: string) {
   const { entries }: Guide = await (await request.get(`${API_URL}/guides/${guideId}`)).json();

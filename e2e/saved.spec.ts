@@ -1,4 +1,4 @@
-import { goBack } from "./support/controls";
+import { getButton, goBack } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { buildPlaylistSql, fetchFirstHits, openSaved } from "./support/saved";
 import {
@@ -100,13 +100,31 @@ test("a clip dragged offline keeps its new position after a restart", async ({
   await handles.first().hover();
   const target = (await handles.last().boundingBox())!;
   await page.mouse.down();
-  // The list marks the row as dragged a few frames after the press.
-  await page.waitForTimeout(300);
+  // The list enlarges the row once its drag has started, and then moves the other rows aside.
+  await expect
+    .poll(async () => (await handles.first().boundingBox())!.width)
+    .toBeGreaterThan(target.width);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 12 });
+  await expect.poll(async () => (await handles.last().boundingBox())!.y).toBeLessThan(target.y);
   await page.mouse.up();
   await expect(handles.last()).toHaveAccessibleName(/hello/i);
   await app.restart();
   await openPlaylist();
 
   await expect(handles.last()).toHaveAccessibleName(/hello/i);
+});
+
+test("a second playlist still plays after Pro has ended", async ({ app, page, t, request }) => {
+  const hits = await fetchFirstHits(request, ["hello"]);
+  const sql = [...buildPlaylistSql("Talk", []), ...buildPlaylistSql("Audition", hits, 1)];
+  await recordPlaybackEvents(page);
+  await app.open({ subscription: "active", sql });
+  await expect(page.getByText(t("search.searchesLeft", { count: 1000 }))).toBeVisible();
+
+  await app.setSubscription("expired");
+  await expect(page.getByText(t("search.searchesLeft", { count: 10 }))).toBeVisible();
+  await openSaved(page, t, "playlists");
+  await getButton(page, t("saved.playAll")).click();
+
+  await expect.poll(() => getPlaybackEvents(page, "playing")).not.toEqual([]);
 });

@@ -1,16 +1,15 @@
 import type { SearchPage } from "../src/data/generated";
-import { goBack } from "./support/controls";
+import { getButton, goBack } from "./support/controls";
 import { API_URL, expect, test } from "./support/fixtures";
 import {
   fetchSearchPage,
   getPlaybackEvents,
   getPlayingUrls,
+  MAX_START_ERROR_MS,
   recordPlaybackEvents,
   submitSearch,
   waitForPlayback,
 } from "./support/search";
-
-const MAX_START_ERROR_MS = 250;
 
 test.beforeEach(({ page }) => recordPlaybackEvents(page));
 
@@ -61,6 +60,18 @@ test("a double tap on a word opens one player and uses one search", async ({ app
   await expect(page.getByTestId("subtitle")).toBeVisible();
   await goBack(page, t);
   await expect(page.getByText(t("search.searchesLeft", { count: 9 }))).toBeVisible();
+});
+
+test("an offline search plays on Retry once the network is back", async ({ app, page, t }) => {
+  await app.open();
+  await app.goOffline();
+  await submitSearch(page, t, "water");
+  await expect(page.getByText(t("common.offlineTitle"))).toBeVisible();
+
+  await app.goOnline();
+  await getButton(page, t("common.retry")).click();
+
+  await expect(page.getByTestId("subtitle")).toBeVisible();
 });
 
 test("Retry resumes after the media server returns", async ({ app, page, t, request }) => {

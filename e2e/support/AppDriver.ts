@@ -78,10 +78,6 @@ export class AppDriver {
     return this.page.evaluate(() => earshotDev.spokenTexts);
   }
 
-  isScreenKeptAwake(): Promise<boolean> {
-    return this.page.evaluate(() => earshotDev.keepAwakeTags.size > 0);
-  }
-
   private async launch(path: string) {
     await this.page.goto(path);
     await this.page.waitForFunction(() => document.getElementById("root")?.innerText);

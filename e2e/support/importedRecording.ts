@@ -17,13 +17,6 @@ const FIRST_WORD_START_MS = 400;
 const WORDS =
   `${"we walk and we talk and we sing and we play ".repeat(2)}${IMPORTED_WORD} all day`.split(" ");
 
-async function runServerCommand(...commandArguments: string[]): Promise<void> {
-  await execa("python", ["manage.py", ...commandArguments], {
-    cwd: SERVER_DIRECTORY,
-    env: await getTestServerEnvironment(),
-  });
-}
-
 /** Writes a video whose only keyframe is its first frame, and its word-timed transcript. */
 async function writeRecording(directory: string): Promise<void> {
   mkdirSync(directory, { recursive: true });
@@ -52,6 +45,9 @@ async function writeRecording(directory: string): Promise<void> {
 export const test = appTest.extend<{ importRecording: () => Promise<void> }>({
   importRecording: async ({}, use, { outputDir }) => {
     const directory = path.join(outputDir, "recording");
+    const options = { cwd: SERVER_DIRECTORY, env: await getTestServerEnvironment() };
+    const runServerCommand = (...commandArguments: string[]) =>
+      execa("python", ["manage.py", ...commandArguments], options);
     let isImported = false;
     await writeRecording(directory);
     await use(async () => {

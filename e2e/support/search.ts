@@ -4,6 +4,9 @@ import type { TFunction } from "i18next";
 import type { SearchPage } from "../../src/data/generated";
 import { API_URL } from "./fixtures";
 
+/** A hit starts 150 ms early, and a `playing` event can be late on a busy machine. */
+export const MAX_START_ERROR_MS = 250;
+
 export type PlaybackEvent = {
   type: "playing" | "pause" | "seeking";
   url: string;

@@ -5,7 +5,6 @@ import { createBrowserRecorder } from "../fakes/browserRecorder";
 import { createBrowserChapterFileStore } from "../fakes/browserChapterFileStore";
 import { setSubscription } from "../fakes/fakeBilling";
 import { advanceClock } from "../fakes/fakeClock";
-import { createFakeKeepAwake } from "../fakes/fakeKeepAwake";
 import { createFakeNetworkStatus } from "../fakes/fakeNetworkStatus";
 import { createFakeSpeech } from "../fakes/fakeSpeech";
 import { requestReinstall } from "../reinstall";
@@ -14,7 +13,6 @@ import { requestReinstall } from "../reinstall";
 export function createBrowserServices(store: DevStore): Partial<Services> {
   const spokenTexts: string[] = [];
   const recordingUrls: string[] = [];
-  const keepAwakeTags = new Set<string>();
 
   globalThis.earshotDev = {
     setState: (state) => void store.setState(state),
@@ -23,12 +21,11 @@ export function createBrowserServices(store: DevStore): Partial<Services> {
     requestReinstall: () => requestReinstall(store),
     spokenTexts,
     recordingUrls,
-    keepAwakeTags,
   };
 
   return {
     chapterFileStore: createBrowserChapterFileStore(caches),
-    keepAwake: createFakeKeepAwake(keepAwakeTags),
+    keepAwake: { activate: () => {}, deactivate: () => {} },
     networkStatus: createFakeNetworkStatus(store),
     recorder: createBrowserRecorder(recordingUrls),
     speech: createFakeSpeech(spokenTexts),

@@ -18,7 +18,6 @@ export type DevBridge = {
   requestReinstall(): void;
   recordingUrls: string[];
   spokenTexts: string[];
-  keepAwakeTags: Set<string>;
 };
 
 declare global {

@@ -6,6 +6,7 @@ import { useAudiobookServices } from "@/hooks/useAudiobooks";
 import type { ChapterSession } from "@/services/audiobooks/chapterSession";
 import { createAudiobookFixture, createChapter } from "@/testing/audiobookFactory";
 import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
+import { pressControl } from "@/testing/pressControl";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { ChapterScreen } from "../ChapterScreen";
@@ -35,14 +36,11 @@ async function renderChapter(fixture = createAudiobookFixture()) {
   return { ...fixture, player: onSession.mock.calls[0]![0].player };
 }
 
-const pressButton = (name: string | RegExp) =>
-  fireEvent.press(screen.getByRole("button", { name }));
-
 test("the highlight follows the audio through a change of speed", async () => {
   await renderChapter();
   await advanceTime(550);
   expect(screen.getByTestId("spoken-word", HIDDEN)).toHaveTextContent("The");
-  pressButton("Speed: 1×");
+  await pressControl("Speed: 1×");
   await advanceTime(700);
   expect(screen.getByTestId("spoken-word", HIDDEN)).toHaveTextContent("was");
 });
@@ -69,14 +67,14 @@ test("a chapter that cannot load offers Retry, which plays it", async () => {
   delete fixture.api.routes[path];
   await renderChapter(fixture);
   fixture.api.routes[path] = fixture.chapters[0]!;
-  pressButton("Retry");
+  await pressControl("Retry");
   await advanceTime(50);
   expect(fixture.backend.playingUrls).toHaveLength(1);
 });
 
 test("the sleep button counts down the chosen duration", async () => {
   const { clock } = await renderChapter();
-  pressButton("Sleep timer: Off");
+  await pressControl("Sleep timer: Off");
   await advanceTime(100);
   fireEvent.press(screen.getByRole("radio", { name: "30 min" }));
   clock.advanceHours(0.2);

@@ -6,8 +6,9 @@ import { POLL_INTERVAL_MS } from "@/services/playback/mediaBackend";
 import { createClip, createHit } from "@/testing/clipFactory";
 import { FakeApi } from "@/testing/fakeApi";
 import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
+import { pressControl } from "@/testing/pressControl";
 
-import { createSearchRoute, HITS, pressControl, renderClipPlayer, URLS } from "./renderClipPlayer";
+import { createSearchRoute, HITS, renderClipPlayer, URLS } from "./renderClipPlayer";
 
 const HIT = HITS[0]!;
 const SENTENCE = HIT.clip.transcript[1]!;

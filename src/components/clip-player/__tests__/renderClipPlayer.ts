@@ -1,5 +1,3 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import type { Hit } from "@/data/generated";
 import { FakeMediaBackend } from "@/services/playback/__tests__/fakeMediaBackend";
 import { createPlaybackService } from "@/services/playback/playbackService";
@@ -34,9 +32,4 @@ export async function renderClipPlayer({
   await advanceTime(0);
   const getSearchCount = () => result.stores.usage.getState().getTodayUsage().searches;
   return { ...result, api, backend, getSearchCount };
-}
-
-export async function pressControl(name: string, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
 }

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { FakeRecorder } from "@/services/__tests__/fakeRecorder";
 import { FakeMediaBackend } from "@/services/playback/__tests__/fakeMediaBackend";
 import { createPlaybackService } from "@/services/playback/playbackService";
 import { createClip, createHit } from "@/testing/clipFactory";
 import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
+import { pressControl } from "@/testing/pressControl";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { CompareScreen } from "../CompareScreen";
@@ -26,20 +27,15 @@ async function renderComparison(isPro = true) {
   return { ...rendered, recorder, backend };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(0);
-}
-
 async function recordVoice() {
-  await pressButton("Record");
+  await pressControl("Record");
   await advanceTime(200);
-  await pressButton("Stop and compare");
+  await pressControl("Stop and compare");
 }
 
 test("the speaker and then the recording play at the chosen speed", async () => {
   const { backend } = await renderComparison();
-  await pressButton(/^Speed/);
+  await pressControl(/^Speed/);
   await recordVoice();
   expect(backend.getEngine(HIT.clip.videoUrl)).toMatchObject({ isPlaying: true, rate: 0.75 });
   await advanceTime(SPEAKER_DURATION_MS / 0.75 + 10);
@@ -49,7 +45,7 @@ test("the speaker and then the recording play at the chosen speed", async () => 
 test("a retry during the speaker plays nothing into the new recording", async () => {
   const { backend } = await renderComparison();
   await recordVoice();
-  await pressButton("Try again");
+  await pressControl("Try again");
   await advanceTime(SPEAKER_DURATION_MS);
   expect(backend.playingUrls).toEqual([]);
 });
@@ -57,8 +53,8 @@ test("a retry during the speaker plays nothing into the new recording", async ()
 test("a refusal offers the system settings", async () => {
   const { recorder } = await renderComparison();
   recorder.isPermitted = false;
-  await pressButton("Record");
-  await pressButton("Open Settings");
+  await pressControl("Record");
+  await pressControl("Open Settings");
   expect(recorder.openSettings).toHaveBeenCalled();
 });
 
@@ -71,14 +67,14 @@ test("a silent recording is reported", async () => {
 
 test("leaving while recording releases the microphone and deletes the file", async () => {
   const { recorder } = await renderComparison();
-  await pressButton("Record");
+  await pressControl("Record");
   await act(async () => screen.unmount());
   expect(recorder).toMatchObject({ isRecording: false, fileUrls: [] });
 });
 
 test("a free user gets Paywall instead of the permission prompt", async () => {
   const { recorder, getCurrentRoute } = await renderComparison(false);
-  await pressButton("Record");
+  await pressControl("Record");
   expect(getCurrentRoute()).toMatchObject({ name: "Paywall", params: { reason: "practice" } });
   expect(recorder.requestPermission).not.toHaveBeenCalled();
 });

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { BookmarkDrillButton } from "@/components/saved/BookmarkDrillButton";
 import { addBookmark } from "@/storage/bookmarkRepository";
 import { FakeApi } from "@/testing/fakeApi";
-import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
+import { installFakeTimers } from "@/testing/fakeTimers";
+import { pressControl } from "@/testing/pressControl";
 import { renderScreen } from "@/testing/renderScreen";
 import { buildBookmark } from "@/testing/savedFactories";
 import { answerTermLookup } from "@/testing/termSummaryFactory";
@@ -21,20 +22,15 @@ async function openBookmarkDrill(words: string[], routes: FakeApi["routes"]) {
         Promise.all(words.map((word) => addBookmark(database, buildBookmark(word)))),
     },
   );
-  await pressControl("button", "Drill");
+  await pressControl("Drill");
   return { ...rendered, api };
-}
-
-async function pressControl(role: "button" | "radio", name: string) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(50);
 }
 
 test("the drill starts with the chosen options and a source for each word", async () => {
   const routes = { "/pronunciations": answerTermLookup };
   const { navigations } = await openBookmarkDrill(["Niamh", "schedule"], routes);
-  for (const name of ["Whole sentence", "5", "Long"]) await pressControl("radio", name);
-  await pressControl("button", "Start drill");
+  for (const name of ["Whole sentence", "5", "Long"]) await pressControl(name, "radio");
+  await pressControl("Start drill");
   expect(navigations).toMatchObject([
     {
       name: "ClipQueue",
@@ -49,12 +45,12 @@ test("the drill starts with the chosen options and a source for each word", asyn
 test("many bookmarks need one lookup of the newest 100", async () => {
   const words = Array.from({ length: 300 }, (_, index) => `word${index}`);
   const { api } = await openBookmarkDrill(words, { "/pronunciations": answerTermLookup });
-  await pressControl("button", "Start drill");
+  await pressControl("Start drill");
   expect(api.requests.map(({ params }) => params.terms)).toEqual([words.slice(-100).reverse()]);
 });
 
 test("a failed lookup keeps the sheet open with a message", async () => {
   await openBookmarkDrill(["schedule"], {});
-  await pressControl("button", "Start drill");
+  await pressControl("Start drill");
   expect(screen.getByText(/Your words didn't load/)).toBeOnTheScreen();
 });

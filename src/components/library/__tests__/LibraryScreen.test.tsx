@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { BookScreen } from "@/components/book/BookScreen";
 import { MiniPlayer } from "@/components/chapter/MiniPlayer";
 import { CacheSection } from "@/components/settings/CacheSection";
 import { createAudiobookFixture } from "@/testing/audiobookFactory";
 import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
+import { pressControl } from "@/testing/pressControl";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { LibraryScreen } from "../LibraryScreen";
@@ -27,11 +28,6 @@ async function renderLibrary(fixture = createAudiobookFixture()) {
   return fixture;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(50);
-}
-
 test("a book that was listed once is listed offline after a restart", async () => {
   const fixture = await renderLibrary();
   screen.unmount();
@@ -49,20 +45,20 @@ test("a first launch offline offers Retry", async () => {
 
 test("the mini player pauses the chapter that the continue card started", async () => {
   const { backend } = await renderLibrary();
-  await pressButton("Start listening, Emma, 1. Part 1");
+  await pressControl("Start listening, Emma, 1. Part 1");
   expect(backend.playingUrls).toHaveLength(1);
-  await pressButton("Pause");
+  await pressControl("Pause");
   expect(backend.playingUrls).toEqual([]);
 });
 
 test("Clear cache empties the storage and keeps the progress", async () => {
   await renderLibrary();
-  await pressButton(/^Start listening/);
+  await pressControl(/^Start listening/);
   await advanceTime(9000);
-  await pressButton("Stop and close the player");
+  await pressControl("Stop and close the player");
   expect(screen.getByText("0.3 of 500 MB")).toBeOnTheScreen();
-  await pressButton("Clear cache");
-  await pressButton("Remove");
+  await pressControl("Clear cache");
+  await pressControl("Remove");
   expect(screen.getByText("0 of 500 MB")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /^Emma.*heard$/ })).toBeOnTheScreen();
 });
@@ -72,7 +68,7 @@ test("a chapter's row shows its download's progress, then its cached size", asyn
   fileStore.faults.set(chapters[1]!.audioUrl, "stall");
   await renderScreen(BookScreen, { services, params: { bookId: "emma" } });
   await advanceTime(50);
-  await pressButton("Download Part 2, 0.1 MB");
+  await pressControl("Download Part 2, 0.1 MB");
   expect(screen.getByText("50%")).toBeOnTheScreen();
   fileStore.resumeDownload(chapters[1]!.audioUrl);
   await advanceTime(50);

@@ -3,7 +3,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import type { Services } from "@/services/services";
 import { listPlaylists } from "@/storage/playlistRepository";
 import { FakeApi } from "@/testing/fakeApi";
-import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
+import { installFakeTimers } from "@/testing/fakeTimers";
+import { pressControl } from "@/testing/pressControl";
 import { renderScreen } from "@/testing/renderScreen";
 import { answerTermLookup } from "@/testing/termSummaryFactory";
 
@@ -23,20 +24,15 @@ async function renderRehearsal(routes: FakeApi["routes"] = ROUTES, services?: Pa
     services: { ...services, httpAdapter: api.adapter },
   });
   fireEvent.changeText(screen.getByLabelText("Your script"), "The schedule is in Ouagadougou.");
-  await pressButton("Find the hard words");
+  await pressControl("Find the hard words");
   const countSearches = () => rendered.stores.usage.getState().getTodayUsage().searches;
   return { ...rendered, api, countSearches };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(10);
 }
 
 test("a double tap makes one lookup and uses one search", async () => {
   const { api, countSearches } = await renderRehearsal();
   fireEvent.press(screen.getByRole("button", { name: "Look up 2 words" }));
-  await pressButton("Look up 2 words");
+  await pressControl("Look up 2 words");
   expect(api.requests.filter(({ path }) => path === "/pronunciations")).toHaveLength(1);
   expect(countSearches()).toBe(1);
 });
@@ -44,7 +40,7 @@ test("a double tap makes one lookup and uses one search", async () => {
 test("a failed lookup uses no search and keeps the picks", async () => {
   const { api, countSearches } = await renderRehearsal();
   delete api.routes["/pronunciations"];
-  await pressButton("Look up 2 words");
+  await pressControl("Look up 2 words");
   expect(screen.getByText(/no search was used/)).toBeOnTheScreen();
   expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
   expect(countSearches()).toBe(0);
@@ -52,8 +48,8 @@ test("a failed lookup uses no search and keeps the picks", async () => {
 
 test("the playlist holds the terms that have a clip", async () => {
   const { stores } = await renderRehearsal();
-  await pressButton("Look up 2 words");
-  await pressButton("Make a playlist");
+  await pressControl("Look up 2 words");
+  await pressControl("Make a playlist");
   expect(await listPlaylists(stores.database)).toMatchObject([
     { name: "Rehearsal, Mar 1", itemCount: 1 },
   ]);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 
 import { getSentenceRange } from "@/domain/transcript";
@@ -7,6 +7,7 @@ import { createPlaybackService } from "@/services/playback/playbackService";
 import { readStoryProgress, saveStoryPosition } from "@/storage/storyProgressRepository";
 import { FakeApi, HttpFailure } from "@/testing/fakeApi";
 import { advanceTime, installFakeTimers } from "@/testing/fakeTimers";
+import { pressControl } from "@/testing/pressControl";
 import { renderScreen } from "@/testing/renderScreen";
 import { createQuestion, createStory } from "@/testing/storyFactory";
 
@@ -43,11 +44,6 @@ async function renderStory(Screen: ComponentType<any>, options: Options = {}) {
   };
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime(0);
-}
-
 describe("Story Player", () => {
   test("a story whose request fails does not use the day's story", async () => {
     const { getOpenedStoryIds } = await renderStory(StoryScreen, {
@@ -61,7 +57,7 @@ describe("Story Player", () => {
     const { backend, getOpenedStoryIds } = await renderStory(StoryScreen, { isVideoBroken: true });
     expect(getOpenedStoryIds()).toEqual([]);
     backend.failingUrls.clear();
-    await pressButton("Retry");
+    await pressControl("Retry");
     expect(getOpenedStoryIds()).toEqual(["a"]);
   });
 
@@ -89,17 +85,17 @@ describe("Quiz", () => {
     const { readProgress } = await renderStory(StoryQuizScreen, {
       response: createStory("a", { quiz: [createQuestion(), createQuestion()] }),
     });
-    await pressButton("A door");
-    await pressButton("Next question");
+    await pressControl("A door");
+    await pressControl("Next question");
     expect((await readProgress())?.quizScore).toBeNull();
-    await pressButton("Her suitcase");
+    await pressControl("Her suitcase");
     expect((await readProgress())?.quizScore).toEqual({ correctCount: 1, questionCount: 2 });
   });
 
   test("Hear the answer plays to the end of the evidence and stops", async () => {
     const { backend } = await renderStory(StoryQuizScreen);
-    await pressButton("A door");
-    await pressButton(/Hear the answer/);
+    await pressControl("A door");
+    await pressControl(/Hear the answer/);
     await advanceTime(2000);
     const engine = backend.getEngine(STORY.videoUrl);
     expect([engine.isPlaying, engine.getPositionMs()]).toEqual([false, 3800]);
@@ -109,7 +105,7 @@ describe("Quiz", () => {
     await renderStory(StoryQuizScreen, {
       response: createStory("a", { quiz: [createQuestion({ startMs: null, endMs: null })] }),
     });
-    await pressButton("A door");
+    await pressControl("A door");
     expect(screen.getByText("Not quite.")).toBeOnTheScreen();
     expect(screen.queryByText("Hear the answer")).toBeNull();
   });
@@ -119,7 +115,7 @@ describe("Quiz", () => {
     const { backend } = await renderStory(StoryQuizScreen, {
       response: createStory("a", { quiz: [question] }),
     });
-    await pressButton(/She opened ___/);
+    await pressControl(/She opened ___/);
     expect(backend.playingUrls).toEqual([STORY.videoUrl]);
   });
 });
@@ -127,14 +123,14 @@ describe("Quiz", () => {
 describe("Vocab Practice", () => {
   test("the count of known words is saved", async () => {
     const { readProgress } = await renderStory(StoryVocabScreen);
-    await pressButton("Show meaning");
-    await pressButton("Knew it");
+    await pressControl("Show meaning");
+    await pressControl("Knew it");
     expect((await readProgress())?.knownWordCount).toBe(1);
   });
 
   test("a word plays from the story's recording", async () => {
     const { backend } = await renderStory(StoryVocabScreen);
-    await pressButton(/suitcase/);
+    await pressControl(/suitcase/);
     expect(backend.playingUrls).toEqual([STORY.videoUrl]);
   });
 });
