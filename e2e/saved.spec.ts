@@ -108,6 +108,10 @@ test("a clip dragged offline keeps its new position after a restart", async ({
   await expect.poll(async () => (await handles.last().boundingBox())!.y).toBeLessThan(target.y);
   await page.mouse.up();
   await expect(handles.last()).toHaveAccessibleName(/hello/i);
+  // The list shows a move before it is saved. Loop shows only once saved, and writes are in order.
+  const loopSwitch = page.getByRole("switch", { name: t("saved.loop") });
+  await loopSwitch.click();
+  await expect(loopSwitch).toBeChecked();
   await app.restart();
   await openPlaylist();
 
