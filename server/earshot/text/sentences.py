@@ -19,7 +19,8 @@ _ABBREVIATION_SETS = {language: set(words.split()) for language, words in _ABBRE
 _MAX_ABBREVIATION_LENGTH = 12
 
 # A French closing guillemet follows a space; a German opening one is followed by none.
-_TERMINATOR = re.compile(r"(?<![.!?…])([.!?…]++)(?:[\"'\u2019”“»«)\]]|\s»(?!\w))*+\s+")
+# Possessive quantifiers are avoided: Python 3.11.2 matches them wrongly around a lookahead.
+_TERMINATOR = re.compile(r"(?<![.!?…])([.!?…]+)(?:[\"'\u2019”“»«)\]]|\s»(?!\w))*\s+(?!»\W)")
 _NEXT_CHARACTER = re.compile(r"\W{0,8}(\w)")
 _LAST_WORD = re.compile(r"[\w.]*$")
 
