@@ -25,7 +25,8 @@ DELIVERY_PCM_BYTES_PER_MS = DELIVERY_SAMPLE_RATE_HZ * 2 // 1000
 MIN_DECODED_SHARE = 0.9
 
 
-@dataclass(frozen=True)
+# Hashed by identity, so that it can be a cache key.
+@dataclass(frozen=True, eq=False)
 class DecodedMedia:
     """A source file and its audio as mono 16-bit PCM, where time 0 is the container's start."""
 

@@ -1,5 +1,6 @@
 """Decides whether a source file can be served without encoding it again."""
 
+from functools import lru_cache
 from pathlib import Path
 
 from earshot.ingest.media.decoding import DecodedMedia
@@ -13,6 +14,8 @@ MAX_BYTES_BETWEEN_KEYFRAMES = 500_000
 BOX_HEADER_BYTES = 8
 
 
+# Each clip of a recording asks, and the answer can take a run of ffprobe.
+@lru_cache(maxsize=1)
 def is_delivery_format(media: DecodedMedia) -> bool:
     info = media.info
     return (
