@@ -3,11 +3,11 @@
 import concurrently, { type CloseEvent } from "concurrently";
 import { availableParallelism } from "node:os";
 
-import { REPOSITORY_ROOT, SERVER_DIRECTORY } from "./lib/environment";
+import { DATABASE_URL, REPOSITORY_ROOT, SERVER_DIRECTORY } from "./lib/environment";
 import { getServerEnvironment } from "./lib/python";
 import { runScript, ScriptError } from "./lib/runScript";
 
-type Check = { name: string; command: string; cwd?: string };
+type Check = { name: string; command: string; cwd?: string; env?: Record<string, string> };
 
 function createServerCheck(name: string, command: string): Check {
   return { name, command, cwd: SERVER_DIRECTORY };
@@ -24,7 +24,11 @@ const PARALLEL_CHECKS: Check[] = [
   { name: "tsc", command: "npm run --silent typecheck" },
   { name: "prettier", command: "prettier --check ." },
   { name: "generated-api", command: "tsx dev/scripts/checkGeneratedApi.ts" },
-  createServerCheck("migrations", "python manage.py makemigrations --check --dry-run"),
+  {
+    ...createServerCheck("migrations", "python manage.py makemigrations --check --dry-run"),
+    // The command reads a database's history, and warns if `npm run dev` has not created its own.
+    env: { DATABASE_URL: Object.assign(new URL(DATABASE_URL), { pathname: "postgres" }).href },
+  },
   createServerCheck("samples", "pytest --quiet ../dev/samples"),
   createServerCheck("import-linter", "lint-imports --no-logo"),
   { name: "ruff", command: "ruff format --check server dev && ruff check server dev" },
@@ -42,7 +46,7 @@ async function runChecks(checks: Check[], env: NodeJS.ProcessEnv): Promise<Close
     return [];
   }
   const { result } = concurrently(
-    checks.map((check) => ({ cwd: REPOSITORY_ROOT, env, ...check })),
+    checks.map((check) => ({ cwd: REPOSITORY_ROOT, ...check, env: { ...env, ...check.env } })),
     { maxProcesses: availableParallelism(), group: true, prefix: "none" },
   );
   // A failure rejects with the same list of events.

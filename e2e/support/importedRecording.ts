@@ -43,6 +43,7 @@ async function writeRecording(directory: string): Promise<void> {
 
 /** `importRecording` runs the real import command. Its recording is removed after the test. */
 export const test = appTest.extend<{ importRecording: () => Promise<void> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   importRecording: async ({}, use, { outputDir }) => {
     const directory = path.join(outputDir, "recording");
     const options = { cwd: SERVER_DIRECTORY, env: await getTestServerEnvironment() };

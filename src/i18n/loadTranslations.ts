@@ -1,4 +1,4 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require() evaluates a locale only when it is selected. */
+// require() evaluates a locale only when it is selected.
 import type { ResourceKey } from "i18next";
 
 import type { InterfaceLanguage } from "./interfaceLanguages";

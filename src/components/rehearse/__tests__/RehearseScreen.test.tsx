@@ -46,6 +46,15 @@ test("a failed lookup uses no search and keeps the picks", async () => {
   expect(countSearches()).toBe(0);
 });
 
+test("a result opens its clip among those of the speaker's accent", async () => {
+  const { navigations } = await renderRehearsal();
+  await pressControl("Look up 2 words");
+  await pressControl("Watch clips of schedule");
+  expect(navigations).toMatchObject([
+    { name: "ClipPlayer", params: { accent: "UK", clipId: "talk" } },
+  ]);
+});
+
 test("the playlist holds the terms that have a clip", async () => {
   const { stores } = await renderRehearsal();
   await pressControl("Look up 2 words");

@@ -40,6 +40,19 @@ it("lists only the target language's bookmarks", async () => {
   expect(screen.queryByText("agua")).toBeNull();
 });
 
+it("opens a bookmark's Lab in the default accent", async () => {
+  const { navigations } = await renderScreen(SavedScreen, {
+    settings: { accent: "UK" },
+    prepare: ({ database }) => addBookmark(database, buildBookmark("water")),
+  });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Open water in the Lab" }));
+
+  expect(navigations).toEqual([
+    { name: "Lab", params: { word: "water", lang: "en", accent: "UK" } },
+  ]);
+});
+
 it("brings a removed bookmark back on Undo", async () => {
   await renderWithBookmarks();
   fireEvent.press(await screen.findByRole("button", { name: "Remove water" }));
