@@ -10,7 +10,7 @@ import { runScript } from "./lib/runScript";
 
 const SCREENSHOTS_BY_IMAGE = {
   overview: ["search.light", "clip-player.light", "lab.light", "chapter.light"],
-  "more-screens": ["stories.light", "guides.light", "story.dark", "word-sheet.arabic"],
+  "more-screens": ["stories.light", "guides.light", "story-shadowing.dark", "word-sheet.arabic"],
 };
 
 /** The status bar and home indicator areas repeat the screenshot's first and last pixel rows. */
