@@ -26,7 +26,8 @@ export async function openBook(page: Page, t: TFunction): Promise<void> {
 }
 
 export async function playChapter(page: Page, index: number): Promise<void> {
-  await getButton(page, new RegExp(`^${index}\\. `)).click();
+  // In a right-to-left language a directional isolate precedes the number.
+  await getButton(page, new RegExp(`^\u2066?${index}\\. `)).click();
 }
 
 export async function minimizePlayer(page: Page, t: TFunction): Promise<void> {

@@ -6,10 +6,11 @@ import { useStore } from "zustand";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Audiobook, ChapterSummary } from "@/data/generated";
-import { formatChapterTitle, NO_PROGRESS } from "@/domain/bookProgress";
+import { NO_PROGRESS } from "@/domain/bookProgress";
 import { useAudiobookServices, useOpenChapter } from "@/hooks/useAudiobooks";
 
 import { CacheButton } from "./CacheButton";
+import { useChapterTitle } from "./useChapterTitle";
 import { usePlayChapter } from "./usePlayChapter";
 
 type Props = { book: Audiobook; chapter: ChapterSummary };
@@ -22,7 +23,7 @@ export function ChapterRow({ book, chapter }: Props) {
     useAudiobookServices().progress.store,
     (progress) => progress[chapter.id] ?? NO_PROGRESS,
   );
-  const title = formatChapterTitle(chapter);
+  const title = useChapterTitle(chapter);
   const time = formatDuration(Math.max(chapter.durationMs - (isFinished ? 0 : positionMs), 0));
   const details = [
     positionMs > 0 && !isFinished ? t("library.timeLeft", { time }) : time,

@@ -8,10 +8,11 @@ import { LeftToRight } from "@/components/ui/LeftToRight";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { formatChapterTitle, type ResumePoint } from "@/domain/bookProgress";
+import type { ResumePoint } from "@/domain/bookProgress";
 import { PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
+import { useChapterTitle } from "./useChapterTitle";
 import { usePlayChapter } from "./usePlayChapter";
 
 type Props = { resumePoint: ResumePoint; showsBookTitle?: boolean };
@@ -24,7 +25,7 @@ export function ContinueCard({ resumePoint, showsBookTitle = false }: Props) {
   const { colors } = useTheme();
   const playChapter = usePlayChapter();
   const action = t(playedAtMs === null ? "library.start" : "library.continue");
-  const title = formatChapterTitle(chapter);
+  const title = useChapterTitle(chapter);
 
   return (
     <Touchable

@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useBookLabels } from "@/components/book/BookBadges";
+import { useChapterTitle } from "@/components/book/useChapterTitle";
 import { useChapterCacheStatus } from "@/components/book/useChapterCacheStatus";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import type { Audiobook, ChapterSummary } from "@/data/generated";
-import { formatChapterTitle } from "@/domain/bookProgress";
 import { useAppNavigation } from "@/navigation/routes";
 
 type Props = { book: Audiobook; summary: ChapterSummary };
@@ -19,6 +19,7 @@ export function ChapterHeader({ book, summary }: Props) {
   const navigation = useAppNavigation();
   const labels = useBookLabels(book);
   const { status, icon } = useChapterCacheStatus(summary);
+  const title = useChapterTitle(summary);
 
   return (
     <View style={styles.header}>
@@ -30,7 +31,7 @@ export function ChapterHeader({ book, summary }: Props) {
       />
       <View style={styles.titles}>
         <Text role="heading" variant="bodyStrong" isCentered isTargetLanguage numberOfLines={1}>
-          {formatChapterTitle(summary)}
+          {title}
         </Text>
         <Text variant="caption" color="textSecondary" isCentered isTargetLanguage numberOfLines={1}>
           {book.title}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { BookCover } from "@/components/book/BookCover";
 import { BookTheme } from "@/components/book/BookTheme";
+import { useChapterTitle } from "@/components/book/useChapterTitle";
 import { IconButton } from "@/components/ui/IconButton";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { formatChapterTitle } from "@/domain/bookProgress";
 import { usePlayerState } from "@/hooks/playback/usePlayer";
 import { useAudiobookServices, useOpenChapter } from "@/hooks/useAudiobooks";
 import { useAppNavigation } from "@/navigation/routes";
@@ -39,7 +39,7 @@ function MiniPlayerBar({ book, summary, status }: OpenChapter) {
   const percent = usePlayerState(session.player, ({ positionMs }) =>
     status === "ready" ? Math.round((100 * positionMs) / summary.durationMs) : 0,
   );
-  const title = formatChapterTitle(summary);
+  const title = useChapterTitle(summary);
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
   return (
