@@ -64,7 +64,12 @@ _UK_RULES = (
 )
 
 CORRECTIONS: dict[Variety, tuple[Correction, ...]] = {
-    Variety.ENGLISH_US: (*_ENGLISH_RULES, compile_rule(r"([ɚɝɹ]) ɹ", r"\1")),
+    Variety.ENGLISH_US: (
+        *_ENGLISH_RULES,
+        compile_rule(r"([ɚɝɹ]) ɹ", r"\1"),
+        # American English merges /ʌɹ/ into /ɝ/: `thorough`, `worry`.
+        compile_rule(r"ʌ ɹ", "ɝ"),
+    ),
     Variety.ENGLISH_UK: (*_ENGLISH_RULES, *_UK_RULES),
     Variety.SPANISH: (
         compile_rule(r"^j", "ʝ"),

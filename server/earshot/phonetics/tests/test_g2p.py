@@ -15,6 +15,7 @@ from earshot.text import Accent, Language
     [
         pytest.param(Variety.ENGLISH_US, "water", "w ˈɔ t ɚ", id="flap"),
         pytest.param(Variety.ENGLISH_US, "button", "b ˈʌ t ə n", id="glottal stop"),
+        pytest.param(Variety.ENGLISH_US, "thorough", "θ ˈɝ oʊ", id="hurry-furry merger"),
         pytest.param(Variety.ENGLISH_UK, "puppies", "p ˈʌ p i z", id="-ies"),
         pytest.param(Variety.ENGLISH_UK, "anything", "ˈɛ n i θ ˌɪ ŋ", id="any-"),
         pytest.param(Variety.ENGLISH_UK, "enlarge", "ɪ n l ˈɑː dʒ", id="en-"),
