@@ -61,5 +61,10 @@ export const CREDITS = {
       url: "https://software.sil.org/charis/",
     },
     { name: "Ionicons", terms: "Ionic · MIT", url: "https://ionic.io/ionicons" },
+    {
+      name: "Source Serif Pro",
+      terms: "Adobe · OFL-1.1",
+      url: "https://github.com/adobe-fonts/source-serif",
+    },
   ],
 } satisfies Record<string, Credit[]>;
