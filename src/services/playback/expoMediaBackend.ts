@@ -1,9 +1,13 @@
+import { requireOptionalNativeModule } from "expo";
 import { setAudioModeAsync } from "expo-audio";
 
 import { createAudioEngine } from "./audioEngine";
 import { AudioPlayerPool } from "./audioPlayerPool";
 import type { MediaBackend } from "./mediaBackend";
 import { createVideoEngine } from "./videoEngine";
+
+/** `modules/headphones`. It exists only on Android, since iOS pauses its players by itself. */
+type HeadphonesModule = { addListener(eventName: "onDisconnect", listener: () => void): void };
 
 export function createExpoMediaBackend(): MediaBackend {
   const audioPlayerPool = new AudioPlayerPool();
@@ -22,5 +26,11 @@ export function createExpoMediaBackend(): MediaBackend {
         shouldPlayInBackground: true,
         interruptionMode: "doNotMix",
       }),
+
+    addHeadphonesDisconnectListener: (listener) =>
+      requireOptionalNativeModule<HeadphonesModule>("Headphones")?.addListener(
+        "onDisconnect",
+        listener,
+      ),
   };
 }

@@ -38,6 +38,8 @@ export type MediaEngine = {
 export type MediaBackend = {
   createEngine(source: MediaSource, events: MediaEvents): MediaEngine;
   configureSession(options: { allowsRecording: boolean }): Promise<void>;
+  /** `listener` stays registered for the life of the app. */
+  addHeadphonesDisconnectListener(listener: () => void): void;
 };
 
 export const POLL_INTERVAL_MS = 100;

@@ -34,6 +34,7 @@ export function createPlaybackService(backend: MediaBackend): PlaybackService {
 
   // The phone's voice shares the session, and iOS's default session obeys the silent switch.
   configurePlaybackSession();
+  backend.addHeadphonesDisconnectListener(() => activePlayer?.pause());
 
   return {
     speedStore: createStore(() => ({ clip: 1, story: 1, chapter: 1 })),

@@ -55,6 +55,7 @@ export class FakeMediaBackend implements MediaBackend {
   readonly failingUrls = new Set<string>();
   readonly stalledUrls = new Set<string>();
   allowsRecording = false;
+  disconnectHeadphones = () => {};
 
   get playingUrls(): string[] {
     return this.engines.filter((engine) => engine.isPlaying).map((engine) => engine.source.url);
@@ -65,6 +66,10 @@ export class FakeMediaBackend implements MediaBackend {
     const engine = this.engines.filter(({ source }) => source.url === url).pop();
     if (!engine) throw new Error(`no engine was created for url ${url}`);
     return engine;
+  }
+
+  addHeadphonesDisconnectListener(listener: () => void): void {
+    this.disconnectHeadphones = listener;
   }
 
   createEngine(source: MediaSource, events: MediaEvents): MediaEngine {

@@ -23,6 +23,13 @@ test("only the most recently started source plays", async () => {
   }
 });
 
+test("disconnecting the headphones pauses playback", async () => {
+  const { backend, chapter } = await createPlayers();
+  chapter.play();
+  backend.disconnectHeadphones();
+  expect(backend.playingUrls).toEqual([]);
+});
+
 test("a suspended player resumes after another source has played", async () => {
   const { backend, service, clip, chapter } = await createPlayers();
   clip.play();
