@@ -57,7 +57,12 @@ def create_broker_tables(sender: Any, **_: Any) -> None:
     with closing(connection), transaction.atomic(), connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(%s)", [BROKER_SETUP_LOCK_KEY])
         with sender.app.connection_for_write() as broker:
-            broker.default_channel.queue_declare(sender.app.conf.task_default_queue)
+            channel = broker.default_channel
+            channel.queue_declare(sender.app.conf.task_default_queue)
+            # The transport pools its connection. A forked process that inherited the socket
+            # would read the replies meant for the worker, which then never starts.
+            channel.session.close()
+            channel.session.get_bind().dispose()
 
 
 @worker_ready.connect  # type: ignore[untyped-decorator]
