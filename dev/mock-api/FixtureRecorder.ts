@@ -97,7 +97,7 @@ export class FixtureRecorder {
     if (!text.startsWith(MEDIA_URL_PREFIX)) return text;
     const storageName = decodeURIComponent(text.slice(MEDIA_URL_PREFIX.length));
     // The import draws thumbnails and covers, so none is committed.
-    const servedPath = storageName.endsWith(".jpg")
+    const servedPath = storageName.endsWith(".webp")
       ? PLACEHOLDER_IMAGE_PATH
       : this.committedPathsByChecksum.get(computeChecksum(path.join(TEST_MEDIA_ROOT, storageName)));
     return servedPath ? `${ORIGIN_PLACEHOLDER}/${servedPath}` : text;
