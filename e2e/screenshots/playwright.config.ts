@@ -9,10 +9,11 @@ export default defineConfig<AppOptions>(baseConfig, {
   projects: [
     { name: "light" },
     { name: "dark", use: { colorScheme: "dark" } },
-    { name: "arabic", use: { interfaceLanguage: "ar" } },
+    { name: "arabic", use: { interfaceLanguage: "ar", locale: "ar" } },
     {
       name: "german-320",
-      use: { interfaceLanguage: "de", viewport: { width: 320, height: 640 } },
+      use: { interfaceLanguage: "de", locale: "de-DE", viewport: { width: 320, height: 640 } },
     },
+    { name: "large-text", use: { fontScale: 2, isMobile: true } },
   ],
 });
