@@ -15,6 +15,7 @@ from earshot.alignment.blocks import (
 )
 from earshot.alignment.connected_speech import Symbols
 from earshot.alignment.document import DocumentWord, build_document
+from earshot.alignment.elisions import attach_elisions
 from earshot.alignment.errors import AlignmentError
 from earshot.alignment.forced_alignment import AlignedWord, ForcedAligner
 from earshot.alignment.onsets import correct_onsets
@@ -70,7 +71,7 @@ def align_transcript(
     for block in split_into_blocks(windows, anchors, limits):
         aligned_words |= _align_block(aligner, block, anchors)
     verifier = Verifier(audio, aligned_words, anchors, language)
-    timed_words = correct_onsets(audio, aligned_words)
+    timed_words = correct_onsets(audio, attach_elisions(aligned_words, words))
     segments = SegmentBuilder(document, timed_words, verifier).build_segments()
     if not any(segment.is_verified for segment in segments):
         _check_unverified_alignment(list(aligned_words.values()), len(words))

@@ -14,6 +14,8 @@ from earshot.alignment.forced_alignment import AlignedWord
 _VOICELESS_STOPS = {"p", "t", "k"}
 # The burst and the aspiration. The closure before them is silent.
 _MAX_STOP_RELEASE_MS = 120
+# A longer stop has absorbed a pause.
+_MAX_STOP_MS = 250
 _MAX_EXTENSION_MS = 150
 # A frame is part of the word if it is within 25 dB of the word's loudest frame.
 _MIN_ENERGY_RATIO = 10**-2.5
@@ -24,9 +26,7 @@ def correct_onsets(audio: PcmFile, words: dict[int, AlignedWord]) -> dict[int, A
     corrected_words = {}
     previous_end_ms = 0
     for index, word in sorted(words.items()):
-        interval = (
-            _trim_stop_closure(word) if word.interval.start_ms > previous_end_ms else word.interval
-        )
+        interval = _trim_stop_closure(word, previous_end_ms)
         start_ms = _find_onset_ms(audio, interval, previous_end_ms)
         corrected_words[index] = replace(
             word,
@@ -37,9 +37,10 @@ def correct_onsets(audio: PcmFile, words: dict[int, AlignedWord]) -> dict[int, A
     return corrected_words
 
 
-def _trim_stop_closure(word: AlignedWord) -> Interval:
+def _trim_stop_closure(word: AlignedWord, previous_end_ms: int) -> Interval:
     first = word.phonemes[0]
-    if first.symbol not in _VOICELESS_STOPS:
+    follows_pause = first.start_ms > previous_end_ms or first.end_ms - first.start_ms > _MAX_STOP_MS
+    if first.symbol not in _VOICELESS_STOPS or not follows_pause:
         return word.interval
     return word.interval._replace(start_ms=max(first.start_ms, first.end_ms - _MAX_STOP_RELEASE_MS))
 

@@ -57,3 +57,11 @@ def test_silence_is_not_part_of_a_stop_after_a_pause(create_audio):
     word = AlignedWord(Interval(200, WORD.end_ms), phonemes, acoustic_score=0)
 
     assert correct_onsets(create_audio(WORD.start_ms), {0: word})[0].interval == WORD
+
+
+def test_stop_that_absorbed_a_pause_starts_at_its_release(create_audio):
+    phonemes = (TimedPhoneme("p", 200, 620), TimedPhoneme("i", 620, WORD.end_ms))
+    word = AlignedWord(Interval(200, WORD.end_ms), phonemes, acoustic_score=0)
+    words = {0: build_word(Interval(0, 200)), 1: word}
+
+    assert correct_onsets(create_audio(WORD.start_ms), words)[1].interval == WORD
