@@ -8,6 +8,10 @@ import { getServerEnvironment } from "./lib/python";
 import { runScript, ScriptError } from "./lib/runScript";
 
 type Check = { name: string; command: string; cwd?: string; env?: Record<string, string> };
+type CheckResult = { name: string; hasPassed: boolean; durationSeconds: number; output: string };
+
+const FAILURE_LINE_COUNT = 40;
+const MAX_FAILURE_LINE_LENGTH = 200;
 
 function createServerCheck(name: string, command: string): Check {
   return { name, command, cwd: SERVER_DIRECTORY };
@@ -41,25 +45,42 @@ function selectChecks(checks: Check[], names: string[]): Check[] {
   return checks.filter(({ name }) => names.length === 0 || names.includes(name));
 }
 
-async function runChecks(checks: Check[], env: NodeJS.ProcessEnv): Promise<CloseEvent[]> {
+async function runChecks(checks: Check[], env: NodeJS.ProcessEnv): Promise<CheckResult[]> {
   if (checks.length === 0) {
     return [];
   }
-  const { result } = concurrently(
+  const { commands, result } = concurrently(
     checks.map((check) => ({ cwd: REPOSITORY_ROOT, ...check, env: { ...env, ...check.env } })),
     { maxProcesses: availableParallelism(), group: true, prefix: "none" },
   );
+  const outputChunks = commands.map(({ stdout, stderr }) => {
+    const chunks: Buffer[] = [];
+    [stdout, stderr].forEach((stream) => stream.subscribe((chunk) => chunks.push(chunk)));
+    return chunks;
+  });
   // A failure rejects with the same list of events.
-  return result.catch((closeEvents: CloseEvent[]) => closeEvents);
+  const closeEvents = await result.catch((events: CloseEvent[]) => events);
+  return closeEvents.map(({ command, exitCode, index, timings }) => ({
+    name: command.name,
+    hasPassed: exitCode === 0,
+    durationSeconds: timings.durationSeconds,
+    output: Buffer.concat(outputChunks[index] ?? []).toString(),
+  }));
 }
 
-function printSummary(closeEvents: CloseEvent[]): void {
+function printSummary(results: CheckResult[]): void {
   console.log();
-  for (const { command, exitCode, timings } of closeEvents) {
-    const status = exitCode === 0 ? "ok" : "FAILED";
-    console.log(
-      `${status.padEnd(7)}${command.name.padEnd(15)}${timings.durationSeconds.toFixed()} s`,
-    );
+  for (const { name, hasPassed, durationSeconds } of results) {
+    const status = hasPassed ? "ok" : "FAILED";
+    console.log(`${status.padEnd(7)}${name.padEnd(15)}${durationSeconds.toFixed()} s`);
+  }
+}
+
+/** Repeats the end of the output, which later checks have scrolled out of view. */
+function printFailure({ name, output }: CheckResult): void {
+  console.log(`\n${name} failed:`);
+  for (const line of output.trimEnd().split("\n").slice(-FAILURE_LINE_COUNT)) {
+    console.log(line.slice(0, MAX_FAILURE_LINE_LENGTH));
   }
 }
 
@@ -74,12 +95,14 @@ runScript(async () => {
   const env = await getServerEnvironment();
   // concurrently handles Ctrl-C itself and reports the interrupted commands as successful.
   process.on("SIGINT", () => process.exit(130));
-  const closeEvents = [
+  const results = [
     ...(await runChecks(selectChecks(PARALLEL_CHECKS, names), env)),
     ...(await runChecks(selectChecks(EXCLUSIVE_CHECKS, names), env)),
   ];
-  printSummary(closeEvents);
-  if (closeEvents.some(({ exitCode }) => exitCode !== 0)) {
+  printSummary(results);
+  const failures = results.filter(({ hasPassed }) => !hasPassed);
+  failures.forEach(printFailure);
+  if (failures.length > 0) {
     throw new ScriptError("To run one check again: npm test -- NAME");
   }
 });
