@@ -40,6 +40,16 @@ export function getAdjacentChapter(
   return chapters[chapters.findIndex(({ id }) => id === chapterId) + offset];
 }
 
+/** Returns up to `count` chapters that follow `chapterId`. */
+export function listUpcomingChapters(
+  { chapters }: Audiobook,
+  chapterId: string,
+  count: number,
+): ChapterSummary[] {
+  const startIndex = chapters.findIndex(({ id }) => id === chapterId) + 1;
+  return chapters.slice(startIndex, startIndex + count);
+}
+
 /** Returns the chapter played last or, once that has ended, the one after it. */
 export function getResumePoint(book: Audiobook, progress: ProgressByChapterId): ResumePoint {
   const getProgress = ({ id }: ChapterSummary) => progress[id] ?? NO_PROGRESS;

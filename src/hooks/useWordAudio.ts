@@ -58,7 +58,7 @@ export function useWordAudio(term: SpokenTerm): WordAudio {
       );
     }
     const range = source.kind === "clip" ? source.range : WHOLE_SOURCE;
-    if (player.state.url !== source.url || player.state.status === "error") {
+    if (!player.hasSource(source.url)) {
       player.load({ kind: "audio", url: source.url, startMs: range.startMs });
     }
     player.setRate(rate);

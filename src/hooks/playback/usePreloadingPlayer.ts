@@ -54,5 +54,5 @@ export function usePreloadingPlayer(
 }
 
 function ensureLoaded(player: Player, source: MediaSource): void {
-  if (player.state.url !== source.url || player.state.status === "error") player.load(source);
+  if (!player.hasSource(source.url)) player.load(source);
 }

@@ -1,7 +1,17 @@
-import type { LockScreenMetadata } from "../playback/mediaBackend";
+import { waitForState } from "@/utils/waitForState";
+
+import type { LockScreenMetadata, MediaSource } from "../playback/mediaBackend";
 import type { Player } from "../playback/player";
 import type { PlayerState } from "../playback/playerState";
 import type { ChapterCache, ChapterContent } from "./chapterCache";
+
+export function createChapterSource(
+  url: string,
+  startMs: number,
+  lockScreen: LockScreenMetadata,
+): MediaSource {
+  return { kind: "audio", url, startMs, playsInBackground: true, lockScreen };
+}
 
 /** Keeps `player` on one chapter's cached file while that exists, and on its stream otherwise. */
 export class ChapterAudio {
@@ -26,23 +36,31 @@ export class ChapterAudio {
     return this.player.state.isPlaying && this.player.state.url === this.localUri;
   }
 
+  private get isReleased(): boolean {
+    return this.unsubscribers.length === 0;
+  }
+
   private get preferredUrl(): string {
     return this.localUri ?? this.content.chapter.audioUrl;
   }
 
-  /** Loads the preferred source and plays it, keeping a sentence loop. */
+  /** Plays the preferred source, loading it if necessary, and keeps a sentence loop. */
   playFrom(startMs: number, loopRange = this.player.state.loopRange): void {
     const { lockScreen, preferredUrl: url } = this;
     this.isLoadingSource = true;
-    this.player.load({ kind: "audio", url, startMs, playsInBackground: true, lockScreen });
+    if (this.player.hasSource(url)) this.player.seekTo(startMs);
+    else this.player.load(createChapterSource(url, startMs, lockScreen));
     this.player.setLoop(loopRange);
     this.player.play();
     this.isLoadingSource = false;
   }
 
-  download(): Promise<void> {
+  /** Waits until the stream has loaded or failed, because both would share the bandwidth. */
+  async download(): Promise<void> {
+    await waitForState(this.player.store, ({ status }) => status !== "loading");
+    if (this.isReleased) return;
     const { chapter } = this.content;
-    return this.cache.download(chapter, { reason: "playback", chapter });
+    await this.cache.download(chapter, { reason: "playback", chapter });
   }
 
   release(): void {
@@ -72,8 +90,7 @@ export class ChapterAudio {
     const { id } = this.content.chapter;
     const entry = this.cache.index.getEntry(id);
     const localUri = await this.cache.getLocalAudioUri(id).catch(() => null);
-    const isReleased = this.unsubscribers.length === 0;
-    if (isReleased || entry !== this.cache.index.getEntry(id)) return;
+    if (this.isReleased || entry !== this.cache.index.getEntry(id)) return;
     this.localUri = localUri;
     this.switchSourceIfPlaying();
   }

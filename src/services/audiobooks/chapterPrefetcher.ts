@@ -6,6 +6,7 @@ import type { ChapterCache } from "./chapterCache";
 /** Downloads the upcoming chapters on Wi-Fi, and cancels those downloads when Wi-Fi is lost. */
 export class ChapterPrefetcher {
   private upcomingChapters: ChapterSummary[] = [];
+  private wasOnWifi = false;
 
   constructor(
     private readonly cache: ChapterCache,
@@ -14,7 +15,7 @@ export class ChapterPrefetcher {
 
   /** Follows connection changes until the returned function is called. */
   start(): () => void {
-    return this.networkStatus.subscribe(() => void this.updateDownloads());
+    return this.networkStatus.subscribe(() => void this.handleNetworkChange());
   }
 
   setUpcomingChapters(chapters: ChapterSummary[]): void {
@@ -22,9 +23,25 @@ export class ChapterPrefetcher {
     void this.updateDownloads();
   }
 
+  /** Cancels the prefetch of every other chapter, and starts none. */
+  retainChapters(chapters: ChapterSummary[]): void {
+    const retainedIds = chapters.map(({ id }) => id);
+    this.upcomingChapters = this.upcomingChapters.filter(({ id }) => retainedIds.includes(id));
+    void this.cache.cancelPrefetches(retainedIds);
+  }
+
+  private isOnWifi(): Promise<boolean> {
+    return this.networkStatus.isOnWifi().catch(() => false);
+  }
+
+  /** Android also reports each change in signal strength, which must not restore a removed chapter. */
+  private async handleNetworkChange(): Promise<void> {
+    if ((await this.isOnWifi()) !== this.wasOnWifi) await this.updateDownloads();
+  }
+
   private async updateDownloads(): Promise<void> {
-    const isOnWifi = await this.networkStatus.isOnWifi().catch(() => false);
-    const chapters = isOnWifi ? this.upcomingChapters : [];
+    this.wasOnWifi = await this.isOnWifi();
+    const chapters = this.wasOnWifi ? this.upcomingChapters : [];
     await Promise.all([
       this.cache.cancelPrefetches(chapters.map(({ id }) => id)),
       ...chapters.map((chapter) => this.cache.download(chapter, { reason: "prefetch" })),

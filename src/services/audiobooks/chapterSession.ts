@@ -4,15 +4,17 @@ import type { Audiobook, Chapter, ChapterSummary } from "@/data/generated";
 import {
   formatChapterTitle,
   getAdjacentChapter,
+  listUpcomingChapters,
   type ChapterProgress,
 } from "@/domain/bookProgress";
 import { PREFETCH_CHAPTER_COUNT } from "@/domain/chapterCache";
 import type { ChapterProgressStore } from "@/storage/chapterProgressStore";
 
 import type { Clock } from "../clock";
+import type { LockScreenMetadata } from "../playback/mediaBackend";
 import type { Player } from "../playback/player";
 import type { PlayerState } from "../playback/playerState";
-import { ChapterAudio } from "./chapterAudio";
+import { ChapterAudio, createChapterSource } from "./chapterAudio";
 import type { ChapterCache, ChapterContent } from "./chapterCache";
 import type { ChapterPrefetcher } from "./chapterPrefetcher";
 import { SleepTimer } from "./sleepTimer";
@@ -60,13 +62,15 @@ export class ChapterSession {
   async play(book: Audiobook, summary: ChapterSummary): Promise<void> {
     if (this.audio && this.current?.summary.id === summary.id) return this.resume(this.audio);
 
-    const { cache, progress } = this.dependencies;
+    const { cache, prefetcher } = this.dependencies;
     this.releaseChapter();
+    const upcomingChapters = listUpcomingChapters(book, summary.id, PREFETCH_CHAPTER_COUNT);
+    prefetcher.retainChapters([summary, ...upcomingChapters]);
     const request: OpenChapter = { book, summary, status: "loading", chapter: null };
     this.store.setState({ current: request });
     const [content] = await Promise.all([
       cache.loadChapter(summary.id).catch(() => null),
-      progress.load().catch(console.warn),
+      this.preloadStream(request),
     ]);
     if (this.current !== request) return;
     if (content) return this.startChapter(book, summary, content);
@@ -100,16 +104,26 @@ export class ChapterSession {
     void this.cacheChapters(audio);
   }
 
-  private startChapter(book: Audiobook, summary: ChapterSummary, content: ChapterContent): void {
+  /** Loads the audio of a chapter that is not cached, paused, while its text is requested. */
+  private async preloadStream(request: OpenChapter): Promise<void> {
     const { cache, progress } = this.dependencies;
-    const { positionMs } = progress.getProgress(summary.id);
-    const audio = new ChapterAudio(this.player, cache, content, {
-      title: formatChapterTitle(summary),
-      artist: book.title,
-      artworkUrl: book.coverUrl,
-    });
-    // A chapter that was imported again may be shorter than the saved position.
-    audio.playFrom(positionMs < content.chapter.durationMs ? positionMs : 0, null);
+    const { book, summary } = request;
+    await Promise.all([cache.load(), progress.load().catch(console.warn)]);
+    if (this.current !== request || cache.getState(summary.id) === "cached") return;
+    const lockScreen = createLockScreenMetadata(book, summary);
+    this.player.load(createChapterSource(summary.audioUrl, this.getStartMs(summary), lockScreen));
+  }
+
+  /** A chapter that was imported again may be shorter than the saved position. */
+  private getStartMs({ id, durationMs }: ChapterSummary): number {
+    const { positionMs } = this.dependencies.progress.getProgress(id);
+    return positionMs < durationMs ? positionMs : 0;
+  }
+
+  private startChapter(book: Audiobook, summary: ChapterSummary, content: ChapterContent): void {
+    const lockScreen = createLockScreenMetadata(book, summary);
+    const audio = new ChapterAudio(this.player, this.dependencies.cache, content, lockScreen);
+    audio.playFrom(this.getStartMs(content.chapter), null);
     this.audio = audio;
     this.store.setState({ current: { book, summary, status: "ready", chapter: content.chapter } });
     this.saveProgress({ positionMs: this.player.state.positionMs });
@@ -121,9 +135,7 @@ export class ChapterSession {
     if (!this.current) return;
     const { cache, prefetcher } = this.dependencies;
     const { book, summary } = this.current;
-    const upcomingChapters = Array.from({ length: PREFETCH_CHAPTER_COUNT }, (_, index) =>
-      getAdjacentChapter(book, summary.id, index + 1),
-    ).filter((chapter) => chapter !== undefined);
+    const upcomingChapters = listUpcomingChapters(book, summary.id, PREFETCH_CHAPTER_COUNT);
     const upcomingIds = upcomingChapters.map(({ id }) => id);
     cache.setPlayingChapter(summary.id, upcomingIds);
     await audio.download();
@@ -167,4 +179,8 @@ export class ChapterSession {
       .updateProgress(this.current.summary.id, { ...changes, playedAtMs: clock.getNowMs() })
       .catch(console.warn);
   }
+}
+
+function createLockScreenMetadata(book: Audiobook, summary: ChapterSummary): LockScreenMetadata {
+  return { title: formatChapterTitle(summary), artist: book.title, artworkUrl: book.coverUrl };
 }

@@ -35,6 +35,11 @@ export class Player {
     return this.source?.kind === "audio" || this.source?.playsInBackground === true;
   }
 
+  /** Whether `url` is loading or loaded, and has not failed. */
+  hasSource(url: string): boolean {
+    return this.state.url === url && this.state.status !== "error";
+  }
+
   /** Reads the native position, for animations that need more than the 100 ms poll. */
   getLivePositionMs(): number {
     const { isPlaying, positionMs, rate } = this.state;
