@@ -1,6 +1,6 @@
 import type { Chapter } from "@/data/generated";
 import { getSpeakerAccent } from "@/domain/speakerAccent";
-import { createTermKey } from "@/storage/termKey";
+import { createTermKey } from "@/domain/termKey";
 
 import { useWordSheet } from "./useWordSheet";
 

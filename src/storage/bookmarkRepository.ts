@@ -1,7 +1,7 @@
 import type { TargetLanguage } from "@/domain/languages";
+import { createTermKey } from "@/domain/termKey";
 
 import type { Database } from "./database";
-import { createTermKey } from "./termKey";
 
 export type Bookmark = {
   id: string;

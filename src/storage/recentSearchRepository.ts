@@ -1,7 +1,7 @@
 import type { AccentFilter, TargetLanguage } from "@/domain/languages";
+import { createTermKey } from "@/domain/termKey";
 
 import type { Database } from "./database";
-import { createTermKey } from "./termKey";
 
 export const MAX_RECENT_SEARCH_COUNT = 8;
 

@@ -1,4 +1,5 @@
-import { getPickKey, PICK_REASONS, type TermPick } from "./pickTerms";
+import { createTermKey } from "../termKey";
+import { PICK_REASONS, type TermPick } from "./pickTerms";
 import { MAX_LOOKUP_TERM_COUNT } from "./scriptLimits";
 
 export type EditablePick = TermPick & { isSelected: boolean };
@@ -36,7 +37,7 @@ export function savePick(
       ? [savedPick, ...picks]
       : picks.map((pick) => (pick.term === replacedTerm ? savedPick : pick));
   return updatedPicks.filter(
-    (pick) => pick === savedPick || getPickKey(pick.term) !== getPickKey(term),
+    (pick) => pick === savedPick || createTermKey(pick.term) !== createTermKey(term),
   );
 }
 

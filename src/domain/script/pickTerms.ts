@@ -1,3 +1,4 @@
+import { createTermKey } from "../termKey";
 import { findListEntries, findNames } from "./names";
 import { parseLookupTerm } from "./scriptLimits";
 import { isCapitalized, isTitle, joinWords, parseParagraphs, type ScriptWord } from "./scriptWords";
@@ -18,11 +19,6 @@ const MIN_EMBEDDED_LIST_LENGTH = 3;
 /** The lexicon pronounces Latin letters only, and numbers are not worth a lookup. */
 const PRONOUNCEABLE_PATTERN = /^\D*[a-z]\D*$/;
 
-/** The form in which two picks are the same term. */
-export function getPickKey(term: string): string {
-  return term.toLowerCase().replaceAll("’", "'");
-}
-
 /** Returns the guide terms, names, list entries and rare words of `script`, in its order. */
 export function pickTerms(script: string, vocabulary: Vocabulary): TermPick[] {
   const paragraphs = parseParagraphs(script).filter((words) => words.length > 0);
@@ -34,7 +30,7 @@ export function pickTerms(script: string, vocabulary: Vocabulary): TermPick[] {
     const entries = lists[index] ?? [];
     const listEntries = entries.length >= minListLength ? entries : [];
     for (const { term, reason } of findCandidates(words, listEntries, vocabulary)) {
-      const key = getPickKey(term);
+      const key = createTermKey(term);
       if (!picks.has(key) && parseLookupTerm(term) !== null) picks.set(key, { term, reason });
     }
   });
