@@ -1,5 +1,6 @@
 import {
   infiniteQueryOptions,
+  type QueryClient,
   queryOptions,
   skipToken,
   useInfiniteQuery,
@@ -9,6 +10,7 @@ import {
 import type { Accent, TargetLanguage } from "@/domain/languages";
 
 import type { ApiClient } from "./apiClient";
+import type { Hit } from "./generated";
 import { zClip, zCompletions, zSearchPage } from "./generated/zod.gen";
 import { useApiClient } from "./useApiClient";
 
@@ -40,10 +42,14 @@ export function useSearchQuery(request: SearchRequest) {
   return useInfiniteQuery(createSearchOptions(useApiClient(), request));
 }
 
+function getClipQueryKey(clipId: string | undefined) {
+  return ["clip", clipId];
+}
+
 /** The query is disabled while `clipId` is `undefined`. */
 function createClipOptions(api: ApiClient, clipId: string | undefined) {
   return queryOptions({
-    queryKey: ["clip", clipId],
+    queryKey: getClipQueryKey(clipId),
     queryFn:
       clipId === undefined
         ? skipToken
@@ -53,6 +59,11 @@ function createClipOptions(api: ApiClient, clipId: string | undefined) {
 
 export function useClipQuery(clipId: string | undefined) {
   return useQuery(createClipOptions(useApiClient(), clipId));
+}
+
+/** Caches the clips that another response contains, so that a queue of them needs no request. */
+export function cacheHitClips(queryClient: QueryClient, hits: Hit[]): void {
+  for (const { clip } of hits) queryClient.setQueryData(getClipQueryKey(clip.id), clip);
 }
 
 /** Words that have clips and start with `term`. The previous result stays until the next arrives. */

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import type { Accent, TargetLanguage } from "@/domain/languages";
 
+import { cacheHitClips } from "./clipQueries";
 import { zGuide, zListGuidesResponse } from "./generated/zod.gen";
 import { useApiClient } from "./useApiClient";
 
@@ -18,7 +19,14 @@ export function useGuide(guideId: string, accent?: Accent) {
   const api = useApiClient();
   return useQuery({
     queryKey: ["guide", guideId, accent],
-    queryFn: ({ signal }) =>
-      api.get(`/guides/${encodeURIComponent(guideId)}`, zGuide, { params: { accent }, signal }),
+    async queryFn({ client, signal }) {
+      const path = `/guides/${encodeURIComponent(guideId)}`;
+      const guide = await api.get(path, zGuide, { params: { accent }, signal });
+      cacheHitClips(
+        client,
+        guide.entries.flatMap(({ hits }) => hits),
+      );
+      return guide;
+    },
   });
 }

@@ -1,3 +1,4 @@
+import { useClipQuery } from "@/data/clipQueries";
 import { useAppNavigation } from "@/navigation/routes";
 import type { PlaylistItem } from "@/storage/playlistItemRepository";
 import type { Playlist } from "@/storage/playlistRepository";
@@ -8,6 +9,8 @@ export function usePlayPlaylist(
   items: PlaylistItem[],
 ): (startIndex: number) => void {
   const navigation = useAppNavigation();
+  // Play all then starts with the request for the video.
+  useClipQuery(items[0]?.clipId);
 
   return (startIndex) =>
     navigation.navigate("ClipQueue", {

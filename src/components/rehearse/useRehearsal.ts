@@ -2,8 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 
 import type { TermSummary } from "@/data/generated";
-import { lookUpTerms } from "@/data/termQueries";
-import { useApiClient } from "@/data/useApiClient";
+import { useTermLookup } from "@/data/termQueries";
 import type { Accent, TargetLanguage } from "@/domain/languages";
 import {
   type EditablePick,
@@ -38,7 +37,7 @@ export type Rehearsal = {
 
 /** Holds the state of all three steps, so that going back loses no text, edit or search. */
 export function useRehearsal(): Rehearsal {
-  const api = useApiClient();
+  const lookUpTerms = useTermLookup();
   const lang = useSetting("targetLang");
   const accent = useDefaultAccent(lang);
   const isLocked = useQuota().isToolLocked("practice");
@@ -60,7 +59,7 @@ export function useRehearsal(): Rehearsal {
   });
 
   const lookup = useMutation({
-    mutationFn: (terms: string[]) => lookUpTerms(api, { terms, lang, accent }),
+    mutationFn: (terms: string[]) => lookUpTerms({ terms, lang, accent }),
     onSuccess: () => {
       recordSearch();
       setStep("results");

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { DrillButton } from "@/components/drill/DrillButton";
-import { lookUpTerms } from "@/data/termQueries";
-import { useApiClient } from "@/data/useApiClient";
+import { useTermLookup } from "@/data/termQueries";
 import { createDrillItems } from "@/domain/drill";
 import type { TargetLanguage } from "@/domain/languages";
 import type { DrillOptions, QueueItem } from "@/domain/queuePlan";
@@ -17,7 +16,7 @@ const MAX_DRILLED_BOOKMARK_COUNT = 100;
 
 export function BookmarkDrillButton({ lang, bookmarkCount }: Props) {
   const { t } = useTranslation();
-  const api = useApiClient();
+  const lookUpTerms = useTermLookup();
   const { database } = useAppStores();
   const accent = useDefaultAccent(lang);
   const limit = MAX_DRILLED_BOOKMARK_COUNT;
@@ -25,7 +24,7 @@ export function BookmarkDrillButton({ lang, bookmarkCount }: Props) {
   async function loadItems({ isShuffled }: DrillOptions): Promise<QueueItem[]> {
     const readBookmarks = isShuffled ? sampleBookmarks : listBookmarks;
     const terms = (await readBookmarks(database, lang, limit)).map(({ word }) => word);
-    return createDrillItems(await lookUpTerms(api, { terms, lang, accent }), lang, accent);
+    return createDrillItems(await lookUpTerms({ terms, lang, accent }), lang, accent);
   }
 
   return (
