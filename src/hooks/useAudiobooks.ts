@@ -47,12 +47,19 @@ export function useLibrary(): Library {
   };
 }
 
-/** Reads the cache before the network. The result is not kept, since its file may be evicted. */
+/**
+ * Reads the cache, else the open chapter, else the network. The result is not kept, since its file
+ * may be evicted.
+ */
 export function useChapterContent(chapterId: string): UseQueryResult<ChapterContent> {
-  const { cache } = useAudiobookServices();
+  const { cache, session } = useAudiobookServices();
   return useQuery({
     queryKey: ["chapter", chapterId],
-    queryFn: () => cache.loadChapter(chapterId),
+    queryFn: async () => {
+      const chapter = session.store.getState().current?.chapter;
+      const isStreaming = chapter?.id === chapterId && cache.getState(chapterId) !== "cached";
+      return isStreaming ? { chapter, localAudioUri: null } : cache.loadChapter(chapterId);
+    },
     staleTime: "static",
     gcTime: 0,
   });

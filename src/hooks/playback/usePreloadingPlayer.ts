@@ -35,9 +35,13 @@ export function usePreloadingPlayer(
     player,
     (state) => state.url === url && state.positionMs > startMs,
   );
-  const loadSource = useEffectEvent(() =>
-    source ? ensureLoaded(player, source) : player.unload(),
-  );
+  const loadSource = useEffectEvent(() => {
+    if (!source) return player.unload();
+    ensureLoaded(player, source);
+    // A paused player goes on downloading, which would delay a source that has not loaded yet.
+    const isStandbyObsolete = standbyPlayer.state.url !== nextUrl;
+    if (player.state.status === "loading" && isStandbyObsolete) standbyPlayer.unload();
+  });
   const preloadSource = useEffectEvent(() => nextSource && ensureLoaded(standbyPlayer, nextSource));
 
   useEffect(() => {
