@@ -1,7 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
+import { queryOptions, usePrefetchQuery, useQuery } from "@tanstack/react-query";
 
 import type { TargetLanguage } from "@/domain/languages";
 
+import type { ApiClient } from "./apiClient";
 import { zListStoriesResponse, zStory } from "./generated/zod.gen";
 import { useApiClient } from "./useApiClient";
 
@@ -15,12 +16,20 @@ export function useStoriesQuery(lang: TargetLanguage) {
   });
 }
 
-export function useStoryQuery(storyId: string) {
-  const api = useApiClient();
-  return useQuery({
+function createStoryOptions(api: ApiClient, storyId: string) {
+  return queryOptions({
     queryKey: ["story", storyId],
     queryFn: ({ signal }) => api.get(`/stories/${encodeURIComponent(storyId)}`, zStory, { signal }),
     // A refetch could replace the video during playback, or the questions during the quiz.
     staleTime: "static",
   });
+}
+
+export function useStoryQuery(storyId: string) {
+  return useQuery(createStoryOptions(useApiClient(), storyId));
+}
+
+/** Opening the story then starts with the request for its video. */
+export function usePrefetchStory(storyId: string): void {
+  usePrefetchQuery(createStoryOptions(useApiClient(), storyId));
 }

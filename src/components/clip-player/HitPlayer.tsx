@@ -2,6 +2,7 @@ import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ClipStage } from "@/components/playback/ClipStage";
+import { DeferredContent } from "@/components/playback/DeferredContent";
 import { StageMessage } from "@/components/playback/StageMessage";
 import { Button } from "@/components/ui/Button";
 import type { Hit } from "@/data/generated";
@@ -57,13 +58,15 @@ export function HitPlayer({ term, list, initialIndex, accentChoice }: Props) {
           )}
         </ClipStage>
       </SwipeArea>
-      <HitDetails
-        term={term}
-        hit={deferredHit}
-        player={deferredPlayer}
-        isEverySpeaker={isEverySpeaker}
-        setIsEverySpeaker={setIsEverySpeaker}
-      />
+      <DeferredContent>
+        <HitDetails
+          term={term}
+          hit={deferredHit}
+          player={deferredPlayer}
+          isEverySpeaker={isEverySpeaker}
+          setIsEverySpeaker={setIsEverySpeaker}
+        />
+      </DeferredContent>
       <ClipControls hit={hit} playback={playback} sequence={sequence} />
     </>
   );

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { usePrefetchStory } from "@/data/storyQueries";
 import { useTheme } from "@/theme/ThemeContext";
 
 import { describeStory } from "./describeStory";
@@ -19,6 +20,7 @@ export function FeaturedStoryCard({ story, progress, isLocked, onPress }: StoryC
   const { t } = useTranslation();
   const { colors } = useTheme();
   const heading = t(isLocked ? "stories.upNext" : "stories.today");
+  usePrefetchStory(story.id);
   const overlayTint = { background: colors.mediaOverlay, foreground: colors.onMediaOverlay };
 
   return (

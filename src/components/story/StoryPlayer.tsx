@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DeferredContent } from "@/components/playback/DeferredContent";
 import { SourceSheet } from "@/components/playback/SourceSheet";
 import { LevelBadge } from "@/components/stories/LevelBadge";
 import { Transcript } from "@/components/transcript/Transcript";
@@ -55,14 +56,16 @@ export function StoryPlayer({ story, progress }: Props) {
         />
       </ScreenHeader>
       <StoryStage story={story} player={player} gapMs={shadowing.gapMs} onQuizPress={openQuiz} />
-      <Transcript
-        segments={story.transcript}
-        player={player}
-        lang={story.lang}
-        onWordPress={(token, segment) => lookUpStoryWord(token.text, segment.text)}
-        header={<InsightsStrip story={story} onPress={() => setOpenSheet("insights")} />}
-        footer={hasLoaded ? <StoryExercises story={story} progress={progress} /> : undefined}
-      />
+      <DeferredContent>
+        <Transcript
+          segments={story.transcript}
+          player={player}
+          lang={story.lang}
+          onWordPress={(token, segment) => lookUpStoryWord(token.text, segment.text)}
+          header={<InsightsStrip story={story} onPress={() => setOpenSheet("insights")} />}
+          footer={hasLoaded ? <StoryExercises story={story} progress={progress} /> : undefined}
+        />
+      </DeferredContent>
       <StoryControls
         story={story}
         player={player}
