@@ -1,6 +1,6 @@
 """The alignment pipeline: recognize, divide into blocks, force-align, verify."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from itertools import groupby
 from pathlib import Path
 
@@ -32,6 +32,8 @@ _MIN_ALIGNED_SHARE = 0.5
 _MIN_RECORDING_SCORE = -62
 _MAX_UNANCHORED_WORD_COUNT = 120
 _MAX_PHONE_PASS_MS = 30_000
+# Recognition's share of the running time. Forced alignment takes the rest.
+_RECOGNITION_SHARE = 0.3
 
 
 def align_transcript(
@@ -40,11 +42,14 @@ def align_transcript(
     language: Language,
     accent: Accent,
     known_symbols: Mapping[str, Symbols] | None = None,
+    *,
+    on_progress: Callable[[float], object] = lambda fraction: None,
 ) -> list[Segment]:
     """Time the words of `cues` in `pcm_path`, which is headerless 16 kHz mono s16le audio.
 
     The segments are in order and do not overlap. A word that is not spoken has no token.
     `known_symbols` maps normalized spellings to phonemes, which replace those of the dictionary.
+    `on_progress` receives the completed fraction of the work, from 0 to 1.
 
     Raises:
         AlignmentError: If the transcript has no words, or they are not found in the audio.
@@ -58,7 +63,9 @@ def align_transcript(
     if audio.duration_ms < _MIN_AUDIO_MS:
         raise AlignmentError(f"The audio lasts {audio.duration_ms} ms, too short for a word.")
 
-    anchors = find_anchors(audio, words, pronunciations)
+    anchors = find_anchors(
+        audio, words, pronunciations, lambda fraction: on_progress(_RECOGNITION_SHARE * fraction)
+    )
     _check_anchored_share(len(anchors), len(words))
     cue_windows = select_cue_windows(words, anchors)
     anchors = select_anchors_in_cues(anchors, cue_windows)
@@ -68,8 +75,10 @@ def align_transcript(
 
     aligner = ForcedAligner(audio, words, pronunciations, language)
     aligned_words: dict[int, AlignedWord] = {}
-    for block in split_into_blocks(windows, anchors, limits):
+    blocks = split_into_blocks(windows, anchors, limits)
+    for block_count, block in enumerate(blocks, start=1):
         aligned_words |= _align_block(aligner, block, anchors)
+        on_progress(_RECOGNITION_SHARE + (1 - _RECOGNITION_SHARE) * block_count / len(blocks))
     verifier = Verifier(audio, aligned_words, anchors, language)
     timed_words = correct_onsets(audio, attach_elisions(aligned_words, words))
     segments = SegmentBuilder(document, timed_words, verifier).build_segments()

@@ -1,6 +1,6 @@
 """Find the transcript in the audio by recognition, independently of cue times."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from tempfile import NamedTemporaryFile
 
 from pocketsphinx import Decoder
@@ -41,9 +41,15 @@ _DECODER_SETTINGS = {
 
 
 def find_anchors(
-    audio: PcmFile, words: Sequence[DocumentWord], pronunciations: Sequence[Variants]
+    audio: PcmFile,
+    words: Sequence[DocumentWord],
+    pronunciations: Sequence[Variants],
+    on_progress: Callable[[float], object],
 ) -> Anchors:
-    """Return the words that a language model of the transcript recognizes in runs."""
+    """Return the words that a language model of the transcript recognizes in runs.
+
+    `on_progress` receives the fraction of `audio` that has been recognized.
+    """
     decoder = create_decoder(**_DECODER_SETTINGS)
     ids_by_spelling: dict[str, int] = {}
     word_ids = []
@@ -54,7 +60,10 @@ def find_anchors(
         word_ids.append(word_id)
     _load_language_model(decoder, word_ids)
 
-    recognized = list(_recognize_words(decoder, audio))
+    recognized: list[tuple[int, Interval]] = []
+    for chunk in audio.split_at_pauses():
+        recognized += _recognize_words(decoder, audio, chunk)
+        on_progress(chunk.end_ms / audio.duration_ms)
     recognized_ids = [word_id for word_id, _ in recognized]
     runs = Levenshtein.editops(word_ids, recognized_ids).as_matching_blocks()
     return {
@@ -80,11 +89,12 @@ def _load_language_model(decoder: Decoder, word_ids: Sequence[int]) -> None:
     decoder.activate_search("transcript")
 
 
-def _recognize_words(decoder: Decoder, audio: PcmFile) -> Iterator[tuple[int, Interval]]:
-    for chunk in audio.split_at_pauses():
-        decode_utterance(decoder, audio.read_decoder_input(chunk))
-        for segment in decoder.seg() or ():
-            if entry := parse_entry_name(segment.word):
-                start_ms = chunk.start_ms + segment.start_frame * FRAME_MS
-                end_ms = chunk.start_ms + (segment.end_frame + 1) * FRAME_MS
-                yield entry.word_id, Interval(start_ms, end_ms)
+def _recognize_words(
+    decoder: Decoder, audio: PcmFile, chunk: Interval
+) -> Iterator[tuple[int, Interval]]:
+    decode_utterance(decoder, audio.read_decoder_input(chunk))
+    for segment in decoder.seg() or ():
+        if entry := parse_entry_name(segment.word):
+            start_ms = chunk.start_ms + segment.start_frame * FRAME_MS
+            end_ms = chunk.start_ms + (segment.end_frame + 1) * FRAME_MS
+            yield entry.word_id, Interval(start_ms, end_ms)

@@ -9,6 +9,7 @@ from earshot.clips.services import ClipDraft, RecordingDraft, store_recording
 from earshot.ingest.clip_cutting import MIN_CLIP_MS, ClipRange, cut_clips
 from earshot.ingest.items import RecordingItem
 from earshot.ingest.pipeline import AlignedRecording, DeliveryFiles, transcode_range
+from earshot.ingest.progress import Stage, write_progress
 
 # The rest of a clip's quality is its share of verified words.
 CONTEXT_QUALITY_WEIGHT = 0.2
@@ -43,7 +44,9 @@ def prepare_clips(
     recording: AlignedRecording, work_directory: Path, *, allow_stream_copy: bool = False
 ) -> PreparedClips:
     clips = []
-    for index, clip_range in enumerate(cut_clips(recording.segments, recording.media.duration_ms)):
+    clip_ranges = cut_clips(recording.segments, recording.media.duration_ms)
+    for index, clip_range in enumerate(clip_ranges):
+        write_progress(work_directory, Stage.ENCODING, index / len(clip_ranges))
         output_stem = work_directory / f"clip-{index}"
         files = transcode_range(
             recording,

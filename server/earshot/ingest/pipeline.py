@@ -1,6 +1,7 @@
 """The steps that clips, stories and chapters share. None of them uses the database."""
 
 from dataclasses import dataclass
+from functools import partial
 from pathlib import Path
 
 from earshot.alignment import AlignmentError, align_transcript
@@ -14,6 +15,7 @@ from earshot.ingest.media.thumbnails import (
     save_frame_thumbnail,
     save_waveform_poster,
 )
+from earshot.ingest.progress import Stage, write_progress
 from earshot.ingest.transcripts.reader import Transcript, parse_transcript, read_transcript
 from earshot.text import Language, Segment
 
@@ -43,7 +45,8 @@ def align_recording(item: RecordingItem, work_directory: Path) -> AlignedRecordi
     else:
         transcript = parse_transcript(item.text or "", f"{item.media.stem}.txt", item.lang)
     media = decode_media(probe_media(item.media), work_directory)
-    return AlignedRecording(media, item.lang, _get_timed_segments(item, transcript, media))
+    segments = _get_timed_segments(item, transcript, media, work_directory)
+    return AlignedRecording(media, item.lang, segments)
 
 
 def transcode_recording(
@@ -86,7 +89,7 @@ def transcode_range(
 
 
 def _get_timed_segments(
-    item: RecordingItem, transcript: Transcript, media: DecodedMedia
+    item: RecordingItem, transcript: Transcript, media: DecodedMedia, work_directory: Path
 ) -> list[Segment]:
     if segments := transcript.timed_segments:
         if segments[-1].end_ms > media.duration_ms + END_TOLERANCE_MS:
@@ -96,7 +99,13 @@ def _get_timed_segments(
             )
         return segments
     try:
-        return align_transcript(media.alignment_pcm_path, transcript.cues, item.lang, item.accent)
+        return align_transcript(
+            media.alignment_pcm_path,
+            transcript.cues,
+            item.lang,
+            item.accent,
+            on_progress=partial(write_progress, work_directory, Stage.ALIGNMENT),
+        )
     except AlignmentError as error:
         raise IngestError(
             f"{transcript.name} cannot be aligned with {item.media.name}: {error}"

@@ -22,7 +22,7 @@ def decode_recording(name):
 def align(tmp_path):
     """Align `transcript` with `parts`, each a recording's name or a silence in milliseconds."""
 
-    def align_parts(parts, transcript, language=Language.ENGLISH, accent=Accent.NONE):
+    def align_parts(parts, transcript, language=Language.ENGLISH, accent=Accent.NONE, **options):
         pcm_path = tmp_path / "audio.pcm"
         pcm_path.write_bytes(
             b"".join(
@@ -31,6 +31,6 @@ def align(tmp_path):
             )
         )
         cues = [Cue(transcript)] if isinstance(transcript, str) else transcript
-        return align_transcript(pcm_path, cues, language, accent)
+        return align_transcript(pcm_path, cues, language, accent, **options)
 
     return align_parts

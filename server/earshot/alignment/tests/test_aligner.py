@@ -130,6 +130,15 @@ def test_words_after_the_first_chunk_keep_their_times(align):
     assert_harbor_starts(segments, get_duration_ms("museum") + 30_000)
 
 
+def test_progress_rises_to_completion(align):
+    fractions = []
+
+    align(["harbor", 4000, "museum"], f"{HARBOR} {MUSEUM}", on_progress=fractions.append)
+
+    assert all(first < second for first, second in pairwise([0, *fractions]))
+    assert fractions[1] < fractions[-1] == pytest.approx(1)
+
+
 def test_another_sentences_text_is_refused(align):
     with pytest.raises(AlignmentError, match="does not match the audio"):
         align(["harbor"], UNSPOKEN)

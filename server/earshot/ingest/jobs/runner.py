@@ -18,11 +18,14 @@ from earshot.ingest.jobs.execution import JobResult, claim_job, create_work_dire
 from earshot.ingest.jobs.kind import AnyJobKind, get_job_kind
 from earshot.ingest.jobs.process_pool import IsolatedProcessPool
 from earshot.ingest.models import UNFINISHED_STATUSES, ImportJob
+from earshot.ingest.progress import read_progress
 
 POLL_INTERVAL_SECONDS = 0.5
 
 # Receives each job once: with its result, or with None if another process imported it.
 OnJobFinished = Callable[[ImportJob, JobResult | None], None]
+# Receives the summed `size_bytes` of the jobs, each weighted by its completed fraction.
+OnProgress = Callable[[int], object]
 
 
 @dataclass(frozen=True)
@@ -37,24 +40,35 @@ class JobRunner:
         self._on_job_finished = on_job_finished
         self._waiting_jobs: deque[ImportJob] = deque()
         self._running_jobs: dict[Future[Any], RunningJob] = {}
+        self._finished_bytes = 0
 
-    def run(self, jobs: Iterable[ImportJob], on_poll: Callable[[], object]) -> None:
+    def run(self, jobs: Iterable[ImportJob], on_progress: OnProgress) -> None:
         # Largest first, so that no long recording starts when the other cores have finished.
         self._waiting_jobs.extend(sorted(jobs, key=lambda job: -job.size_bytes))
         try:
             while self._waiting_jobs or self._running_jobs:
-                on_poll()
                 finished_futures = self._pool.collect_finished(POLL_INTERVAL_SECONDS)
                 # Starting comes before storing, so that no core waits for the database.
                 self._start_jobs()
                 for future in finished_futures:
                     self._finish_job(future)
+                on_progress(self._count_completed_bytes())
                 if self._waiting_jobs and not self._running_jobs and not finished_futures:
                     time.sleep(POLL_INTERVAL_SECONDS)
         finally:
             self._pool.close()
             for running_job in self._running_jobs.values():
                 shutil.rmtree(running_job.work_directory, ignore_errors=True)
+
+    def _count_completed_bytes(self) -> int:
+        return self._finished_bytes + sum(
+            int(running_job.job.size_bytes * read_progress(running_job.work_directory))
+            for running_job in self._running_jobs.values()
+        )
+
+    def _report_result(self, job: ImportJob, result: JobResult | None) -> None:
+        self._finished_bytes += job.size_bytes
+        self._on_job_finished(job, result)
 
     def _start_jobs(self) -> None:
         for _ in range(len(self._waiting_jobs)):
@@ -75,7 +89,7 @@ class JobRunner:
         result = finish_job(running_job.job, partial(_get_prepared_item, future))
         shutil.rmtree(self._running_jobs.pop(future).work_directory, ignore_errors=True)
         if result:
-            self._on_job_finished(running_job.job, result)
+            self._report_result(running_job.job, result)
         else:
             self._waiting_jobs.append(running_job.job)
 
@@ -87,7 +101,7 @@ class JobRunner:
             self._waiting_jobs.append(job)
         else:
             error = current_job.error if current_job else "the job was removed"
-            self._on_job_finished(job, JobResult(error) if error else None)
+            self._report_result(job, JobResult(error) if error else None)
 
 
 def prepare_item(kind: AnyJobKind, fields: dict[str, Any], directory: Path) -> tuple[Item, Any]:

@@ -99,10 +99,12 @@ class JobCommand(DatabaseCommand):
             finished_job_ids.add(job.id)
             status = f"{len(finished_job_ids)}/{len(jobs)} items, {len(report.errors)} failed"
             progress_bar.set_postfix_str(status, refresh=False)
-            progress_bar.update(job.size_bytes)
+
+        def show_progress(completed_bytes: int) -> None:
+            progress_bar.update(completed_bytes - progress_bar.n)
 
         with progress_bar:
-            JobRunner(process_count, record_result).run(jobs, lambda: progress_bar.update(0))
+            JobRunner(process_count, record_result).run(jobs, show_progress)
 
 
 class ImportCommand(JobCommand):
