@@ -6,7 +6,10 @@ from pathlib import Path
 import pytest
 from django.core.cache import cache
 from django.core.files.storage import default_storage
+from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
+
+from earshot.lexicon.similar_words import clear_common_words_cache
 
 PUBLIC_READ_POLICY = {
     "Statement": [
@@ -20,7 +23,14 @@ PUBLIC_READ_POLICY = {
     "Version": "2012-10-17",
 }
 
-hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+# `deadline` and `too_slow` measure wall time, so they fail on a loaded machine.
+hypothesis_settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    database=None,
+    suppress_health_check=[HealthCheck.too_slow],
+)
 hypothesis_settings.load_profile("seeded")
 
 
@@ -38,8 +48,9 @@ def media_root(settings, tmp_path_factory):
 
 
 @pytest.fixture(autouse=True)
-def _clear_cache():
+def _clear_caches():
     cache.clear()
+    clear_common_words_cache()
 
 
 @pytest.fixture(scope="session")

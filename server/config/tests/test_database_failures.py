@@ -4,17 +4,25 @@ import pytest
 from django.db import connection
 from websockets.sync.client import connect
 
+from benchmarks.support.worker import wait_until
+
 pytestmark = pytest.mark.django_db
 
 EVENT_TIMEOUT_SECONDS = 15
 
 
+@pytest.fixture(autouse=True)
+def _wait_for_recovery(server):
+    """The server is shared, so each test ends with its connections restored."""
+    yield
+    server.database_proxy.end_outage()
+    wait_until(lambda: server.client.get("/health").is_success, EVENT_TIMEOUT_SECONDS)
+
+
 def test_outage_gets_503_and_ends_without_a_restart(server):
     server.database_proxy.start_outage()
-    try:
-        response = server.client.get("/search?q=water")
-    finally:
-        server.database_proxy.end_outage()
+    response = server.client.get("/search?q=water")
+    server.database_proxy.end_outage()
 
     assert (response.status_code, response.headers["Retry-After"]) == (503, "5")
     assert server.client.get("/search?q=water").status_code == 200

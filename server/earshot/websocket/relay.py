@@ -33,7 +33,7 @@ async def listen_for_changes(has_changed: asyncio.Event) -> None:
                 await connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
                 if was_disconnected:
                     discard_pooled_connections()
-                    # Notifications are not queued for a listener that is away.
+                    # Notifications are not queued for a disconnected listener.
                     has_changed.set()
                     was_disconnected = False
                 async for _ in connection.notifies():
@@ -41,6 +41,7 @@ async def listen_for_changes(has_changed: asyncio.Event) -> None:
         except psycopg.Error as error:
             if not was_disconnected:
                 logger.warning("Catalog listener is disconnected and will retry: %s", error)
+                discard_pooled_connections()
             was_disconnected = True
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 

@@ -1,8 +1,10 @@
 """Small media files, transcripts and manifests for import tests."""
 
 import json
+import os
 import subprocess
 from io import StringIO
+from pathlib import Path
 
 import numpy as np
 from django.core.management import call_command
@@ -91,4 +93,5 @@ def run_command(name, *arguments):
 
 
 def list_stored_files(media_root):
-    return sorted(path for path in media_root.rglob("*") if path.is_file())
+    # Not `rglob`, which raises if a worker deletes a directory during the traversal.
+    return sorted(Path(parent, name) for parent, _, names in os.walk(media_root) for name in names)

@@ -1,7 +1,6 @@
 import pytest
 
 from earshot.lexicon.building import build_records
-from earshot.lexicon.similar_words import clear_common_words_cache
 from earshot.lexicon.tests.factories import create_lexicon
 from earshot.text import Language, normalize_word
 
@@ -11,12 +10,6 @@ a away bank bit book building can cat cats child children cream daughter duck ei
 go happy hat herb ice icecream it knight library light live luck necessary nice night paris read
 reading receive record resume right saw schedule see tomato water went word
 """
-
-
-@pytest.fixture(autouse=True)
-def _clear_common_words_cache():
-    yield
-    clear_common_words_cache()
 
 
 @pytest.fixture(scope="session")
