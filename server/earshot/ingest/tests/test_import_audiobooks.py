@@ -106,8 +106,9 @@ def test_book_keeps_a_cover_when_its_first_chapter_is_removed(import_book, clien
     assert default_storage.exists(cover_name)
 
 
-def test_unknown_chapter_is_not_found(client):
-    assert client.get("/chapters/emma-chapter-9").status_code == 404
+@pytest.mark.parametrize("chapter_id", ["emma-chapter-9", "a%00b"])
+def test_unknown_chapter_is_not_found(client, chapter_id):
+    assert client.get(f"/chapters/{chapter_id}").status_code == 404
 
 
 def test_short_real_reading_gets_full_exercises(corpus_directory, tmp_path):

@@ -30,7 +30,3 @@ def list_books() -> list[BookListing]:
             BookListing(book, first_chapter.recording, first_chapter.cover_name, book_chapters)
         )
     return sorted(listings, key=lambda listing: listing.recording.is_synthetic)
-
-
-def get_chapter(chapter_id: str) -> Chapter | None:
-    return Chapter.objects.select_related("recording").filter(pk=chapter_id).first()

@@ -15,7 +15,3 @@ def list_stories(language: Language | None, level: Level | None) -> list[Story]:
     if level:
         stories = stories.filter(level=level)
     return list(stories)
-
-
-def get_story(story_id: str) -> Story | None:
-    return Story.objects.select_related("recording").filter(pk=story_id).first()

@@ -57,8 +57,9 @@ def test_the_list_takes_one_query_that_reads_no_transcript(client, django_assert
     assert "transcript" not in queries[0]["sql"] + response.text
 
 
-def test_an_unknown_story_is_not_found(client):
-    assert client.get("/stories/missing").status_code == 404
+@pytest.mark.parametrize("story_id", ["missing", "a%00b"])
+def test_an_unknown_story_is_not_found(client, story_id):
+    assert client.get(f"/stories/{story_id}").status_code == 404
 
 
 def test_insights_judge_words_by_frequency_and_skip_names_and_numbers(client):

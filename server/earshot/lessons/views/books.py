@@ -4,7 +4,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from earshot.lessons.selectors.books import get_chapter, list_books
+from earshot.lessons.models import Chapter
+from earshot.lessons.selectors.books import list_books
+from earshot.lessons.selectors.lesson import get_lesson
 from earshot.lessons.serializers.books import AudiobookSerializer, ChapterSerializer
 
 
@@ -20,7 +22,7 @@ class ChapterView(APIView):
     @extend_schema(operation_id="getChapter", responses=ChapterSerializer)
     def get(self, request: Request, id: str) -> Response:
         """All that a chapter needs offline, except the audio file."""
-        chapter = get_chapter(id)
+        chapter = get_lesson(Chapter, id)
         if chapter is None:
             raise NotFound(f"No chapter has the id {id}.")
         return Response(ChapterSerializer(chapter, context={"request": request}).data)

@@ -5,7 +5,9 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from earshot.api.serializers import parse_query
-from earshot.lessons.selectors.stories import get_story, list_stories
+from earshot.lessons.models import Story
+from earshot.lessons.selectors.lesson import get_lesson
+from earshot.lessons.selectors.stories import list_stories
 from earshot.lessons.serializers.stories import (
     StoryQuerySerializer,
     StorySerializer,
@@ -31,7 +33,7 @@ class StoryView(APIView):
     @extend_schema(operation_id="getStory", responses=StorySerializer)
     def get(self, request: Request, id: str) -> Response:
         """A story with its transcript, quiz, vocabulary and level insights."""
-        story = get_story(id)
+        story = get_lesson(Story, id)
         if story is None:
             raise NotFound(f"No story has the id {id}.")
         return Response(StorySerializer(story, context={"request": request}).data)
