@@ -1,4 +1,4 @@
-"""What the sentence around a term says about its part of speech."""
+"""What the sentence around a term implies about its part of speech."""
 
 from dataclasses import dataclass
 
@@ -71,14 +71,15 @@ class TermContext:
     other_norms: frozenset[str] = frozenset()
 
 
-def analyze_context(term: str, sentence: str, language: Language) -> TermContext:
-    """Return what `sentence` implies about the first occurrence of `term` in it."""
+def analyze_context(
+    term: str, sentence: str, language: Language, min_word_index: int = 0
+) -> TermContext:
+    """Return what `sentence` implies about its first `term` at or after `min_word_index`."""
     words = tokenize_text(sentence)
     term_norms = normalize_phrase(term)
     norms = [word.norm for word in words]
-    start_index = next(
-        (i for i in range(len(words)) if norms[i : i + len(term_norms)] == term_norms), None
-    )
+    indexes = range(min_word_index, len(words))
+    start_index = next((i for i in indexes if norms[i : i + len(term_norms)] == term_norms), None)
     if start_index is None or not term_norms:
         # Phone keyboards capitalize a typed word, but German capitals are too informative to drop.
         is_german_noun = (

@@ -4,7 +4,7 @@ from earshot.lexicon.context import TermContext
 from earshot.lexicon.entries import EntrySet
 from earshot.lexicon.records import Definition, EntrySource, PartOfSpeech, Sense
 from earshot.lexicon.sense_groups import SenseGroup, collect_sense_groups
-from earshot.lexicon.word_lists import get_function_words
+from earshot.lexicon.word_lists import get_function_word_norms
 from earshot.text import Language, normalize_phrase
 
 MAX_DEFINITION_COUNT = 16
@@ -13,7 +13,7 @@ MAX_SYNONYM_COUNT = 20
 # WordNet counts lemmas. An inflected form, or a verb's base form, is only part of that count.
 INFLECTION_WEIGHT_RATIO = 0.2
 BASE_VERB_WEIGHT_RATIO = 0.3
-# The first three senses hold the right one nine times in ten; shared words only reorder those.
+# Later senses are rare, so a word shared with the context promotes only one of the first.
 RERANKED_SENSE_COUNT = 3
 MIN_CONTENT_WORD_LENGTH = 4
 
@@ -91,8 +91,8 @@ def _promote_overlapping_sense(
 ) -> list[Sense]:
     content_norms = {
         norm.removesuffix("s")
-        for norm in context.other_norms
-        if len(norm) >= MIN_CONTENT_WORD_LENGTH and norm not in get_function_words(language)
+        for norm in context.other_norms - get_function_word_norms(language)
+        if len(norm) >= MIN_CONTENT_WORD_LENGTH
     }
     if not content_norms:
         return senses

@@ -81,7 +81,7 @@ def _choose_phrase_sound(
 ) -> WordSound | None:
     word = words[index]
     records = entries.find(word, is_case_reliable=index > 0 and variety == Variety.GERMAN)
-    context = analyze_context(word, " ".join(words), entries.language)
+    context = analyze_context(word, " ".join(words), entries.language, index)
     sounds = list_word_sounds(word, records, variety)
     return min(sounds, key=lambda sound: not _fits_context(sound, context), default=None)
 

@@ -7,7 +7,7 @@ from functools import cache
 from pathlib import Path
 
 from earshot.lexicon.records import PartOfSpeech, Sense
-from earshot.text import Language
+from earshot.text import Language, normalize_word
 
 DATA_DIRECTORY = Path(__file__).with_name("data")
 
@@ -23,6 +23,11 @@ def get_function_words(language: Language) -> dict[str, list[Sense]]:
         for spelling in spellings.split(", "):
             senses_by_spelling[spelling].append(Sense(text, PartOfSpeech(part_of_speech)))
     return dict(senses_by_spelling)
+
+
+@cache
+def get_function_word_norms(language: Language) -> frozenset[str]:
+    return frozenset(map(normalize_word, get_function_words(language)))
 
 
 def is_offensive(term: str, language: Language) -> bool:

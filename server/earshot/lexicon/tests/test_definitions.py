@@ -145,6 +145,7 @@ class TestGerman:
             build_record("Weg", "Pfad", pronunciations=["veːk"]),
             build_record("weg", "fort", pronunciations=["vɛk"], frequency_rank=1),
             build_record("Wald", "Forst"),
+            build_record("Bank", "Sitzmöbel", "Institut, das über Geld verfügt"),
         )
 
     @pytest.mark.parametrize(
@@ -153,6 +154,10 @@ class TestGerman:
     )
     def test_case_selects_the_word_except_at_a_sentence_start(self, word, context, expected):
         assert describe_term(word, Language.GERMAN, context).ipa == expected
+
+    def test_shared_function_word_with_a_diacritic_promotes_no_sense(self):
+        definition = get_first_definition("Bank", Language.GERMAN, "Er springt über die Bank.")
+        assert definition.text == "Sitzmöbel"
 
     def test_compound_is_defined_by_its_head(self):
         assert describe_term("Waldweg", Language.GERMAN).lemma == "Weg"

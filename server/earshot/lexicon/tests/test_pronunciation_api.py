@@ -11,7 +11,7 @@ from earshot.text import Accent, Language
 
 pytestmark = pytest.mark.usefixtures("english_lexicon")
 
-HOSTILE_TERMS = [
+UNUSUAL_TERMS = [
     "😀" * 80,
     "9" * 80,
     "1,2.3:4" * 11,
@@ -126,6 +126,10 @@ def test_phrase_has_each_word_and_its_own_definition(look_up):
     assert "frozen dessert" in body["definitions"][0]["text"]
 
 
+def test_each_occurrence_of_a_heteronym_in_a_phrase_has_its_own_reading(look_up):
+    assert look_up("record a record")["ipa"] == "ɹɪˈkɔɹd ə ˈɹɛkɚd"
+
+
 def test_punctuation_around_a_word_is_dropped(look_up):
     assert look_up('"Water,"')["word"] == "Water"
 
@@ -160,12 +164,12 @@ def test_best_hit_falls_back_to_another_accent(look_up):
     assert look_up("water", accent="UK")["bestHit"]["clip"]["accent"] == "US"
 
 
-def create_override(term, ipa, accent=Accent.NONE, audio_name=""):
+def build_override(term, ipa, accent=Accent.NONE, audio_name=""):
     return OverrideDraft(term, Language.ENGLISH, accent, ipa, audio_name)
 
 
 def test_guide_takes_precedence_over_the_dictionary(look_up):
-    replace_overrides([create_override("Givenchy", "ʒiˈvɑnʃi", audio_name="guides/a.m4a")])
+    replace_overrides([build_override("Givenchy", "ʒiˈvɑnʃi", audio_name="guides/a.m4a")])
     body = look_up("givenchy")
     assert (body["ipa"], body["isEstimated"]) == ("ʒiˈvɑnʃi", False)
     assert body["audioUrl"] == "http://testserver/media/guides/a.m4a"
@@ -173,14 +177,14 @@ def test_guide_takes_precedence_over_the_dictionary(look_up):
 
 def test_guide_form_of_the_accent_is_chosen(look_up):
     replace_overrides(
-        [create_override("Hermès", "ɛɹˈmɛz"), create_override("Hermès", "ɛəˈmɛz", Accent.UK)]
+        [build_override("Hermès", "ɛɹˈmɛz"), build_override("Hermès", "ɛəˈmɛz", Accent.UK)]
     )
     ipas = [look_up("hermes", accent=accent)["ipa"] for accent in ("US", "UK", "AU")]
     assert ipas == ["ɛɹˈmɛz", "ɛəˈmɛz", "ɛəˈmɛz"]
 
 
 def test_name_does_not_replace_an_everyday_word(look_up):
-    replace_overrides([create_override("Nice", "nis")])
+    replace_overrides([build_override("Nice", "nis")])
     variants = look_up("Nice")["variants"]
     assert [(item["ipa"], item["partOfSpeech"]) for item in variants] == [
         ("naɪs", None),
@@ -189,29 +193,29 @@ def test_name_does_not_replace_an_everyday_word(look_up):
 
 
 def test_prefer_guide_selects_the_name(look_up):
-    replace_overrides([create_override("Nice", "nis")])
+    replace_overrides([build_override("Nice", "nis")])
     assert look_up("Nice", preferGuide="true")["ipa"] == "nis"
 
 
 def test_preferred_name_does_not_take_the_clips_of_the_everyday_word(look_up):
-    replace_overrides([create_override("Nice", "nis")])
+    replace_overrides([build_override("Nice", "nis")])
     create_recording("a nice day")
     assert look_up("Nice")["bestHit"] is not None
     assert look_up("Nice", preferGuide="true")["bestHit"] is None
 
 
 def test_invalid_override_leaves_the_old_ones(look_up):
-    replace_overrides([create_override("Zork", "zɔɹk")])
+    replace_overrides([build_override("Zork", "zɔɹk")])
     with pytest.raises(InvalidIpaError):
-        replace_overrides([create_override("Zork", "z0rk")])
+        replace_overrides([build_override("Zork", "z0rk")])
     assert not look_up("Zork")["isEstimated"]
 
 
-def test_hostile_terms_get_an_answer_or_a_400(client):
+def test_unusual_terms_get_an_answer_or_a_400(client):
     status_codes = {
         client.get(f"/pronunciation/{lang}/{quote(term, safe='')}", {"context": term}).status_code
         for lang in Language
-        for term in HOSTILE_TERMS
+        for term in UNUSUAL_TERMS
     }
     assert status_codes == {200, 400}
 
