@@ -12,7 +12,7 @@ from django.conf import settings
 from django.db import connection, transaction
 from django.db.models import Max
 
-from earshot import phonetics
+from earshot import phonetics, text
 from earshot.lexicon.building import (
     build_function_word_records,
     build_records,
@@ -143,7 +143,9 @@ def _compute_fingerprint(language: Language) -> str:
         *sorted(Path(phonetics.__file__).parent.glob("*.py")),
         _LEXICON_DIRECTORY / "building.py",
         *sorted(_LEXICON_DIRECTORY.glob("*variants.py")),
+        _LEXICON_DIRECTORY / "word_lists.py",
         _LEXICON_DIRECTORY / "word_sounds.py",
+        Path(text.__file__).with_name("normalization.py"),
     ):
         digest.update(path.read_bytes())
     return digest.hexdigest()
