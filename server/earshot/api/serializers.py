@@ -1,5 +1,6 @@
 """Serializer building blocks for every endpoint."""
 
+from collections.abc import Mapping
 from functools import cache
 from typing import Any
 
@@ -35,7 +36,13 @@ class CamelCaseSerializer(serializers.Serializer[Any]):
 
 def parse_query(serializer_class: type[serializers.Serializer[Any]], request: Request) -> Any:
     """Return the validated query parameters, or raise the ValidationError that becomes a 400."""
-    return _get_shared_serializer(serializer_class).run_validation(request.query_params)
+    return parse_parameters(serializer_class, request.query_params)
+
+
+def parse_parameters(
+    serializer_class: type[serializers.Serializer[Any]], parameters: Mapping[str, Any]
+) -> Any:
+    return _get_shared_serializer(serializer_class).run_validation(parameters)
 
 
 @cache

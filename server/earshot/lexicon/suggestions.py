@@ -87,7 +87,7 @@ def _correct_word(word: str, language: Language) -> list[str]:
     """Return the spoken words nearest to `word`: by edit distance, then by clip count."""
     norm = normalize_word(word)
     max_distance = _get_max_distance(len(norm))
-    # Typing errors seldom spoil both ends of a word.
+    # A typing error seldom changes both the prefix and the suffix.
     candidates = list(
         Word.objects.alias(length=Length("norm"))
         .filter(Q(norm__startswith=norm[0]) | Q(norm__endswith=norm[-2:]), language=language)

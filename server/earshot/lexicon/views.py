@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from earshot.api.serializers import parse_query
+from earshot.api.serializers import parse_parameters, parse_query
 from earshot.clips.results import Hit
 from earshot.clips.selectors import count_clips, find_best_hits
 from earshot.clips.serializers import TermQuerySerializer
@@ -25,10 +25,6 @@ from earshot.text import Accent, Language
 
 MAX_BATCH_BODY_BYTES = 256 * 1024
 COMMON_WORDS_MAX_AGE_SECONDS = 24 * 60 * 60
-
-# Shared between requests, because building a serializer's fields costs more than validating.
-_PATH_SERIALIZER = serializers.PronunciationPathSerializer()
-_QUERY_SERIALIZER = serializers.PronunciationQuerySerializer()
 
 
 def _find_hits_preferring_accent(
@@ -50,8 +46,10 @@ class PronunciationView(APIView):
     )
     def get(self, request: Request, lang: str, word: str) -> Response:
         """Any word, name or phrase. One that no dictionary has gets an estimate."""
-        path = _PATH_SERIALIZER.run_validation({"lang": lang, "word": word})
-        query = _QUERY_SERIALIZER.run_validation(request.query_params)
+        path = parse_parameters(
+            serializers.PronunciationPathSerializer, {"lang": lang, "word": word}
+        )
+        query = parse_query(serializers.PronunciationQuerySerializer, request)
         language, term = path["lang"], path["word"]
         accent = query.get("accent", Accent.NONE)
         description = selectors.describe_terms(

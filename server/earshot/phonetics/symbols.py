@@ -50,10 +50,4 @@ VARIETY_SYMBOLS = {
     variety: VARIETY_CONSONANTS[variety] | VARIETY_VOWELS[variety] for variety in Variety
 }
 
-SYMBOLS = {
-    language: VARIETY_SYMBOLS[get_variety(language, Accent.US)]
-    | VARIETY_SYMBOLS[get_variety(language, Accent.UK)]
-    for language in Language
-}
-
 VOWELS: frozenset[str] = frozenset().union(*VARIETY_VOWELS.values())

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from earshot.lexicon.records import PartOfSpeech
 from earshot.lexicon.selectors import TermDescription, describe_terms
 from earshot.lexicon.word_lists import get_function_words, is_offensive
 from earshot.text import Accent, Language, Segment, Token
@@ -59,4 +60,4 @@ def get_part_of_speech(description: TermDescription) -> str | None:
 
 
 def _is_german_noun(description: TermDescription, language: Language) -> bool:
-    return language == Language.GERMAN and get_part_of_speech(description) == "noun"
+    return language == Language.GERMAN and get_part_of_speech(description) == PartOfSpeech.NOUN

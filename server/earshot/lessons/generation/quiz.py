@@ -23,7 +23,7 @@ PASSAGE_RADIUS = 10
 PHRASE_RADIUS = 2
 BLANK = "_____"
 ELLIPSIS = "…"
-# After these, the spelling of the options gives the answer away.
+# These articles reveal whether the next word starts with a vowel.
 REVEALING_NORMS = {"a", "an"}
 
 
@@ -44,7 +44,7 @@ def generate_quiz(
 ) -> list[Question]:
     """Return one question for each fifth of the chapter; fewer only if it has too few words."""
     targets = sorted(
-        ((word, item) for word in words for item in word.occurrences if _is_fair_target(item)),
+        ((word, item) for word in words for item in word.occurrences if _is_valid_target(item)),
         key=lambda target: target[1].token.start_ms,
     )
     random = Random(seed)
@@ -57,7 +57,7 @@ def generate_quiz(
         unused = (target for target in candidates if target[0].description.lemma not in used_lemmas)
         for word, occurrence in islice(unused, MAX_ATTEMPT_COUNT):
             distractors = select_distractors(word, words, language, accent)
-            if _are_fair_distractors(distractors, occurrence):
+            if _are_valid_distractors(distractors, occurrence):
                 options = random.sample([word.text, *distractors], len(distractors) + 1)
                 kind = QUESTION_KINDS[part % len(QUESTION_KINDS)]
                 questions.append(_build_question(kind, occurrence, options))
@@ -70,13 +70,13 @@ def _is_basic(word: ContentWord) -> bool:
     return (word.description.frequency_rank or math.inf) <= BASIC_WORD_RANK
 
 
-def _is_fair_target(occurrence: Occurrence) -> bool:
+def _is_valid_target(occurrence: Occurrence) -> bool:
     tokens, index = occurrence.segment.tokens, occurrence.token_index
     is_revealed = index > 0 and tokens[index - 1].norm in REVEALING_NORMS
     return not is_revealed and sum(token.norm == occurrence.token.norm for token in tokens) == 1
 
 
-def _are_fair_distractors(distractors: Sequence[str], occurrence: Occurrence) -> bool:
+def _are_valid_distractors(distractors: Sequence[str], occurrence: Occurrence) -> bool:
     spoken_words = {token.text for token in _cut_excerpt(occurrence, PASSAGE_RADIUS).tokens}
     return len(distractors) == DISTRACTOR_COUNT and spoken_words.isdisjoint(distractors)
 

@@ -129,7 +129,6 @@ class Phoneme:
     symbol: str
     duration_ms: int
     poses: tuple[Pose, ...]
-    is_vowel: bool = False  # True if the phoneme is a syllable nucleus.
 
 
 def serialize_pose(pose: Pose) -> dict[str, object]:

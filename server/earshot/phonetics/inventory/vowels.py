@@ -57,7 +57,7 @@ _DIPHTHONG_SYMBOLS: Final = ("eɪ", "aɪ", "ɔɪ", "aʊ", "oʊ", "əʊ", "ɪə",
 
 
 def _build_vowel(symbol: str, duration_ms: int, *poses: Pose) -> Phoneme:
-    return Phoneme(symbol, duration_ms, poses, is_vowel=True)
+    return Phoneme(symbol, duration_ms, poses)
 
 
 VOWELS: Final = (

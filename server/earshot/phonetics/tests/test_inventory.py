@@ -5,20 +5,23 @@ import pytest
 
 from earshot.phonetics.inventory import PHONEMES, Example, Manner, get_example
 from earshot.phonetics.inventory.export import export_inventory
-from earshot.phonetics.symbols import SYMBOLS, VOWELS
+from earshot.phonetics.symbols import VARIETY_SYMBOLS, VOWELS, Variety
 from earshot.text import Language
 
 FIXTURE_PATH = Path(__file__).parents[4] / "test-fixtures" / "phonemes.json"
 
 
-@pytest.mark.parametrize("language", Language)
-def test_every_symbol_of_a_language_has_an_articulation(language):
-    assert SYMBOLS[language] <= PHONEMES.keys()
+@pytest.mark.parametrize("variety", Variety)
+def test_every_symbol_of_a_variety_has_an_articulation(variety):
+    assert VARIETY_SYMBOLS[variety] <= PHONEMES.keys()
 
 
-@pytest.mark.parametrize("language", Language)
-def test_every_symbol_of_a_language_has_an_example(language):
-    assert [symbol for symbol in SYMBOLS[language] if not get_example(symbol, language)] == []
+@pytest.mark.parametrize("variety", Variety)
+def test_every_symbol_of_a_variety_has_an_example(variety):
+    language = Language(variety.partition("-")[0])
+    assert {
+        symbol for symbol in VARIETY_SYMBOLS[variety] if not get_example(symbol, language)
+    } == set()
 
 
 def test_example_marks_the_letters_that_spell_the_phoneme():
@@ -26,7 +29,9 @@ def test_example_marks_the_letters_that_spell_the_phoneme():
 
 
 def test_vowels_agree_with_the_symbol_sets():
-    assert {symbol for symbol, phoneme in PHONEMES.items() if phoneme.is_vowel} == VOWELS
+    vowels = {symbol for symbol, item in PHONEMES.items() if item.poses[0].manner == Manner.VOWEL}
+    # The German vocalized r is articulated as a vowel, but is never a syllable nucleus.
+    assert vowels == VOWELS | {"ɐ̯"}
 
 
 @pytest.mark.parametrize("symbol", ["tʃ", "dʒ", "ts", "pf"])
