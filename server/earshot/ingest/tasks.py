@@ -59,8 +59,8 @@ def create_broker_tables(sender: Any, **_: Any) -> None:
         with sender.app.connection_for_write() as broker:
             channel = broker.default_channel
             channel.queue_declare(sender.app.conf.task_default_queue)
-            # The transport pools its connection. A forked process that inherited the socket
-            # would read the replies meant for the worker, which then never starts.
+            # The transport leaves this session in a transaction. A forked process that garbage-
+            # collects it sends ROLLBACK on the shared socket and can consume the parent's reply.
             channel.session.close()
             channel.session.get_bind().dispose()
 

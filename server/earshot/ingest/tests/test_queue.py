@@ -5,12 +5,15 @@ import signal
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from dataclasses import replace
+from types import SimpleNamespace
 
 import psycopg
 import pytest
+from celery import Celery
 from django.conf import settings
 from django.core.files.storage import default_storage
 from django.db import connection
+from sqlalchemy import make_url
 
 from benchmarks.support.worker import run_celery_worker, wait_until
 from config.database import replace_database_name
@@ -172,6 +175,23 @@ def test_the_job_of_a_killed_celery_worker_is_finished_by_the_next(
     assert ImportJob.objects.get().status == JobStatus.SUCCEEDED
     assert Clip.objects.count() == 1
     assert len(list_stored_files(media_root)) == 2
+
+
+@pytest.mark.django_db(transaction=True)
+def test_broker_setup_leaves_no_connection_for_a_forked_process_to_inherit(other_session):
+    def count_broker_connections():
+        statement = "SELECT FROM pg_stat_activity WHERE application_name = %s"
+        return other_session.execute(statement, [application_name]).rowcount
+
+    application_name = f"broker-setup-{os.getpid()}"
+    url = make_url(get_test_database_url()).set(drivername="postgresql+psycopg")
+    url = url.update_query_dict({"application_name": application_name})
+    app = Celery(set_as_current=False, fixups=[])
+    app.conf.broker_url = f"sqla+{url.render_as_string(hide_password=False)}"
+
+    tasks.create_broker_tables(SimpleNamespace(app=app))
+
+    wait_until(lambda: count_broker_connections() == 0, WAIT_TIMEOUT_SECONDS)
 
 
 @pytest.mark.django_db(transaction=True)

@@ -1,3 +1,5 @@
+import gc
+
 import pytest
 
 from earshot.lexicon.building import build_records
@@ -14,7 +16,13 @@ reading receive record resume right saw schedule see tomato water went word
 
 @pytest.fixture(scope="session")
 def english_records():
-    return build_records(Language.ENGLISH, thesaurus_path=None)
+    # As in `load_lexicon`: the records have no cycles, so collecting them only costs time.
+    gc.disable()
+    try:
+        return build_records(Language.ENGLISH, thesaurus_path=None)
+    finally:
+        gc.freeze()
+        gc.enable()
 
 
 @pytest.fixture(scope="session")
