@@ -178,6 +178,7 @@ def test_the_job_of_a_killed_celery_worker_is_finished_by_the_next(
 
 
 @pytest.mark.django_db(transaction=True)
+@pytest.mark.filterwarnings("ignore:The ``noload`` loader strategy")  # Raised by kombu's models.
 def test_broker_setup_leaves_no_connection_for_a_forked_process_to_inherit(other_session):
     def count_broker_connections():
         statement = "SELECT FROM pg_stat_activity WHERE application_name = %s"
