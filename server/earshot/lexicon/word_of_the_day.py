@@ -73,8 +73,8 @@ def _sample_words(language: Language, day: date) -> list[Word]:
         .alias(digest=_hash_spelling(cycle_index))
         .order_by(Least("verified_clip_count", PREFERRED_CLIP_COUNT).desc(), _hash_spelling(day))
     )
-    sample = list(words.filter(digest__startswith=f"{day_index:x}")[:MAX_CANDIDATE_COUNT])
-    return sample if len(sample) >= MIN_CANDIDATE_COUNT else list(words[:MAX_CANDIDATE_COUNT])
+    sample = words.filter(digest__startswith=f"{day_index:x}")[:MAX_CANDIDATE_COUNT]
+    return list(sample if len(sample) >= MIN_CANDIDATE_COUNT else words[:MAX_CANDIDATE_COUNT])
 
 
 def _choose_hit(language: Language, day: date) -> Hit | None:
