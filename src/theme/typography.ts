@@ -12,6 +12,9 @@ export const FONT_ASSETS = {
   Inter_800ExtraBold,
 };
 
+/** iOS reaches 3.57, at which a single word no longer fits a line. */
+export const MAX_FONT_SCALE = 2;
+
 /** For IPA and book text. */
 export const SERIF_FONT_FAMILY = "CharisSIL_400Regular";
 

@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AccentSheet } from "@/components/search/AccentSheet";
 import { Icon } from "@/components/ui/Icon";
-import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { ACCENT_FILTERS, type AccentFilter } from "@/domain/languages";
+import type { AccentFilter } from "@/domain/languages";
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
@@ -37,12 +37,8 @@ export function AccentMenu({ value, onChange }: AccentChoice) {
         </View>
       </Touchable>
       {isOpen && (
-        <OptionSheet
+        <AccentSheet
           label={t("search.accent")}
-          options={ACCENT_FILTERS.map((filter) => ({
-            value: filter,
-            label: t(`common.accentNames.${filter}`),
-          }))}
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}

@@ -65,7 +65,9 @@ function SearchResults({ navigation, route }: Props) {
           <NoClipsYet {...request} otherAccents={otherAccents} onSelectAccent={setAccentFilter} />
         </ScrollBody>
       ) : isError ? (
-        <OfflineState onRetry={retry} />
+        <ScrollBody>
+          <OfflineState onRetry={retry} />
+        </ScrollBody>
       ) : (
         <ClipPlayerSkeleton />
       )}

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { ScrollBody } from "@/components/ui/ScrollBody";
 import { StateView } from "@/components/ui/StateView";
 import { Text } from "@/components/ui/Text";
 import { PLAY_ALL_OPTIONS } from "@/domain/queuePlan";
@@ -45,13 +46,15 @@ export function ClipQueueScreen({ navigation, route }: ScreenProps<"ClipQueue">)
     return (
       <Screen>
         <ScreenHeader title={title} dismissal="close" />
-        <StateView
-          icon="list"
-          title={t("player.queue.emptyTitle")}
-          message={t("player.queue.emptyMessage")}
-        >
-          <Button label={t("common.back")} onPress={() => navigation.goBack()} />
-        </StateView>
+        <ScrollBody>
+          <StateView
+            icon="list"
+            title={t("player.queue.emptyTitle")}
+            message={t("player.queue.emptyMessage")}
+          >
+            <Button label={t("common.back")} onPress={() => navigation.goBack()} />
+          </StateView>
+        </ScrollBody>
       </Screen>
     );
   }

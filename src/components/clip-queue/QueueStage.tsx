@@ -20,7 +20,7 @@ export function QueueStage({ queue }: Props) {
   const { colors } = useTheme();
   const { item, state } = queue;
   const sentenceText = queue.entry?.sentenceText;
-  const resume = () => queue.dispatch({ type: "resumed" });
+  const resumeQueue = () => queue.dispatch({ type: "resumed" });
 
   function renderMessage() {
     if (state.phase === "finished") {
@@ -30,7 +30,7 @@ export function QueueStage({ queue }: Props) {
             size="small"
             icon="refresh"
             label={t("player.queue.playAgain")}
-            onPress={resume}
+            onPress={resumeQueue}
           />
         </StageMessage>
       );
@@ -42,7 +42,7 @@ export function QueueStage({ queue }: Props) {
             size="small"
             icon="refresh"
             label={t("common.retry")}
-            onPress={queue.isOffline ? queue.retryRequest : resume}
+            onPress={queue.isOffline ? queue.retryRequest : resumeQueue}
           />
         </StageMessage>
       );

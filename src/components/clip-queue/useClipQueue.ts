@@ -40,7 +40,7 @@ export type ClipQueue = PreloadingPlayer &
     retryRequest: () => void;
   };
 
-/** Runs the queue's state machine: plays each step, waits out each gap and reports the results. */
+/** Runs the queue's state machine: plays each step, times each gap and reports the results. */
 export function useClipQueue(options: Options): ClipQueue {
   const { items, drill } = options;
   const { t } = useTranslation();

@@ -27,7 +27,9 @@ function DictionaryBody() {
 
   if (!letters) {
     return query.isError ? (
-      <OfflineState onRetry={() => void query.refetch()} isRetrying={query.isFetching} />
+      <ScrollBody>
+        <OfflineState onRetry={() => void query.refetch()} isRetrying={query.isFetching} />
+      </ScrollBody>
     ) : (
       <ScrollBody scrollEnabled={false}>
         <Skeleton height={LETTER_INDEX_HEIGHT} radius={CORNER_RADIUS} />
@@ -39,13 +41,19 @@ function DictionaryBody() {
   const initialLetter = letters.find(({ wordCount }) => wordCount > 0)?.letter;
   if (!initialLetter) {
     return (
-      <StateView
-        icon="book-outline"
-        title={t("dictionary.emptyTitle")}
-        message={t("dictionary.emptyMessage")}
-      >
-        <Button label={t("dictionary.search")} icon="search" onPress={() => navigation.goBack()} />
-      </StateView>
+      <ScrollBody>
+        <StateView
+          icon="book-outline"
+          title={t("dictionary.emptyTitle")}
+          message={t("dictionary.emptyMessage")}
+        >
+          <Button
+            label={t("dictionary.search")}
+            icon="search"
+            onPress={() => navigation.goBack()}
+          />
+        </StateView>
+      </ScrollBody>
     );
   }
   return <WordList key={lang} lang={lang} letters={letters} initialLetter={initialLetter} />;

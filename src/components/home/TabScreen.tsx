@@ -14,23 +14,28 @@ import { TargetLanguageSheet } from "./TargetLanguageSheet";
 
 type Props = { title: string; hasLanguagePicker?: boolean; children: ReactNode };
 
-const MAX_TITLE_FONT_SCALE = 1.3;
-/** Below this width a `display` title rarely fits beside the actions. */
-const MIN_DISPLAY_TITLE_WINDOW_WIDTH = 360;
+const MAX_TITLE_FONT_SCALE = 1.6;
+/** Below this window width, divided by the font scale, the title shrinks and the language is a code. */
+const MIN_FULL_HEADER_WIDTH = 360;
 
 /** The frame of a home tab: its title, the target-language picker and Settings. */
 export function TabScreen({ title, hasLanguagePicker = true, children }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const languageName = t(`common.languages.${useSetting("targetLang")}`);
+  const lang = useSetting("targetLang");
+  const languageName = t(`common.languages.${lang}`);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { width } = useWindowDimensions();
-  const titleVariant = width < MIN_DISPLAY_TITLE_WINDOW_WIDTH ? "title" : "display";
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_FULL_HEADER_WIDTH;
 
   return (
     <Screen hasBottomInset={false}>
       <View style={styles.header}>
-        <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant={isCompact ? "title" : "display"}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         <View style={styles.actions}>
@@ -38,7 +43,7 @@ export function TabScreen({ title, hasLanguagePicker = true, children }: Props) 
             <Button
               variant="tonal"
               size="small"
-              label={languageName}
+              label={isCompact ? lang.toUpperCase() : languageName}
               accessibilityLabel={`${t("settings.targetLanguage")}: ${languageName}`}
               trailingIcon="chevron-down"
               onPress={() => setIsPickerOpen(true)}

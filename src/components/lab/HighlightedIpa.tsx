@@ -3,10 +3,10 @@ import { Text } from "react-native";
 import type { Variant } from "@/data/generated/types.gen";
 import { useTheme } from "@/theme/ThemeContext";
 
-type Props = { sound: Pick<Variant, "ipa" | "phonemes">; activeIndex: number | null };
+type Props = { variant: Pick<Variant, "ipa" | "phonemes">; activeIndex: number | null };
 
 /** The text of an `IpaText`, with one phoneme in the primary colour. */
-export function HighlightedIpa({ sound: { ipa, phonemes }, activeIndex }: Props) {
+export function HighlightedIpa({ variant: { ipa, phonemes }, activeIndex }: Props) {
   const { colors } = useTheme();
   if (activeIndex === null) return ipa;
 

@@ -36,7 +36,7 @@ export function LabContent({ pronunciation, hasContext, isAustralian, onOpenWord
       <ScrollBody>
         <WordHeading
           word={pronunciation.word}
-          ipa={<HighlightedIpa sound={variant} activeIndex={isLocked ? null : activeIndex} />}
+          ipa={<HighlightedIpa variant={variant} activeIndex={isLocked ? null : activeIndex} />}
           isEstimated={variant.isEstimated}
         >
           <SyllableChips syllables={variant.syllables} />

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { OfflineState } from "@/components/ui/OfflineState";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StateView } from "@/components/ui/StateView";
 import {
@@ -45,16 +46,22 @@ export function LabScreen({ navigation, route: { params } }: ScreenProps<"Lab">)
     }
     if (query.isPending) return <LabSkeleton />;
     if (!isUnpronounceableError(query.error)) {
-      return <OfflineState onRetry={() => void query.refetch()} />;
+      return (
+        <ScrollBody>
+          <OfflineState onRetry={() => void query.refetch()} />
+        </ScrollBody>
+      );
     }
     return (
-      <StateView
-        icon="help"
-        title={t("lab.unpronounceableTitle")}
-        message={t("lab.unpronounceableMessage")}
-      >
-        <Button label={t("common.back")} onPress={() => navigation.goBack()} />
-      </StateView>
+      <ScrollBody>
+        <StateView
+          icon="help"
+          title={t("lab.unpronounceableTitle")}
+          message={t("lab.unpronounceableMessage")}
+        >
+          <Button label={t("common.back")} onPress={() => navigation.goBack()} />
+        </StateView>
+      </ScrollBody>
     );
   }
 

@@ -4,7 +4,7 @@ import { StorageErrorState } from "@/components/ui/StorageErrorState";
 
 type Props = { isError: boolean; onRetry: () => void };
 
-/** Stands in for a list whose rows have not been read from the local database. */
+/** The placeholder for a list whose rows have not been read from the local database. */
 export function LoadingList({ isError, onRetry }: Props) {
   return (
     <ScrollBody>

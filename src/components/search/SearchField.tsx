@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { CORNER_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
-import { SANS_FONT_FAMILIES } from "@/theme/typography";
+import { MAX_FONT_SCALE, SANS_FONT_FAMILIES } from "@/theme/typography";
 
 type Props = {
   value: string;
@@ -38,7 +38,7 @@ export function SearchField({ value, errorMessage, onChange, onSubmit }: Props) 
           autoCorrect={false}
           autoComplete="off"
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, { color: colors.text }]}
         />
         {value !== "" && (

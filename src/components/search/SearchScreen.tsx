@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet, View } from "react-native";
 
 import { TabScreen } from "@/components/home/TabScreen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { WordOfTheDayCard } from "@/components/word-sheet/WordOfTheDayCard";
 import type { SearchRequest } from "@/data/clipQueries";
 import { resolveAccent } from "@/domain/languages";
 import { isTermTooLong, MAX_QUERY_LENGTH, parseSearchTerm } from "@/domain/termMatching";
@@ -19,6 +18,7 @@ import { SearchOptions } from "./SearchOptions";
 import { ToolLinks } from "./ToolLinks";
 import { useAccentFilter } from "./useAccentFilter";
 import { useLinkedQuery } from "./useLinkedQuery";
+import { WordOfTheDayCard } from "./WordOfTheDayCard";
 
 export function SearchScreen() {
   const { t } = useTranslation();

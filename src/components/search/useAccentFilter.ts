@@ -7,9 +7,9 @@ import { useSetting } from "@/hooks/useSettings";
 export function useAccentFilter(): [AccentFilter, (filter: AccentFilter) => void] {
   const defaultFilter = useSetting("accent");
   const [selection, setSelection] = useState({ defaultFilter, filter: defaultFilter });
+  if (selection.defaultFilter !== defaultFilter) {
+    setSelection({ defaultFilter, filter: defaultFilter });
+  }
 
-  return [
-    selection.defaultFilter === defaultFilter ? selection.filter : defaultFilter,
-    (filter) => setSelection({ defaultFilter, filter }),
-  ];
+  return [selection.filter, (filter) => setSelection({ defaultFilter, filter })];
 }

@@ -32,7 +32,7 @@ export function CacheSection() {
   }
 
   return (
-    <>
+    <View>
       <SectionHeader title={t("library.storage.title")} />
       <Card style={styles.card}>
         <View style={styles.usage}>
@@ -66,7 +66,7 @@ export function CacheSection() {
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 

@@ -1,13 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { TargetLanguageSheet } from "@/components/home/TargetLanguageSheet";
+import { AccentSheet } from "@/components/search/AccentSheet";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Option } from "@/components/ui/option";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { ACCENT_FILTERS } from "@/domain/languages";
 import { useSetting, useUpdateSettings } from "@/hooks/useSettings";
 import {
   INTERFACE_LANGUAGE_NAMES,
@@ -30,7 +31,7 @@ export function LanguageSection() {
   ];
 
   return (
-    <>
+    <View>
       <SectionHeader title={t("settings.languageSection")} />
       <ListGroup>
         <ListRow
@@ -63,17 +64,13 @@ export function LanguageSection() {
       )}
       {openSheet === "targetLang" && <TargetLanguageSheet onClose={closeSheet} />}
       {openSheet === "accent" && (
-        <OptionSheet
+        <AccentSheet
           label={t("settings.defaultAccent")}
-          options={ACCENT_FILTERS.map((value) => ({
-            value,
-            label: t(`common.accentNames.${value}`),
-          }))}
           value={accent}
           onChange={(value) => updateSettings({ accent: value })}
           onClose={closeSheet}
         />
       )}
-    </>
+    </View>
   );
 }

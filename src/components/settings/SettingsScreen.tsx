@@ -48,12 +48,8 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             onChange={(value) => updateSettings({ theme: value })}
           />
         </View>
-        <View>
-          <LanguageSection />
-        </View>
-        <View>
-          <CacheSection />
-        </View>
+        <LanguageSection />
+        <CacheSection />
         <View>
           <SectionHeader title={t("settings.aboutSection")} />
           <ListGroup>

@@ -4,44 +4,27 @@ import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 import type { ChoiceProps } from "./option";
+import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
-export function ChipGroup<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>) {
+export function ChipGroup<Value extends string | number>(choiceProps: ChoiceProps<Value>) {
   const { colors } = useTheme();
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.accessibilityLabel ?? option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.touchArea}
-          >
-            <View
-              style={[
-                styles.chip,
-                { backgroundColor: isSelected ? colors.primary : colors.surface },
-              ]}
-            >
-              <Text variant="label" color={isSelected ? "onPrimary" : "text"}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...choiceProps}
+      style={styles.group}
+      optionStyle={styles.touchArea}
+      renderOption={(label, isSelected) => (
+        <View
+          style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.surface }]}
+        >
+          <Text variant="label" color={isSelected ? "onPrimary" : "text"}>
+            {label}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useDirection } from "@/i18n/useDirection";
@@ -22,7 +22,7 @@ type Props = {
   children?: ReactNode;
 };
 
-const INPUT_DIALOG_TOP_MARGIN = 48;
+const VERTICAL_MARGIN = 48;
 
 /** A question with two answers, open for as long as it is mounted. */
 export function Dialog({
@@ -40,10 +40,7 @@ export function Dialog({
   const direction = useDirection();
   const insets = useSafeAreaInsets();
   // Fields stay above the keyboard by position: a Modal on Android may get no keyboard events.
-  const inputPosition = {
-    marginTop: insets.top + INPUT_DIALOG_TOP_MARGIN,
-    marginBottom: "auto",
-  } as const;
+  const hasFields = children !== undefined;
 
   return (
     <Modal
@@ -53,8 +50,21 @@ export function Dialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <View style={[styles.scrim, { direction, backgroundColor: colors.scrim }]}>
-        <Card style={[styles.dialog, children !== undefined && inputPosition]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        alwaysBounceVertical={false}
+        style={{ direction, backgroundColor: colors.scrim }}
+        contentContainerStyle={[
+          styles.content,
+          {
+            justifyContent: hasFields ? "flex-start" : "center",
+            paddingTop: insets.top + VERTICAL_MARGIN,
+            paddingBottom: insets.bottom + VERTICAL_MARGIN,
+          },
+        ]}
+      >
+        <Card style={styles.dialog}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
@@ -75,18 +85,13 @@ export function Dialog({
             />
           </View>
         </Card>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: SCREEN_GUTTER,
-  },
+  content: { flexGrow: 1, alignItems: "center", paddingHorizontal: SCREEN_GUTTER },
   dialog: { width: "100%", maxWidth: 350, gap: 12, padding: 20, borderRadius: 24 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: 10, marginTop: 6 },
   action: { flexGrow: 1 },

@@ -1,8 +1,9 @@
 import type { ComponentProps } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { SCREEN_GUTTER } from "@/theme/metrics";
+import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from "@/theme/metrics";
 import { getTypeStyle } from "@/theme/typography";
+import { useFontScale } from "@/theme/useFontScale";
 
 import { Text } from "./Text";
 
@@ -18,7 +19,8 @@ const CHARACTER_WIDTH_RATIO = 0.55;
 
 /** A target-language term in the largest size that fits one line, so that no word is split. */
 export function Headword({ text, reservedWidth = 0, ...textProps }: Props) {
-  const { width, fontScale } = useWindowDimensions();
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const fontScale = useFontScale();
   const availableWidth = width - 2 * SCREEN_GUTTER - reservedWidth;
   const maxFontSize = availableWidth / (text.length * CHARACTER_WIDTH_RATIO * fontScale);
   const variant = LARGE_VARIANTS.find((name) => getTypeStyle(name).fontSize <= maxFontSize);

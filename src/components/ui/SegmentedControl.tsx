@@ -4,48 +4,32 @@ import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 import type { ChoiceProps } from "./option";
+import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 type Props<Value> = ChoiceProps<Value> & { style?: StyleProp<ViewStyle> };
 
 export function SegmentedControl<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
   style,
+  ...choiceProps
 }: Props<Value>) {
   const { colors, scheme } = useTheme();
   const selectedBackground = scheme === "dark" ? colors.primary : colors.surface;
   const selectedColor = scheme === "dark" ? "onPrimary" : "text";
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...choiceProps}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }, style]}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.accessibilityLabel ?? option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.touchArea}
-          >
-            <View style={[styles.segment, isSelected && { backgroundColor: selectedBackground }]}>
-              <Text isCentered variant="label" color={isSelected ? selectedColor : "textSecondary"}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+      optionStyle={styles.touchArea}
+      renderOption={(label, isSelected) => (
+        <View style={[styles.segment, isSelected && { backgroundColor: selectedBackground }]}>
+          <Text isCentered variant="label" color={isSelected ? selectedColor : "textSecondary"}>
+            {label}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 

@@ -13,6 +13,7 @@ import { useTheme } from "@/theme/ThemeContext";
 import {
   type FontWeight,
   getTypeStyle,
+  MAX_FONT_SCALE,
   SANS_FONT_FAMILIES,
   type TextVariant,
 } from "@/theme/typography";
@@ -26,7 +27,6 @@ type Props = TextProps & {
   isTargetLanguage?: boolean;
 };
 
-const MAX_FONT_SCALE = 2;
 /** Arabic, Devanagari and CJK glyphs are taller than Inter's. */
 const SYSTEM_FONT_LINE_HEIGHT_SCALE = 1.12;
 

@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { useTheme } from "@/theme/ThemeContext";
-import { SANS_FONT_FAMILIES } from "@/theme/typography";
+import { MAX_FONT_SCALE, SANS_FONT_FAMILIES } from "@/theme/typography";
 
 import { FieldError } from "./FieldError";
 import { Text } from "./Text";
@@ -20,7 +20,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }: Props) 
         aria-label={label}
         keyboardAppearance={scheme}
         placeholderTextColor={colors.textSecondary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         style={[
           styles.input,

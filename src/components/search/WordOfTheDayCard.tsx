@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Headword } from "@/components/ui/Headword";
+import { Icon } from "@/components/ui/Icon";
 import { IpaText } from "@/components/ui/IpaText";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { Icon } from "@/components/ui/Icon";
 import { useWordOfTheDay } from "@/data/pronunciationQueries";
 import type { Accent, TargetLanguage } from "@/domain/languages";
 import { useToday } from "@/hooks/useClock";
@@ -18,7 +18,6 @@ import { useTheme } from "@/theme/ThemeContext";
 type Props = { lang: TargetLanguage; accent?: Accent };
 
 const CARD_HEIGHT = 120;
-
 const PADDING_AND_BUTTON_WIDTH = 108;
 
 /** Opens the word's clips without using a search. Hidden offline and with an empty catalog. */
