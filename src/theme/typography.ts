@@ -14,6 +14,8 @@ export const FONT_ASSETS = {
 
 /** iOS reaches 3.57, at which a single word no longer fits a line. */
 export const MAX_FONT_SCALE = 2;
+/** For text in a bar or over a picture, whose space does not scroll. */
+export const MAX_FIXED_FONT_SCALE = 1.3;
 
 /** For IPA and book text. */
 export const SERIF_FONT_FAMILY = "CharisSIL_400Regular";
@@ -33,11 +35,13 @@ type TypeStyle = {
   weight: FontWeight;
   letterSpacing?: number;
   textTransform?: "uppercase";
+  /** Large styles grow less than `MAX_FONT_SCALE`, as they do in the system's own apps. */
+  maxFontScale?: number;
 };
 
 const TYPE_STYLES = {
-  display: { fontSize: 32, lineHeight: 40, weight: "800", letterSpacing: -0.8 },
-  title: { fontSize: 24, lineHeight: 31, weight: "800", letterSpacing: -0.5 },
+  display: { fontSize: 32, lineHeight: 40, weight: "800", letterSpacing: -0.8, maxFontScale: 1.5 },
+  title: { fontSize: 24, lineHeight: 31, weight: "800", letterSpacing: -0.5, maxFontScale: 1.7 },
   heading: { fontSize: 18, lineHeight: 25, weight: "600", letterSpacing: -0.3 },
   body: { fontSize: 16, lineHeight: 23, weight: "400" },
   bodyStrong: { fontSize: 16, lineHeight: 22, weight: "600" },

@@ -9,6 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { AccentFilter } from "@/domain/languages";
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 export type AccentChoice = { value: AccentFilter; onChange: (value: AccentFilter) => void };
 
@@ -29,7 +30,7 @@ export function AccentMenu({ value, onChange }: AccentChoice) {
             variant="caption"
             weight="600"
             color="onPrimaryContainer"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {t(`common.accents.${value}`)}
           </Text>

@@ -15,6 +15,7 @@ import { PLAY_ALL_OPTIONS } from "@/domain/queuePlan";
 import { findAdjacentItemStep } from "@/domain/queueState";
 import { useKeepAwake } from "@/hooks/playback/useKeepAwake";
 import type { ScreenProps } from "@/navigation/routes";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 import { QueueCaption } from "./QueueCaption";
 import { QueueList } from "./QueueList";
@@ -62,7 +63,12 @@ export function ClipQueueScreen({ navigation, route }: ScreenProps<"ClipQueue">)
   return (
     <Screen hasBottomInset={false}>
       <ScreenHeader title={title} dismissal="close">
-        <Text variant="caption" color="textSecondary" style={styles.position}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          style={styles.position}
+        >
           {t("common.position", { position: step.orderIndex + 1, total: items.length })}
         </Text>
       </ScreenHeader>

@@ -10,6 +10,7 @@ import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import { isClipItem, isSpeechItem } from "@/domain/queuePlan";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 import type { ClipQueue } from "./useClipQueue";
 
@@ -59,7 +60,7 @@ export function QueueStage({ queue }: Props) {
               color="highlight"
               numberOfLines={4}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             >
               {sentenceText ?? item?.term}
             </Text>

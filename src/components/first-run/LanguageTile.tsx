@@ -9,6 +9,7 @@ import type { TargetLanguage } from "@/domain/languages";
 import { createTheme } from "@/theme/colors";
 import { CORNER_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { useIsLargeText } from "@/theme/useFontScale";
 
 type Props = { lang: TargetLanguage; isSelected: boolean; onSelect: () => void };
 
@@ -25,6 +26,7 @@ export function LanguageTile({ lang, isSelected, onSelect }: Props) {
     useTheme().scheme,
     lang,
   ).colors;
+  const isLargeText = useIsLargeText();
   const name = t(`common.languages.${lang}`);
   const textStyle = { color: onPrimaryContainer };
 
@@ -36,6 +38,7 @@ export function LanguageTile({ lang, isSelected, onSelect }: Props) {
       onPress={onSelect}
       style={[
         styles.tile,
+        isLargeText && styles.fullWidth,
         { backgroundColor: primaryContainer, borderColor: isSelected ? primary : primaryContainer },
       ]}
     >
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: CORNER_RADIUS,
   },
+  fullWidth: { flexBasis: "100%" },
   header: { flexDirection: "row", alignItems: "center", gap: 4 },
   name: { flex: 1 },
 });

@@ -14,7 +14,6 @@ import { TargetLanguageSheet } from "./TargetLanguageSheet";
 
 type Props = { title: string; hasLanguagePicker?: boolean; children: ReactNode };
 
-const MAX_TITLE_FONT_SCALE = 1.6;
 /** Below this window width, divided by the font scale, the title shrinks and the language is a code. */
 const MIN_FULL_HEADER_WIDTH = 360;
 
@@ -31,11 +30,7 @@ export function TabScreen({ title, hasLanguagePicker = true, children }: Props) 
   return (
     <Screen hasBottomInset={false}>
       <View style={styles.header}>
-        <Text
-          role="heading"
-          variant={isCompact ? "title" : "display"}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-        >
+        <Text role="heading" variant={isCompact ? "title" : "display"}>
           {title}
         </Text>
         <View style={styles.actions}>
@@ -73,5 +68,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: 10,
   },
-  actions: { flexGrow: 1, flexDirection: "row", justifyContent: "flex-end", gap: 8 },
+  actions: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 8,
+  },
 });

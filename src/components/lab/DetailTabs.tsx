@@ -5,16 +5,18 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { useIsLargeText } from "@/theme/useFontScale";
 
 const DETAIL_TABS = ["definitions", "synonyms", "rhymes", "soundAlikes"] as const;
 export type DetailTab = (typeof DETAIL_TABS)[number];
 
 type Props = { selectedTab: DetailTab; onSelect: (tab: DetailTab) => void };
 
-/** Scrolls sideways where four translated labels do not fit in one row. */
+/** Scrolls sideways where four translated labels do not fit in one row; large text wraps. */
 export function DetailTabs({ selectedTab, onSelect }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <ScrollView
@@ -23,7 +25,7 @@ export function DetailTabs({ selectedTab, onSelect }: Props) {
       aria-label={t("lab.details")}
       showsHorizontalScrollIndicator={false}
       style={[styles.bar, { borderColor: colors.border }]}
-      contentContainerStyle={styles.tabs}
+      contentContainerStyle={[styles.tabs, isLargeText && styles.wrappedTabs]}
     >
       {DETAIL_TABS.map((tab) => {
         const isSelected = tab === selectedTab;
@@ -53,6 +55,7 @@ export function DetailTabs({ selectedTab, onSelect }: Props) {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, borderBottomWidth: 1 },
   tabs: { flexGrow: 1, paddingHorizontal: 4 },
+  wrappedTabs: { width: "100%", flexWrap: "wrap", columnGap: 24 },
   tab: {
     flexGrow: 1,
     justifyContent: "center",

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useQuotaGate } from "@/hooks/useQuotaGate";
 import { PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 import { DRAWINGS, VIEW_NAMES } from "./mouth/layers";
 import { MouthDrawing } from "./mouth/MouthDrawing";
@@ -30,7 +31,12 @@ export function LockedPreview() {
         ))}
         <View style={[styles.lock, { backgroundColor: colors.mediaOverlay }]}>
           <Icon name="lock-closed" size={14} color="onMediaOverlay" />
-          <Text variant="caption" weight="600" color="onMediaOverlay">
+          <Text
+            variant="caption"
+            weight="600"
+            color="onMediaOverlay"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {t("lab.sampleWord", { word: SAMPLE_WORD })}
           </Text>
         </View>

@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 import { DRAWINGS, VIEW_NAMES, type ViewName } from "./mouth/layers";
 import { MouthDrawing } from "./mouth/MouthDrawing";
@@ -33,7 +34,13 @@ export function MouthViews({ mouth, symbol }: Props) {
               <MouthDrawing drawing={DRAWINGS[view]} pose={mouth.pose} timeMs={mouth.timeMs} />
             </View>
             <View style={styles.caption}>
-              <Text isCentered variant="eyebrow" color="textSecondary" style={styles.label}>
+              <Text
+                isCentered
+                variant="eyebrow"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                style={styles.label}
+              >
                 {t(`lab.views.${view}`)}
               </Text>
               <Icon name={expandedView ? "contract" : "expand"} size={12} color="textSecondary" />

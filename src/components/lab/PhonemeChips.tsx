@@ -7,7 +7,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { Phoneme } from "@/data/generated/types.gen";
 import { MIN_TOUCH_SIZE, SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
-import { SERIF_FONT_FAMILY } from "@/theme/typography";
+import { MAX_FIXED_FONT_SCALE, SERIF_FONT_FAMILY } from "@/theme/typography";
 
 type Props = {
   phonemes: Phoneme[];
@@ -42,7 +42,12 @@ export function PhonemeChips({ phonemes, activeIndex, onSelect }: Props) {
             <View
               style={[styles.chip, { backgroundColor: isActive ? colors.primary : colors.surface }]}
             >
-              <Text isTargetLanguage color={isActive ? "onPrimary" : "text"} style={styles.symbol}>
+              <Text
+                isTargetLanguage
+                color={isActive ? "onPrimary" : "text"}
+                maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                style={styles.symbol}
+              >
                 {symbol}
               </Text>
             </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { BottomBar } from "@/components/ui/BottomBar";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 import type { LabPlayback } from "./useLabPlayback";
 
@@ -28,14 +29,26 @@ export function PlaybackBar({ playback }: Props) {
   return (
     <BottomBar isRaised style={styles.bar}>
       <View accessible style={styles.texts}>
-        <Text variant="label">{getVoiceLabel()}</Text>
+        <Text maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} variant="label">
+          {getVoiceLabel()}
+        </Text>
         {!isLocked && (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+          >
             {getTimingLabel()}
           </Text>
         )}
         {credit && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+          >
             {credit.filter(Boolean).join(" · ")}
           </Text>
         )}

@@ -14,6 +14,7 @@ import { useBillingOffers } from "@/hooks/useBillingOffers";
 import { type PurchaseNotice, usePurchaseFlow } from "@/hooks/usePurchaseFlow";
 import type { ScreenProps } from "@/navigation/routes";
 import type { BillingPlan } from "@/services/billing";
+import { useIsLargeText } from "@/theme/useFontScale";
 
 import { PlanOption } from "./PlanOption";
 import { ProPitch } from "./ProPitch";
@@ -27,6 +28,8 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
   const [selectedPlan, setSelectedPlan] = useState<BillingPlan>();
   const [notice, setNotice] = useState<PurchaseNotice | null>(null);
   const { activeRequest, purchase, restore } = usePurchaseFlow(setNotice);
+  // With large text the price is out of view, so the purchase button scrolls with it.
+  const isActionFixed = !useIsLargeText();
   useContinueWhenPro();
 
   const offers = PLAN_ORDER.flatMap(
@@ -100,12 +103,13 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
             ))}
           </View>
         )}
+        {!isActionFixed && renderAction()}
       </ScrollBody>
       <BottomBar>
         {notice && notice !== "unlocked" && !activeRequest && (
           <Notice isError={notice === "failed"} message={t(`paywall.notices.${notice}`)} />
         )}
-        {renderAction()}
+        {isActionFixed && renderAction()}
       </BottomBar>
     </Screen>
   );

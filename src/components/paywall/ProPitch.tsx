@@ -21,13 +21,14 @@ const BENEFITS = [
 ] as const;
 
 const ILLUSTRATION_SIZE = 76;
-/** In a shorter window the illustrations would push the price out of view. */
+/** In a shorter window, divided by the font scale, the illustrations would push the price out of view. */
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 720;
 
 /** Names the limit that opened Paywall, and what Pro adds. */
 export function ProPitch({ reason }: Props) {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_ILLUSTRATED_WINDOW_HEIGHT;
 
   return (
     <View style={styles.pitch}>

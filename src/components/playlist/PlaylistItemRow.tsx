@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { PlaylistItem } from "@/storage/playlistItemRepository";
+import { useIsLargeText } from "@/theme/useFontScale";
 
 import { Thumbnail } from "./Thumbnail";
 
@@ -17,6 +18,7 @@ type Props = {
 
 export function PlaylistItemRow({ item, onPress, children }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const voice =
     item.accent === "none"
       ? t(`common.languages.${item.lang}`)
@@ -25,7 +27,7 @@ export function PlaylistItemRow({ item, onPress, children }: Props) {
   return (
     <View style={styles.row}>
       <Touchable aria-label={`${item.term}, ${voice}`} onPress={onPress} style={styles.summary}>
-        <Thumbnail url={item.thumbnailUrl} />
+        {!isLargeText && <Thumbnail url={item.thumbnailUrl} />}
         <View style={styles.texts}>
           <Text isTargetLanguage variant="bodyStrong" numberOfLines={2}>
             {item.term}

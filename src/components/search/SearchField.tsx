@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { CORNER_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { MAX_FONT_SCALE, SANS_FONT_FAMILIES } from "@/theme/typography";
+import { useIsLargeText } from "@/theme/useFontScale";
 
 type Props = {
   value: string;
@@ -18,6 +19,8 @@ type Props = {
 export function SearchField({ value, errorMessage, onChange, onSubmit }: Props) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
+  // A placeholder does not wrap.
+  const placeholder = t(useIsLargeText() ? "common.tabs.search" : "search.placeholder");
   const borderColor = errorMessage ? colors.danger : colors.primary;
 
   return (
@@ -27,7 +30,7 @@ export function SearchField({ value, errorMessage, onChange, onSubmit }: Props) 
         <TextInput
           role="searchbox"
           aria-label={t("search.fieldLabel")}
-          placeholder={t("search.placeholder")}
+          placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
           value={value}
           onChangeText={onChange}

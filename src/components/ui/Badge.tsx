@@ -14,7 +14,7 @@ export function Badge({ label, icon, tint }: Props) {
 
   return (
     <View style={[styles.badge, { backgroundColor: tint?.background ?? colors.primaryContainer }]}>
-      {icon && <Icon name={icon} size={13} colorValue={foreground} />}
+      {icon && <Icon isInline name={icon} size={13} colorValue={foreground} />}
       <Text variant="caption" weight="600" style={[styles.label, { color: foreground }]}>
         {label}
       </Text>
@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 4,
+    maxWidth: "100%",
     paddingHorizontal: 8,
     paddingVertical: 2,
     borderRadius: 8,

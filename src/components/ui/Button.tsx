@@ -51,7 +51,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={foreground} />}
+      {icon && !isBusy && <Icon isInline name={icon} size={18} color={foreground} />}
       <Text
         isCentered
         variant={size === "large" ? "bodyStrong" : "label"}
@@ -60,7 +60,7 @@ export function Button({
       >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}
+      {trailingIcon && <Icon isInline name={trailingIcon} size={16} color={foreground} />}
     </Touchable>
   );
 }

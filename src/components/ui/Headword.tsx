@@ -2,7 +2,7 @@ import type { ComponentProps } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from "@/theme/metrics";
-import { getTypeStyle } from "@/theme/typography";
+import { getTypeStyle, type TextVariant } from "@/theme/typography";
 import { useFontScale } from "@/theme/useFontScale";
 
 import { Text } from "./Text";
@@ -13,20 +13,28 @@ type Props = Omit<ComponentProps<typeof Text>, "variant" | "children"> & {
   reservedWidth?: number;
 };
 
-const LARGE_VARIANTS = ["display", "title"] as const;
 /** The mean advance of a bold character, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.55;
 
-/** A target-language term in the largest size that fits one line, so that no word is split. */
+/** A target-language term in the largest size at which no word is split across lines. */
 export function Headword({ text, reservedWidth = 0, ...textProps }: Props) {
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   const fontScale = useFontScale();
   const availableWidth = width - 2 * SCREEN_GUTTER - reservedWidth;
-  const maxFontSize = availableWidth / (text.length * CHARACTER_WIDTH_RATIO * fontScale);
-  const variant = LARGE_VARIANTS.find((name) => getTypeStyle(name).fontSize <= maxFontSize);
+
+  function fitsOneLine(line: string, variant: TextVariant): boolean {
+    const { fontSize, maxFontScale = fontScale } = getTypeStyle(variant);
+    const characterWidth = fontSize * Math.min(fontScale, maxFontScale) * CHARACTER_WIDTH_RATIO;
+    return line.length * characterWidth <= availableWidth;
+  }
+
+  function selectVariant(): TextVariant {
+    if (fitsOneLine(text, "display")) return "display";
+    return text.split(" ").every((word) => fitsOneLine(word, "title")) ? "title" : "heading";
+  }
 
   return (
-    <Text isTargetLanguage variant={variant ?? "heading"} {...textProps}>
+    <Text isTargetLanguage variant={selectVariant()} {...textProps}>
       {text}
     </Text>
   );

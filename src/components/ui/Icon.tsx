@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useDirection } from "@/i18n/useDirection";
 import type { ColorName } from "@/theme/colors";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,6 +14,8 @@ type Props = {
   color?: ColorName;
   /** A colour value, such as a tint's foreground, that replaces `color`. */
   colorValue?: string;
+  /** An icon that is part of a label grows with the text size. */
+  isInline?: boolean;
 };
 
 const NAVIGATION_ARROWS: IconName[] = [
@@ -23,7 +26,7 @@ const NAVIGATION_ARROWS: IconName[] = [
 ];
 
 /** Decorative: the control that holds it carries the label. */
-export function Icon({ name, size = 22, color = "text", colorValue }: Props) {
+export function Icon({ name, size = 22, color = "text", colorValue, isInline = false }: Props) {
   const { colors } = useTheme();
   const isMirrored = useDirection() === "rtl" && NAVIGATION_ARROWS.includes(name);
 
@@ -32,6 +35,8 @@ export function Icon({ name, size = 22, color = "text", colorValue }: Props) {
       aria-hidden
       name={name}
       size={size}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       color={colorValue ?? colors[color]}
       style={isMirrored && styles.mirrored}
     />

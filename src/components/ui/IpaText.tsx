@@ -17,6 +17,8 @@ type Props = {
 
 /** Keeps the slashes and stress marks in order inside right-to-left layouts. */
 const LEFT_TO_RIGHT_MARK = "\u200E";
+/** Prevents a line break after the opening slash. */
+const WORD_JOINER = "\u2060";
 
 export function IpaText({
   children,
@@ -32,7 +34,7 @@ export function IpaText({
       numberOfLines={numberOfLines}
       style={[{ fontFamily: SERIF_FONT_FAMILY, fontSize: size, lineHeight: size * 1.45 }, style]}
     >
-      {`${LEFT_TO_RIGHT_MARK}/`}
+      {`${LEFT_TO_RIGHT_MARK}/${WORD_JOINER}`}
       {children}
       {`/${LEFT_TO_RIGHT_MARK}`}
     </Text>

@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
+
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -41,12 +43,19 @@ export function ScreenHeader({
             role="heading"
             variant="heading"
             numberOfLines={subtitle === undefined ? 2 : 1}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             isTargetLanguage={isTargetLanguage}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+              style={styles.subtitle}
+            >
               {subtitle}
             </Text>
           )}

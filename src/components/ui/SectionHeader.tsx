@@ -17,6 +17,13 @@ export function SectionHeader({ title, trailing }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 32 },
-  title: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: 12,
+    minHeight: 32,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
+
 import { ProgressBar } from "./ProgressBar";
 import { ScreenHeader } from "./ScreenHeader";
 import { Text } from "./Text";
@@ -19,7 +21,13 @@ export function StepHeader({ step, stepCount }: Props) {
   return (
     <ScreenHeader dismissal="close">
       <ProgressBar fraction={step / stepCount} label={position} style={styles.progress} />
-      <Text aria-hidden variant="caption" color="textSecondary" style={styles.position}>
+      <Text
+        aria-hidden
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.position}
+      >
         {position}
       </Text>
     </ScreenHeader>

@@ -41,7 +41,11 @@ export function Text({
 }: Props) {
   const { colors } = useTheme();
   const { i18n } = useTranslation();
-  const { weight: variantWeight, ...typeStyle } = getTypeStyle(variant);
+  const {
+    weight: variantWeight,
+    maxFontScale = MAX_FONT_SCALE,
+    ...typeStyle
+  } = getTypeStyle(variant);
   const fontWeight = weight ?? variantWeight;
   const fontStyle: TextStyle =
     needsSystemFont(i18n.language) && !isTargetLanguage
@@ -55,7 +59,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         isCentered ? styles.centered : styles.startAligned,
