@@ -1,11 +1,11 @@
 import { createAudioPlayer, type AudioPlayer } from "expo-audio";
+import { Platform } from "react-native";
 
 import { POLL_INTERVAL_MS, type MediaSource } from "./mediaBackend";
 
 /**
  * Creates and releases expo-audio players. Consecutive lock-screen sources share one player:
- * releasing it stops Android's foreground service, which cannot restart in the background, and
- * each activation on iOS adds another set of lock-screen handlers.
+ * releasing it stops Android's foreground service, which cannot restart in the background.
  */
 export class AudioPlayerPool {
   private idleLockScreenPlayer: AudioPlayer | null = null;
@@ -34,17 +34,25 @@ export class AudioPlayerPool {
     return player;
   }
 
-  /** A lock-screen player stays available until the current task ends. */
+  /** A lock-screen player can be acquired again at once; otherwise it is reset in a microtask. */
   releasePlayer(player: AudioPlayer, { lockScreen }: MediaSource): void {
     if (!lockScreen) return destroyPlayer(player);
-    this.destroyIdlePlayer();
+    this.resetIdlePlayer();
     this.idleLockScreenPlayer = player;
-    void Promise.resolve().then(() => this.destroyIdlePlayer());
+    void Promise.resolve().then(() => this.resetIdlePlayer());
   }
 
-  private destroyIdlePlayer(): void {
+  private resetIdlePlayer(): void {
     const player = this.idleLockScreenPlayer;
     if (!player) return;
+    // On iOS each `setActiveForLockScreen` adds command handlers that are never removed, so after a
+    // second call every command would run twice. The player stays active, without a source.
+    if (Platform.OS === "ios") {
+      // `replace(null)` throws on iOS.
+      player.replace({});
+      player.updateLockScreenMetadata({ title: "", artist: "" });
+      return;
+    }
     this.idleLockScreenPlayer = null;
     player.clearLockScreenControls();
     destroyPlayer(player);
