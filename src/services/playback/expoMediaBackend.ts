@@ -4,13 +4,14 @@ import { setAudioModeAsync } from "expo-audio";
 import { createAudioEngine } from "./audioEngine";
 import { AudioPlayerPool } from "./audioPlayerPool";
 import type { MediaBackend } from "./mediaBackend";
-import { createVideoEngine } from "./videoEngine";
+import { configureVideoCache, createVideoEngine } from "./videoEngine";
 
 /** `modules/headphones`. It exists only on Android, since iOS pauses its players by itself. */
 type HeadphonesModule = { addListener(eventName: "onDisconnect", listener: () => void): void };
 
 export function createExpoMediaBackend(): MediaBackend {
   const audioPlayerPool = new AudioPlayerPool();
+  configureVideoCache();
 
   return {
     createEngine: (source, events) =>

@@ -1,4 +1,5 @@
-import { createVideoPlayer } from "expo-video";
+import { createVideoPlayer, setVideoCacheSizeAsync } from "expo-video";
+import { Platform } from "react-native";
 
 import {
   POLL_INTERVAL_MS,
@@ -9,8 +10,23 @@ import {
 
 import { MS_PER_SECOND } from "@/domain/timeUnits";
 
+/** expo-video's default is 1 GB. */
+const VIDEO_CACHE_LIMIT_BYTES = 50_000_000;
+
+/** Android discards what it has played, so without a cache each loop would download again. */
+function needsVideoCache(): boolean {
+  return Platform.OS === "android";
+}
+
+/** Call it before the first `createVideoEngine`: the limit cannot change while a player exists. */
+export function configureVideoCache(): void {
+  if (needsVideoCache()) setVideoCacheSizeAsync(VIDEO_CACHE_LIMIT_BYTES).catch(console.warn);
+}
+
 export function createVideoEngine(source: MediaSource, events: MediaEvents): MediaEngine {
-  const player = createVideoPlayer(source.url);
+  const player = createVideoPlayer({ uri: source.url, useCaching: needsVideoCache() });
+  // A seek before the source has loaded keeps the player from buffering the start of the file.
+  if (source.startMs) player.currentTime = source.startMs / MS_PER_SECOND;
   // Android's default is false, contrary to the documentation.
   player.preservesPitch = true;
   player.audioMixingMode = "doNotMix";
