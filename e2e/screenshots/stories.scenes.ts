@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test";
-import type { TFunction } from "i18next";
 
-import type { AppDriver } from "../support/AppDriver";
-import { API_URL, expect } from "../support/fixtures";
+import { getButton } from "../support/controls";
+import { API_URL, expect, type AppFixtures } from "../support/fixtures";
 import { defineScene } from "../support/scene";
 import {
   answerQuestion,
@@ -15,7 +14,7 @@ import {
   tapSentence,
 } from "../support/stories";
 
-type Fixtures = { app: AppDriver; page: Page; t: TFunction };
+type Fixtures = AppFixtures & { page: Page };
 
 const STORY_INDEX = 2;
 
@@ -33,7 +32,7 @@ async function openPlayer(fixtures: Fixtures) {
 }
 
 async function pressButton(page: Page, name: string) {
-  await page.getByRole("button", { name, exact: true }).last().click();
+  await getButton(page, name).last().click();
 }
 
 async function openQuiz(fixtures: Fixtures) {
@@ -55,7 +54,7 @@ defineScene("stories-locked", async ({ app, page, t }) => {
     ],
   });
   await playStory(page, t, story);
-  await expect(page.getByRole("button", { name: t("quiz.title"), exact: true })).toBeEnabled();
+  await expect(getButton(page, t("quiz.title"))).toBeEnabled();
   await pressButton(page, t("common.back"));
   await expect(getStoryCard(page, doneStory)).toBeVisible();
 });

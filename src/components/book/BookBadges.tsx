@@ -7,7 +7,7 @@ import { useTheme } from "@/theme/ThemeContext";
 
 type Props = { book: Audiobook };
 
-/** Returns what a reader must know of a recording: its voice first, then what is not original. */
+/** Returns the voice's label, then those for a retold text and a synthetic recording. */
 export function useBookLabels({ voice, lang, isRetold, isSynthetic }: Audiobook): string[] {
   const { t } = useTranslation();
   return [

@@ -11,7 +11,7 @@ type Props = { book: Audiobook; width: DimensionValue };
 const COVER_ASPECT_RATIO = 8 / 11;
 const MIN_TITLED_WIDTH = 80;
 
-/** The image stays in the disk cache for offline use. Until it shows, the title stands in. */
+/** The image stays in the disk cache for offline use. The title is its placeholder. */
 export function BookCover({ book, width }: Props) {
   const isThumbnail = typeof width === "number" && width < MIN_TITLED_WIDTH;
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { MiniPlayer } from "@/components/chapter/MiniPlayer";
 import { SourceSheet } from "@/components/playback/SourceSheet";
+import { Button } from "@/components/ui/Button";
 import { ListCell } from "@/components/ui/ListCell";
 import { OfflineState } from "@/components/ui/OfflineState";
 import { Screen } from "@/components/ui/Screen";
@@ -21,14 +22,24 @@ import { BookHeader } from "./BookHeader";
 import { ChapterRow } from "./ChapterRow";
 import { SourceButton } from "./SourceButton";
 
-export function BookScreen({ route }: ScreenProps<"Book">) {
+export function BookScreen({ route, navigation }: ScreenProps<"Book">) {
   const { t } = useTranslation();
   const { books, isOffline, isFetching, refetch } = useLibrary();
   const book = books?.find(({ id }) => id === route.params.bookId);
 
   function renderContent() {
     if (book) return <ChapterList book={book} />;
-    if (books) return <StateView icon="book-outline" title={t("library.bookGone")} />;
+    if (books) {
+      return (
+        <StateView icon="book-outline" title={t("library.bookGone")}>
+          <Button
+            label={t("common.tabs.library")}
+            icon="headset-outline"
+            onPress={() => navigation.popTo("Home", { screen: "Library" })}
+          />
+        </StateView>
+      );
+    }
     if (isOffline) return <OfflineState onRetry={refetch} isRetrying={isFetching} />;
     return (
       <ScrollBody scrollEnabled={false}>

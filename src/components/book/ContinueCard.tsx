@@ -2,15 +2,13 @@ import formatDuration from "format-duration";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PlayDisc } from "@/components/playback/PlayDisc";
 import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { ResumePoint } from "@/domain/bookProgress";
-import { PILL_RADIUS } from "@/theme/metrics";
-import { useTheme } from "@/theme/ThemeContext";
 
 import { useChapterTitle } from "./useChapterTitle";
 import { usePlayChapter } from "./usePlayChapter";
@@ -22,7 +20,6 @@ const PLAY_BUTTON_SIZE = 54;
 export function ContinueCard({ resumePoint, showsBookTitle = false }: Props) {
   const { book, chapter, positionMs, playedAtMs } = resumePoint;
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const playChapter = usePlayChapter();
   const action = t(playedAtMs === null ? "library.start" : "library.continue");
   const title = useChapterTitle(chapter);
@@ -47,9 +44,7 @@ export function ContinueCard({ resumePoint, showsBookTitle = false }: Props) {
               </Text>
             )}
           </View>
-          <View style={[styles.playButton, { backgroundColor: colors.primary }]}>
-            <Icon name="play" size={26} color="onPrimary" />
-          </View>
+          <PlayDisc icon="play" size={PLAY_BUTTON_SIZE} />
         </View>
         <LeftToRight aria-hidden style={styles.timeline}>
           <ProgressBar fraction={positionMs / chapter.durationMs} label={title} />
@@ -71,13 +66,6 @@ const styles = StyleSheet.create({
   card: { gap: 14, paddingBottom: 12 },
   row: { flexDirection: "row", alignItems: "center", gap: 12 },
   texts: { flex: 1, alignItems: "flex-start", gap: 2 },
-  playButton: {
-    width: PLAY_BUTTON_SIZE,
-    height: PLAY_BUTTON_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: PILL_RADIUS,
-  },
   timeline: { gap: 6 },
   times: { flexDirection: "row", justifyContent: "space-between" },
 });

@@ -18,12 +18,13 @@ import { SleepTimerButton } from "./SleepTimerControls";
 import { ToolButton } from "./ToolButton";
 import { useChapterExercises } from "./useChapterExercises";
 
-type Props = { current: OpenChapter; onSleepPress: () => void };
+type Props = { openChapter: OpenChapter; onSleepPress: () => void };
 
 /** Replay this early in a sentence means the one before it, so repeated taps step back. */
 const REPLAY_GRACE_MS = 1000;
 
-export function ChapterControls({ current: { book, summary, chapter }, onSleepPress }: Props) {
+export function ChapterControls({ openChapter, onSleepPress }: Props) {
+  const { book, summary, chapter } = openChapter;
   const { t } = useTranslation();
   const { session } = useAudiobookServices();
   const { player } = session;

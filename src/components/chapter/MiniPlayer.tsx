@@ -20,12 +20,12 @@ const MAX_FONT_SCALE = 1.3;
 
 /** The open chapter, as a bar. It draws nothing while no chapter is open. */
 export function MiniPlayer() {
-  const current = useOpenChapter();
-  if (!current) return null;
+  const openChapter = useOpenChapter();
+  if (!openChapter) return null;
 
   return (
-    <BookTheme color={current.book.color}>
-      <MiniPlayerBar {...current} />
+    <BookTheme color={openChapter.book.color}>
+      <MiniPlayerBar {...openChapter} />
     </BookTheme>
   );
 }

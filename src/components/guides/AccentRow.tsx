@@ -19,16 +19,16 @@ export function AccentRow({ entry, pronunciation, lang }: Props) {
   const audio = useWordAudio(createSpokenTerm(entry, pronunciation, lang));
   usePauseOnBlur(audio.player);
   const { accent, ipa, respelling } = pronunciation;
-  const accentNames = accent === "none" ? [] : [t(`common.accentNames.${accent}`)];
+  const accentName = accent === "none" ? undefined : t(`common.accentNames.${accent}`);
 
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        {accentNames.map((accentName) => (
-          <Text key={accentName} variant="eyebrow" color="primary">
+        {accentName && (
+          <Text variant="eyebrow" color="primary">
             {accentName}
           </Text>
-        ))}
+        )}
         <IpaText size={24} color="text">
           {ipa}
         </IpaText>
@@ -41,7 +41,9 @@ export function AccentRow({ entry, pronunciation, lang }: Props) {
       </View>
       <IconButton
         icon={audio.isPlaying ? "volume-high" : "volume-medium"}
-        label={[t("wordSheet.playWord", { word: entry.term }), ...accentNames].join(", ")}
+        label={[t("wordSheet.playWord", { word: entry.term }), accentName]
+          .filter(Boolean)
+          .join(", ")}
         variant="filled"
         size={56}
         onPress={() => void audio.playWord()}

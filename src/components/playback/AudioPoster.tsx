@@ -18,7 +18,7 @@ const BAR_COUNT = 44;
 const MIN_BAR_HEIGHT = 4;
 const UNPLAYED_OPACITY = 0.35;
 
-/** Takes the place of video: the clip's words as bars that fill with playback, the term in yellow. */
+/** Replaces the video: the clip's words as bars that fill with playback, the term in yellow. */
 export function AudioPoster({ clip, hit, player }: Props) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();

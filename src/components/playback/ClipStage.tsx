@@ -4,11 +4,11 @@ import type { Clip } from "@/data/generated";
 import type { TimeRange } from "@/domain/transcript";
 import type { PreloadingPlayer } from "@/hooks/playback/usePreloadingPlayer";
 
+import { AccentMark } from "./AccentMark";
 import { AudioPoster } from "./AudioPoster";
 import { ClipTimeline } from "./ClipTimeline";
 import { PlayerView } from "./PlayerView";
 import { StageFrame } from "./StageFrame";
-import { StageMarks } from "./StageMarks";
 import { StallSpinner } from "./StallSpinner";
 
 type Props = PreloadingPlayer & {
@@ -32,7 +32,7 @@ export function ClipStage({ player, players, hit, children }: Props) {
       {hit && (
         <>
           {!hit.clip.hasVideo && <AudioPoster clip={hit.clip} hit={hit} player={player} />}
-          <StageMarks accent={hit.clip.accent} />
+          <AccentMark accent={hit.clip.accent} />
           <ClipTimeline player={player} durationMs={hit.clip.durationMs} hit={hit} />
         </>
       )}

@@ -7,7 +7,7 @@ type Props = { children?: ReactNode };
 
 const MAX_WINDOW_HEIGHT_SHARE = 0.34;
 
-/** The 16:9 area of a video, shortened on a low screen to leave room for the text. */
+/** The 16:9 area of a video, shortened in a short window to leave room for the text. */
 export function StageFrame({ children }: Props) {
   const { colors } = useTheme();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE;

@@ -5,8 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Touchable } from "@/components/ui/Touchable";
-import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
-import { useTheme } from "@/theme/ThemeContext";
+import { MIN_TOUCH_SIZE } from "@/theme/metrics";
+
+import { PlayDisc } from "./PlayDisc";
 
 /** Without `onPress` the button is disabled. */
 type SkipAction = { label: string; onPress?: () => void };
@@ -33,7 +34,6 @@ export function TransportControls({
   trailing,
 }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   function renderSkipButton(action: SkipAction, icon: "play-skip-back" | "play-skip-forward") {
     return (
@@ -57,9 +57,8 @@ export function TransportControls({
       <Touchable
         aria-label={t(isPlaying ? "player.pause" : "player.play")}
         onPress={onTogglePlayback}
-        style={[styles.playButton, { backgroundColor: colors.primary }]}
       >
-        <Icon name={isPlaying ? "pause" : "play"} size={30} color="onPrimary" />
+        <PlayDisc icon={isPlaying ? "pause" : "play"} size={PLAY_BUTTON_SIZE} />
       </Touchable>
       <View style={styles.side}>
         {renderSkipButton(next, "play-skip-forward")}
@@ -83,12 +82,5 @@ const styles = StyleSheet.create({
     height: PLAY_BUTTON_SIZE,
     alignItems: "center",
     justifyContent: "center",
-  },
-  playButton: {
-    width: PLAY_BUTTON_SIZE,
-    height: PLAY_BUTTON_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: PILL_RADIUS,
   },
 });

@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
+import { PlayDisc } from "@/components/playback/PlayDisc";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { getWordRange, type TimeRange } from "@/domain/transcript";
 import { usePauseOnBlur } from "@/hooks/playback/usePauseOnBlur";
 import { usePlayer, usePlayerState } from "@/hooks/playback/usePlayer";
-import { CORNER_RADIUS, MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
+import { CORNER_RADIUS, MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 type Props = { title: string; quote: string | null; mediaUrl: string; range: TimeRange };
@@ -34,9 +34,7 @@ export function ListenCard({ title, quote, mediaUrl, range }: Props) {
       onPress={togglePlayback}
       style={[styles.card, { backgroundColor: colors.primaryContainer }]}
     >
-      <View style={[styles.playIcon, { backgroundColor: colors.primary }]}>
-        <Icon name={isPlaying ? "stop" : "play"} size={20} color="onPrimary" />
-      </View>
+      <PlayDisc icon={isPlaying ? "stop" : "play"} size={MIN_TOUCH_SIZE} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" color="onPrimaryContainer">
           {title}
@@ -65,13 +63,6 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: 16,
     borderRadius: CORNER_RADIUS,
-  },
-  playIcon: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: PILL_RADIUS,
   },
   texts: { flex: 1, gap: 2 },
 });

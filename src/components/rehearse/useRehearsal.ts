@@ -62,7 +62,8 @@ export function useRehearsal(): Rehearsal {
     mutationFn: (terms: string[]) => lookUpTerms({ terms, lang, accent }),
     onSuccess: () => {
       recordSearch();
-      setStep("results");
+      // The user may have gone back to the script while the request was pending.
+      setStep((currentStep) => (currentStep === "picks" ? "results" : currentStep));
     },
     onSettled: () => {
       isLookupPendingRef.current = false;

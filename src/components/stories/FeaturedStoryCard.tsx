@@ -2,13 +2,12 @@ import formatDuration from "format-duration";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Badge } from "@/components/ui/Badge";
+import { MediaBadge } from "@/components/playback/MediaBadge";
 import { Card } from "@/components/ui/Card";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { usePrefetchStory } from "@/data/storyQueries";
-import { useTheme } from "@/theme/ThemeContext";
 
 import { describeStory } from "./describeStory";
 import { LevelBadge } from "./LevelBadge";
@@ -18,10 +17,8 @@ import { StoryThumbnail } from "./StoryThumbnail";
 
 export function FeaturedStoryCard({ story, progress, isLocked, onPress }: StoryCardProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const heading = t(isLocked ? "stories.upNext" : "stories.today");
   usePrefetchStory(story.id);
-  const overlayTint = { background: colors.mediaOverlay, foreground: colors.onMediaOverlay };
 
   return (
     <Touchable
@@ -30,12 +27,8 @@ export function FeaturedStoryCard({ story, progress, isLocked, onPress }: StoryC
     >
       <Card style={styles.card}>
         <StoryThumbnail url={story.thumbnailUrl} style={styles.thumbnail}>
-          {story.isSynthetic ? (
-            <Badge label={t("common.synthetic")} tint={overlayTint} />
-          ) : (
-            <View />
-          )}
-          <Badge label={formatDuration(story.durationMs)} icon="play" tint={overlayTint} />
+          {story.isSynthetic ? <MediaBadge label={t("common.synthetic")} /> : <View />}
+          <MediaBadge label={formatDuration(story.durationMs)} icon="play" />
         </StoryThumbnail>
         <View style={styles.body}>
           <View style={styles.row}>

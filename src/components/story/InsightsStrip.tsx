@@ -43,7 +43,7 @@ export function InsightsStrip({ story, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row", gap: 4, marginBottom: 10, padding: 10 },
+  strip: { flexDirection: "row", gap: 4, padding: 10 },
   figure: { flex: 1 },
   label: { fontSize: 12 },
   chevron: { justifyContent: "center" },

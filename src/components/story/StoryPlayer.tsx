@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { DeferredContent } from "@/components/playback/DeferredContent";
 import { SourceSheet } from "@/components/playback/SourceSheet";
@@ -12,6 +13,7 @@ import type { StoryProgress } from "@/domain/stories";
 import { useWordLookup } from "@/hooks/useWordLookup";
 import { useAppNavigation } from "@/navigation/routes";
 
+import { InsightsButton } from "./InsightsButton";
 import { InsightsSheet } from "./InsightsSheet";
 import { InsightsStrip } from "./InsightsStrip";
 import { StoryControls } from "./StoryControls";
@@ -22,6 +24,9 @@ import { useStoryPlayback } from "./useStoryPlayback";
 
 type Props = { story: Story; progress: StoryProgress | undefined };
 
+/** Below this window height, divided by the font scale, the transcript needs the strip's space. */
+const MIN_HEIGHT_FOR_INSIGHTS_STRIP = 740;
+
 export function StoryPlayer({ story, progress }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -29,6 +34,9 @@ export function StoryPlayer({ story, progress }: Props) {
   const { player, hasLoaded } = useStoryPlayback(story, progress?.positionMs ?? 0);
   const shadowing = useShadowing(player, story.transcript);
   const [openSheet, setOpenSheet] = useState<"insights" | "source" | null>(null);
+  const { height, fontScale } = useWindowDimensions();
+  const hasInsightsStrip = height / fontScale >= MIN_HEIGHT_FOR_INSIGHTS_STRIP;
+  const openInsights = () => setOpenSheet("insights");
   const openQuiz = () => navigation.navigate("StoryQuiz", { storyId: story.id });
 
   function lookUpStoryWord(word: string, context: string | undefined): void {
@@ -47,7 +55,11 @@ export function StoryPlayer({ story, progress }: Props) {
   return (
     <>
       <ScreenHeader title={story.title} isTargetLanguage>
-        <LevelBadge level={story.level} />
+        {hasInsightsStrip ? (
+          <LevelBadge level={story.level} />
+        ) : (
+          <InsightsButton level={story.level} onPress={openInsights} />
+        )}
         <IconButton
           icon="information-circle-outline"
           label={t("player.source.heading")}
@@ -56,13 +68,14 @@ export function StoryPlayer({ story, progress }: Props) {
         />
       </ScreenHeader>
       <StoryStage story={story} player={player} gapMs={shadowing.gapMs} onQuizPress={openQuiz} />
+      {hasInsightsStrip && <InsightsStrip story={story} onPress={openInsights} />}
       <DeferredContent>
         <Transcript
           segments={story.transcript}
           player={player}
           lang={story.lang}
           onWordPress={(token, segment) => lookUpStoryWord(token.text, segment.text)}
-          header={<InsightsStrip story={story} onPress={() => setOpenSheet("insights")} />}
+          header={<View style={styles.transcriptInset} />}
           footer={hasLoaded ? <StoryExercises story={story} progress={progress} /> : undefined}
         />
       </DeferredContent>
@@ -85,3 +98,7 @@ export function StoryPlayer({ story, progress }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  transcriptInset: { height: 10 },
+});

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { AccentMark } from "@/components/playback/AccentMark";
+import { MediaBadge } from "@/components/playback/MediaBadge";
 import { PlayerView } from "@/components/playback/PlayerView";
 import { StageFrame } from "@/components/playback/StageFrame";
-import { StageMarks } from "@/components/playback/StageMarks";
 import { StageMessage } from "@/components/playback/StageMessage";
 import { StallSpinner } from "@/components/playback/StallSpinner";
 import { StoryThumbnail } from "@/components/stories/StoryThumbnail";
@@ -42,7 +43,16 @@ export function StoryStage({ story, player, gapMs, onQuizPress }: Props) {
         </StageMessage>
       );
     }
-    return <StallSpinner player={player} />;
+    return (
+      <>
+        {story.isSynthetic && (
+          <View style={styles.syntheticMark}>
+            <MediaBadge label={t("common.synthetic")} />
+          </View>
+        )}
+        <StallSpinner player={player} />
+      </>
+    );
   }
 
   return (
@@ -52,8 +62,13 @@ export function StoryStage({ story, player, gapMs, onQuizPress }: Props) {
       ) : (
         <StoryThumbnail url={story.thumbnailUrl} style={StyleSheet.absoluteFill} />
       )}
-      <StageMarks accent={story.accent} isSynthetic={story.isSynthetic} />
+      <AccentMark accent={story.accent} />
       {renderOverlay()}
     </StageFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // At the top, a label this long would cover the speaker's face.
+  syntheticMark: { position: "absolute", bottom: 12, start: 12 },
+});

@@ -31,7 +31,7 @@ export function TranscriptPassage({ passage, lang, ...sentenceProps }: Props) {
     onWordPress,
   );
 
-  /** The margins belong to no sentence, so they stand for the spoken one, or else the first. */
+  /** The margins belong to no sentence, so a tap on them loops the spoken one, or else the first. */
   function toggleLoop(): void {
     const spokenIndex = findSegmentIndex(segments, player.state.positionMs);
     const index = segmentIndexes.includes(spokenIndex) ? spokenIndex : segmentIndexes[0]!;

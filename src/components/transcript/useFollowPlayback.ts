@@ -31,33 +31,38 @@ export function useFollowPlayback<Row extends Segment>(
   isEnabled: boolean,
 ): FollowControls {
   const [isFollowing, setIsFollowing] = useState(true);
-  const autoScrolledAt = useRef(0);
+  const autoScrolledAtMsRef = useRef(0);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     if (!isEnabled || !isFollowing) return;
-    let current: ScrollTarget | undefined;
+    let previousTarget: ScrollTarget | undefined;
 
     function scrollToPosition(positionMs: number): void {
       const target = getScrollTarget(segments, positionMs);
-      if (target.index === current?.index && target.viewPosition === current.viewPosition) return;
-      const isAdjacent = current !== undefined && Math.abs(target.index - current.index) <= 1;
-      current = target;
+      if (
+        target.index === previousTarget?.index &&
+        target.viewPosition === previousTarget.viewPosition
+      )
+        return;
+      const isAdjacent =
+        previousTarget !== undefined && Math.abs(target.index - previousTarget.index) <= 1;
+      previousTarget = target;
       const animated = isAdjacent && !isMotionReduced;
       // At its resting position the first row would cut through the list's header.
       if (target.index === 0 && target.viewPosition <= RESTING_VIEW_POSITION) {
-        autoScrolledAt.current = Date.now();
+        autoScrolledAtMsRef.current = Date.now();
         listRef.current?.scrollToTop({ animated });
         return;
       }
-      autoScrolledAt.current = Infinity;
+      autoScrolledAtMsRef.current = Infinity;
       // `viewPosition` alone would put a long row's last words at the bottom edge.
       const viewOffset =
         (target.viewPosition - RESTING_VIEW_POSITION) *
         (listRef.current?.getWindowSize().height ?? 0);
       void listRef.current
         ?.scrollToIndex({ ...target, viewOffset, animated })
-        .then(() => (autoScrolledAt.current = Date.now()));
+        .then(() => (autoScrolledAtMsRef.current = Date.now()));
     }
 
     scrollToPosition(player.state.positionMs);
@@ -67,7 +72,7 @@ export function useFollowPlayback<Row extends Segment>(
   /** A screen reader or a mouse wheel scrolls without a drag; that shows as a hidden sentence. */
   function handleScroll(): void {
     const list = listRef.current;
-    if (!list || !isEnabled || Date.now() - autoScrolledAt.current < AUTO_SCROLL_DURATION_MS)
+    if (!list || !isEnabled || Date.now() - autoScrolledAtMsRef.current < AUTO_SCROLL_DURATION_MS)
       return;
     const index = findSegmentIndex(segments, player.state.positionMs);
     const { startIndex, endIndex } = list.computeVisibleIndices();
