@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -23,7 +24,7 @@ export function ChapterBody({ openChapter, onSourcePress }: Props) {
     return <ChapterText key={chapter.id} chapter={chapter} onSourcePress={onSourcePress} />;
   }
   return (
-    <ScrollBody>
+    <ScrollBody contentContainerStyle={styles.content}>
       {status === "loading" ? (
         <SkeletonList rowCount={9} rowHeight={26} />
       ) : (
@@ -42,3 +43,7 @@ export function ChapterBody({ openChapter, onSourcePress }: Props) {
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 22 },
+});

@@ -60,7 +60,6 @@ export function ChapterControls({ openChapter, onSleepPress }: Props) {
         next={{ label: t("library.nextChapter"), onPress: createSkipAction(1) }}
         leading={<SpeedButton {...playbackSpeed} />}
         trailing={
-          <View style={styles.loopButton}>
             <IconButton
               icon="repeat"
               label={t("player.loop")}
@@ -69,7 +68,6 @@ export function ChapterControls({ openChapter, onSleepPress }: Props) {
               isDisabled={!hasText}
               onPress={toggleLoop}
             />
-          </View>
         }
       />
       <View style={styles.tools}>
@@ -89,7 +87,5 @@ export function ChapterControls({ openChapter, onSleepPress }: Props) {
 
 const styles = StyleSheet.create({
   bar: { gap: 4, paddingTop: 0 },
-  // As wide as the speed button, which keeps the play button centred.
-  loopButton: { width: 54, alignItems: "center" },
   tools: { flexDirection: "row", marginHorizontal: -14, marginTop: 4 },
 });

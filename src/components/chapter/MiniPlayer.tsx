@@ -84,10 +84,10 @@ function MiniPlayerBar({ book, summary, status }: OpenChapter) {
 
 const styles = StyleSheet.create({
   container: { alignItems: "center", paddingHorizontal: 8, paddingBottom: 6 },
-  bar: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, borderRadius: 14, overflow: "hidden" },
+  bar: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, borderRadius: 14 },
   row: { flexDirection: "row", alignItems: "center", paddingEnd: 4 },
-  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, padding: 8 },
+  summary: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, padding: 8, paddingBottom: 6 },
   texts: { flex: 1, alignItems: "flex-start" },
   text: { maxWidth: "100%" },
-  track: { height: 3, borderRadius: 0 },
+  track: { height: 3, marginHorizontal: 8, marginBottom: 6 },
 });

@@ -9,6 +9,8 @@ import { useTheme } from "@/theme/ThemeContext";
 
 type Props = PlaybackSpeed;
 
+export const SPEED_BUTTON_WIDTH = 54;
+
 export function SpeedButton({ speed, cycleSpeed }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -28,7 +30,7 @@ export function SpeedButton({ speed, cycleSpeed }: Props) {
 
 const styles = StyleSheet.create({
   button: {
-    width: 54,
+    width: SPEED_BUTTON_WIDTH,
     height: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",

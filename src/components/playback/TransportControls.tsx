@@ -8,6 +8,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 
 import { PlayDisc } from "./PlayDisc";
+import { SPEED_BUTTON_WIDTH } from "./SpeedButton";
 
 /** Without `onPress` the button is disabled. */
 type SkipAction = { label: string; onPress?: () => void };
@@ -51,7 +52,7 @@ export function TransportControls({
   return (
     <LeftToRight style={styles.row}>
       <View style={styles.side}>
-        {leading ?? <View />}
+        <View style={styles.leading}>{leading}</View>
         {renderSkipButton(previous, "play-skip-back")}
       </View>
       <Touchable
@@ -62,7 +63,7 @@ export function TransportControls({
       </Touchable>
       <View style={styles.side}>
         {renderSkipButton(next, "play-skip-forward")}
-        {trailing ?? <View />}
+        <View style={styles.trailing}>{trailing}</View>
       </View>
     </LeftToRight>
   );
@@ -76,6 +77,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
+  // Equal minimum widths keep the play button centred.
+  leading: { minWidth: SPEED_BUTTON_WIDTH, alignItems: "flex-start" },
+  trailing: { minWidth: SPEED_BUTTON_WIDTH, alignItems: "flex-end" },
   skipButton: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,

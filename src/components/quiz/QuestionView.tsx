@@ -35,6 +35,8 @@ export function QuestionView({
   const { prompt, options, correctIndex, questionKind, excerpt, startMs, endMs } = question;
   const range = startMs === null || endMs === null ? null : { startMs, endMs };
   const isAuthored = questionKind === "authored";
+  // An authored prompt is in the target language, and an instruction in the interface language.
+  const HeadingView = isAuthored ? LeftToRight : View;
   const isAnswered = chosenIndex !== undefined;
   const isCorrect = chosenIndex === correctIndex;
   const feedback = t(isCorrect ? "quiz.correct" : "quiz.incorrect");
@@ -53,21 +55,14 @@ export function QuestionView({
       // On a small screen the feedback appears below the visible area.
       onContentSizeChange={() => isAnswered && scrollRef.current?.scrollToEnd()}
     >
-      <LeftToRight style={styles.heading}>
+      <HeadingView style={styles.heading}>
         <Text isTargetLanguage variant="eyebrow" color="textSecondary">
           {title}
         </Text>
-        {isAuthored && (
-          <Text isTargetLanguage role="heading" variant="title">
-            {prompt}
-          </Text>
-        )}
-      </LeftToRight>
-      {!isAuthored && (
-        <Text role="heading" variant="title">
-          {t(`quiz.instructions.${questionKind}`)}
+        <Text isTargetLanguage={isAuthored} role="heading" variant="title">
+          {isAuthored ? prompt : t(`quiz.instructions.${questionKind}`)}
         </Text>
-      )}
+      </HeadingView>
       {!isAuthored && range && (
         <ListenCard title={t("quiz.listen")} quote={excerpt} mediaUrl={mediaUrl} range={range} />
       )}
@@ -102,6 +97,6 @@ export function QuestionView({
 
 const styles = StyleSheet.create({
   content: { gap: 18, paddingHorizontal: SCREEN_GUTTER, paddingVertical: 16 },
-  heading: { gap: 4 },
+  heading: { alignItems: "flex-start", gap: 4 },
   group: { gap: 10 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -21,28 +21,23 @@ export function ShadowingSwitch({ isEnabled, onChange }: Props) {
       aria-checked={isEnabled}
       accessibilityHint={t("stories.shadowingHint")}
       onPress={() => onChange(!isEnabled)}
-      style={styles.touchArea}
+      style={[styles.chip, { backgroundColor: isEnabled ? colors.primary : colors.background }]}
     >
-      <View
-        style={[styles.chip, { backgroundColor: isEnabled ? colors.primary : colors.background }]}
-      >
-        <Icon name={isEnabled ? "checkmark" : "chatbubbles-outline"} size={16} color={color} />
-        <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
-          {t("stories.shadowing")}
-        </Text>
-      </View>
+      <Icon name={isEnabled ? "checkmark" : "chatbubbles-outline"} size={18} color={color} />
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+        {t("stories.shadowing")}
+      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   chip: {
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
-    paddingHorizontal: 12,
-    paddingVertical: 7,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
     borderRadius: PILL_RADIUS,
   },
 });

@@ -82,7 +82,7 @@ export function StoryControls({ story, player, shadowing, onQuizPress }: Props) 
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 0, paddingTop: 6 },
+  bar: { gap: 0, paddingTop: 8 },
   practiceTools: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -15,9 +15,9 @@ import type { Player } from "@/services/playback/player";
 
 import { ShadowingPrompt } from "./ShadowingPrompt";
 
-type Props = { story: Story; player: Player; gapMs: number | null; onQuizPress: () => void };
+type Props = { story: Story; player: Player; hasLoaded: boolean; gapMs: number | null; onQuizPress: () => void };
 
-export function StoryStage({ story, player, gapMs, onQuizPress }: Props) {
+export function StoryStage({ story, player, hasLoaded, gapMs, onQuizPress }: Props) {
   const { t } = useTranslation();
   const hasFailed = usePlayerState(player, (state) => state.status === "error");
   const hasEnded = usePlayerState(player, (state) => state.hasEnded);
@@ -57,9 +57,8 @@ export function StoryStage({ story, player, gapMs, onQuizPress }: Props) {
 
   return (
     <StageFrame>
-      {story.hasVideo ? (
-        <PlayerView player={player} />
-      ) : (
+      {story.hasVideo && <PlayerView player={player} />}
+      {(!story.hasVideo || !hasLoaded) && (
         <StoryThumbnail url={story.thumbnailUrl} style={StyleSheet.absoluteFill} />
       )}
       <AccentMark accent={story.accent} />

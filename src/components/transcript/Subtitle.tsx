@@ -16,6 +16,7 @@ import { usePlayerState } from "@/hooks/playback/usePlayer";
 import type { Player } from "@/services/playback/player";
 import { useTheme } from "@/theme/ThemeContext";
 import { SANS_FONT_FAMILIES } from "@/theme/typography";
+import { useFontScale } from "@/theme/useFontScale";
 
 import { getHighlightColors } from "./wordColors";
 import { WordFlow } from "./WordFlow";
@@ -41,6 +42,7 @@ const MAX_PAGE_LENGTH = 80;
 export function Subtitle({ segments, player, lang, hit, termTokens, onWordPress }: Props) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   // During the hit's lead-in the term is already shown, even if it starts a sentence or a page.
   const getDisplayMs = (positionMs: number) =>
     positionMs >= getHitStartMs(hit) ? Math.max(positionMs, hit.startMs) : positionMs;
@@ -53,7 +55,7 @@ export function Subtitle({ segments, player, lang, hit, termTokens, onWordPress 
   );
   if (!segment) return null;
 
-  const lineLength = Math.floor((width - HORIZONTAL_PADDING) / CHARACTER_WIDTH);
+  const lineLength = Math.floor((width - HORIZONTAL_PADDING) / (CHARACTER_WIDTH * fontScale));
   const pageLength = Math.min(MAX_PAGE_LENGTH, lineLength * RESERVED_LINE_COUNT);
   const getColor = (word: DisplayWord) =>
     word.tokenIndex <= spokenIndex ? colors.text : colors.textSecondary;
@@ -65,7 +67,7 @@ export function Subtitle({ segments, player, lang, hit, termTokens, onWordPress 
       aria-label={segment.text}
       accessibilityLanguage={lang}
       testID="subtitle"
-      style={styles.subtitle}
+      style={[styles.subtitle, { minHeight: LINE_HEIGHT * RESERVED_LINE_COUNT * fontScale }]}
     >
       <WordFlow
         groups={findSubtitlePage(paginateSentence(segment, pageLength), spokenIndex)}
@@ -82,7 +84,7 @@ export function Subtitle({ segments, player, lang, hit, termTokens, onWordPress 
 }
 
 const styles = StyleSheet.create({
-  subtitle: { minHeight: LINE_HEIGHT * RESERVED_LINE_COUNT, justifyContent: "center" },
+  subtitle: { justifyContent: "center" },
   text: {
     fontFamily: SANS_FONT_FAMILIES["600"],
     fontSize: 21,
