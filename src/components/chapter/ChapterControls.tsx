@@ -60,14 +60,14 @@ export function ChapterControls({ openChapter, onSleepPress }: Props) {
         next={{ label: t("library.nextChapter"), onPress: createSkipAction(1) }}
         leading={<SpeedButton {...playbackSpeed} />}
         trailing={
-            <IconButton
-              icon="repeat"
-              label={t("player.loop")}
-              variant={isLooping ? "filled" : "tonal"}
-              isChecked={isLooping}
-              isDisabled={!hasText}
-              onPress={toggleLoop}
-            />
+          <IconButton
+            icon="repeat"
+            label={t("player.loop")}
+            variant={isLooping ? "filled" : "tonal"}
+            isChecked={isLooping}
+            isDisabled={!hasText}
+            onPress={toggleLoop}
+          />
         }
       />
       <View style={styles.tools}>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SpeedButton } from "@/components/playback/SpeedButton";
 import { PrivacyNote } from "@/components/practice/PrivacyNote";
 import { ProToolPitch } from "@/components/practice/ProToolPitch";
+import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -32,7 +33,9 @@ export function CompareScreen({ route: { params: target } }: ScreenProps<"Compar
   return (
     <Screen hasBottomInset={false}>
       <ScreenHeader title={t("practice.compare.title")} dismissal="close">
-        <SpeedButton speed={comparison.speed} cycleSpeed={comparison.cycleSpeed} />
+        <LeftToRight>
+          <SpeedButton speed={comparison.speed} cycleSpeed={comparison.cycleSpeed} />
+        </LeftToRight>
       </ScreenHeader>
       <ScrollBody>
         {isLocked && <ProToolPitch message={t("practice.compare.pitch")} />}

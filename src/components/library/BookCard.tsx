@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { BookBadges, useBookLabels } from "@/components/book/BookBadges";
 import { BookCover } from "@/components/book/BookCover";
 import { Card } from "@/components/ui/Card";
+import { LeftToRight } from "@/components/ui/LeftToRight";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -56,7 +57,11 @@ export function BookCard({ book }: Props) {
           <Text variant="caption" color="textSecondary">
             {cachedText ? `${length}\n${cachedText}` : length}
           </Text>
-          {heardText && <ProgressBar fraction={fraction} label={heardText} />}
+          {heardText && (
+            <LeftToRight>
+              <ProgressBar fraction={fraction} label={heardText} />
+            </LeftToRight>
+          )}
         </View>
       </Card>
     </Touchable>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { MediaBadge } from "@/components/playback/MediaBadge";
 import { Card } from "@/components/ui/Card";
+import { LeftToRight } from "@/components/ui/LeftToRight";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -44,10 +45,12 @@ export function FeaturedStoryCard({ story, progress, isLocked, onPress }: StoryC
             <LevelBadge level={story.level} />
           </View>
           {progress && progress.positionMs > 0 && !progress.quizScore && (
-            <ProgressBar
-              fraction={progress.positionMs / story.durationMs}
-              label={t("player.timeline")}
-            />
+            <LeftToRight>
+              <ProgressBar
+                fraction={progress.positionMs / story.durationMs}
+                label={t("player.timeline")}
+              />
+            </LeftToRight>
           )}
         </View>
       </Card>

@@ -67,7 +67,13 @@ export function StoryPlayer({ story, progress }: Props) {
           onPress={() => setOpenSheet("source")}
         />
       </ScreenHeader>
-      <StoryStage story={story} player={player} hasLoaded={hasLoaded} gapMs={shadowing.gapMs} onQuizPress={openQuiz} />
+      <StoryStage
+        story={story}
+        player={player}
+        hasLoaded={hasLoaded}
+        gapMs={shadowing.gapMs}
+        onQuizPress={openQuiz}
+      />
       {hasInsightsStrip && <InsightsStrip story={story} onPress={openInsights} />}
       <DeferredContent>
         <Transcript

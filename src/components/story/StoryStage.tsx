@@ -15,7 +15,13 @@ import type { Player } from "@/services/playback/player";
 
 import { ShadowingPrompt } from "./ShadowingPrompt";
 
-type Props = { story: Story; player: Player; hasLoaded: boolean; gapMs: number | null; onQuizPress: () => void };
+type Props = {
+  story: Story;
+  player: Player;
+  hasLoaded: boolean;
+  gapMs: number | null;
+  onQuizPress: () => void;
+};
 
 export function StoryStage({ story, player, hasLoaded, gapMs, onQuizPress }: Props) {
   const { t } = useTranslation();

@@ -16,7 +16,6 @@ import { usePlayerState } from "@/hooks/playback/usePlayer";
 import type { Player } from "@/services/playback/player";
 import { useTheme } from "@/theme/ThemeContext";
 import { SANS_FONT_FAMILIES } from "@/theme/typography";
-import { useFontScale } from "@/theme/useFontScale";
 
 import { getHighlightColors } from "./wordColors";
 import { WordFlow } from "./WordFlow";
@@ -42,7 +41,7 @@ const MAX_PAGE_LENGTH = 80;
 export function Subtitle({ segments, player, lang, hit, termTokens, onWordPress }: Props) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
+  const fontScale = useWindowDimensions().fontScale;
   // During the hit's lead-in the term is already shown, even if it starts a sentence or a page.
   const getDisplayMs = (positionMs: number) =>
     positionMs >= getHitStartMs(hit) ? Math.max(positionMs, hit.startMs) : positionMs;
