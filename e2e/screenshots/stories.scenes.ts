@@ -108,7 +108,7 @@ defineScene("story-shadowing", async ({ app, page, t }) => {
 defineScene("story-insights", async ({ app, page, t }) => {
   await openPlayer({ app, page, t });
   await pressButton(page, t("stories.insights"));
-  await expect(page.getByText(t("stories.hardestWords"))).toBeInViewport();
+  await expect(page.getByRole("heading", { name: t("stories.insights") })).toBeInViewport();
 });
 
 defineScene("story-ended", async ({ app, page, t }) => {

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/Text";
 import type { Audiobook } from "@/data/generated";
 import { getResumePoint } from "@/domain/bookProgress";
 import { useCachedChapterCount, useListeningProgress } from "@/hooks/useAudiobooks";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 import { BookBadges } from "./BookBadges";
 import { BookCover } from "./BookCover";
@@ -14,7 +15,6 @@ import { ContinueCard } from "./ContinueCard";
 type Props = { book: Audiobook };
 
 const COVER_WIDTH = 104;
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 export function BookHeader({ book }: Props) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function BookHeader({ book }: Props) {
             role="heading"
             variant="title"
             isTargetLanguage
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {book.title}
           </Text>
@@ -58,7 +58,7 @@ export function BookHeader({ book }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "center", gap: 16, marginBottom: 18 },
-  texts: { flex: 1, alignItems: "flex-start", gap: 6 },
+  summary: { flexDirection: "row", alignItems: "flex-start", gap: 16, marginBottom: 18 },
+  texts: { flex: 1, alignSelf: "center", alignItems: "flex-start", gap: 6 },
   sectionHeader: { marginTop: 10 },
 });

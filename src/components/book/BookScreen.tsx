@@ -31,16 +31,23 @@ export function BookScreen({ route, navigation }: ScreenProps<"Book">) {
     if (book) return <ChapterList book={book} />;
     if (books) {
       return (
-        <StateView icon="book-outline" title={t("library.bookGone")}>
-          <Button
-            label={t("common.tabs.library")}
-            icon="headset-outline"
-            onPress={() => navigation.popTo("Home", { screen: "Library" })}
-          />
-        </StateView>
+        <ScrollBody>
+          <StateView icon="book-outline" title={t("library.bookGone")}>
+            <Button
+              label={t("common.tabs.library")}
+              icon="headset-outline"
+              onPress={() => navigation.popTo("Home", { screen: "Library" })}
+            />
+          </StateView>
+        </ScrollBody>
       );
     }
-    if (isOffline) return <OfflineState onRetry={refetch} isRetrying={isFetching} />;
+    if (isOffline)
+      return (
+        <ScrollBody>
+          <OfflineState onRetry={refetch} isRetrying={isFetching} />
+        </ScrollBody>
+      );
     return (
       <ScrollBody scrollEnabled={false}>
         <SkeletonList rowCount={3} rowHeight={130} />

@@ -11,12 +11,11 @@ import type { ChapterSummary } from "@/data/generated";
 import { BYTES_PER_MEGABYTE, CACHE_LIMIT_BYTES } from "@/domain/chapterCache";
 import { useAudiobookServices } from "@/hooks/useAudiobooks";
 import { useShowToast } from "@/hooks/useToast";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 import { useChapterCacheStatus } from "./useChapterCacheStatus";
 
 type Props = { chapter: ChapterSummary };
-
-const MAX_CAPTION_FONT_SCALE = 1.3;
 
 /** Shows a chapter's cache state and size, and downloads, cancels or removes it. */
 export function CacheButton({ chapter }: Props) {
@@ -69,7 +68,7 @@ export function CacheButton({ chapter }: Props) {
           isCentered
           variant="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.caption}
         >
           {captions[status]}

@@ -14,7 +14,7 @@ export function SourceButton({ source, onPress }: Props) {
 
   return (
     <Touchable aria-label={t("player.sourceLabel", source)} onPress={onPress} style={styles.button}>
-      <Icon name="information-circle-outline" size={16} color="textSecondary" />
+      <Icon isInline name="information-circle-outline" size={16} color="textSecondary" />
       <Text variant="caption" color="textSecondary" isTargetLanguage style={styles.text}>
         {[source.speaker, source.license].filter(Boolean).join(" · ")}
       </Text>

@@ -9,10 +9,12 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import type { Audiobook, ChapterSummary } from "@/data/generated";
 import { useAppNavigation } from "@/navigation/routes";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 type Props = { book: Audiobook; summary: ChapterSummary };
 
 const SIDE_WIDTH = 48;
+const TITLE_PROPS = { isCentered: true, maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE };
 
 export function ChapterHeader({ book, summary }: Props) {
   const { t } = useTranslation();
@@ -30,14 +32,26 @@ export function ChapterHeader({ book, summary }: Props) {
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="bodyStrong" isCentered isTargetLanguage numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          isTargetLanguage
+          numberOfLines={1}
+          {...TITLE_PROPS}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" isCentered isTargetLanguage numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isTargetLanguage
+          numberOfLines={1}
+          {...TITLE_PROPS}
+        >
           {book.title}
         </Text>
         {(book.isSynthetic || book.isRetold) && (
-          <Text variant="caption" color="textSecondary" isCentered style={styles.labels}>
+          <Text variant="caption" color="textSecondary" {...TITLE_PROPS} style={styles.labels}>
             {labels.join(" · ")}
           </Text>
         )}

@@ -14,9 +14,9 @@ import { useAudiobookServices, useOpenChapter } from "@/hooks/useAudiobooks";
 import { useAppNavigation } from "@/navigation/routes";
 import type { OpenChapter } from "@/services/audiobooks/chapterSession";
 import { MAX_CONTENT_WIDTH } from "@/theme/metrics";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 const COVER_WIDTH = 30;
-const MAX_FONT_SCALE = 1.3;
 
 /** The open chapter, as a bar. It draws nothing while no chapter is open. */
 export function MiniPlayer() {
@@ -40,7 +40,7 @@ function MiniPlayerBar({ book, summary, status }: OpenChapter) {
     status === "ready" ? Math.round((100 * positionMs) / summary.durationMs) : 0,
   );
   const title = useChapterTitle(summary);
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE };
 
   return (
     <View testID="mini-player" style={styles.container}>

@@ -13,6 +13,7 @@ import {
   createFlashcardSession,
 } from "@/domain/flashcardSession";
 import type { Accent, TargetLanguage } from "@/domain/languages";
+import { useIsLargeText } from "@/theme/useFontScale";
 import { playResultHaptic } from "@/utils/haptics";
 
 import { type Flashcard, FlashcardView } from "./FlashcardView";
@@ -31,6 +32,7 @@ export function FlashcardDeck({ cards, lang, accent, onKnownCountChange, onDone 
   const { t } = useTranslation();
   const [session, setSession] = useState(() => createFlashcardSession(cards.length));
   const [isRevealed, setIsRevealed] = useState(false);
+  const isLargeText = useIsLargeText();
   const cardIndex = session.queue[0];
   const card = cardIndex === undefined ? undefined : cards[cardIndex];
   const completedCount = cards.length - session.queue.length;
@@ -60,19 +62,19 @@ export function FlashcardDeck({ cards, lang, accent, onKnownCountChange, onDone 
       return <Button label={t("flashcards.reveal")} onPress={() => setIsRevealed(true)} />;
     }
     return (
-      <View style={styles.answers}>
+      <View style={[styles.answers, !isLargeText && styles.row]}>
         <Button
           variant="tonal"
           icon="refresh"
           label={t("flashcards.missed")}
           onPress={() => answerCard(false)}
-          style={styles.answer}
+          style={!isLargeText && styles.answer}
         />
         <Button
           icon="checkmark"
           label={t("flashcards.knew")}
           onPress={() => answerCard(true)}
-          style={styles.answer}
+          style={!isLargeText && styles.answer}
         />
       </View>
     );
@@ -110,6 +112,7 @@ export function FlashcardDeck({ cards, lang, accent, onKnownCountChange, onDone 
 }
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: "row", gap: 10 },
+  answers: { gap: 10 },
+  row: { flexDirection: "row" },
   answer: { flex: 1, paddingHorizontal: 10 },
 });

@@ -14,7 +14,7 @@ export function AdviceCard({ texts, icon, iconColor }: Props) {
     <Card style={styles.card}>
       {texts.map((text, index) => (
         <LeftToRight key={index} style={styles.row}>
-          <Icon name={icon} color={iconColor} />
+          <Icon isInline name={icon} color={iconColor} />
           <Text isTargetLanguage style={styles.text}>
             {text}
           </Text>

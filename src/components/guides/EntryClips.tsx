@@ -42,7 +42,7 @@ export function EntryClips({ hits }: Props) {
   if (hits.length === 0) {
     return (
       <Card style={styles.empty}>
-        <Icon name="film-outline" color="textSecondary" />
+        <Icon isInline name="film-outline" color="textSecondary" />
         <Text color="textSecondary" style={styles.emptyText}>
           {t("guides.noClips")}
         </Text>

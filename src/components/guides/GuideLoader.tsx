@@ -24,16 +24,18 @@ export function RemovedGuideScreen() {
   return (
     <Screen>
       <ScreenHeader />
-      <StateView
-        icon="compass-outline"
-        title={t("guides.removedTitle")}
-        message={t("guides.removedMessage")}
-      >
-        <Button
-          label={t("guides.allGuides")}
-          onPress={() => navigation.popTo("Home", { screen: "Guides" })}
-        />
-      </StateView>
+      <ScrollBody>
+        <StateView
+          icon="compass-outline"
+          title={t("guides.removedTitle")}
+          message={t("guides.removedMessage")}
+        >
+          <Button
+            label={t("guides.allGuides")}
+            onPress={() => navigation.popTo("Home", { screen: "Guides" })}
+          />
+        </StateView>
+      </ScrollBody>
     </Screen>
   );
 }
@@ -48,7 +50,9 @@ export function GuideLoader({ guideId, children }: Props) {
     <Screen>
       <ScreenHeader />
       {query.isError ? (
-        <OfflineState onRetry={() => void query.refetch()} isRetrying={query.isFetching} />
+        <ScrollBody>
+          <OfflineState onRetry={() => void query.refetch()} isRetrying={query.isFetching} />
+        </ScrollBody>
       ) : (
         <ScrollBody scrollEnabled={false}>
           <Skeleton height={104} radius={CORNER_RADIUS} />

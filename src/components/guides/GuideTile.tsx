@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -7,15 +7,25 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { GuideSummary } from "@/data/generated";
 import { useAppNavigation } from "@/navigation/routes";
 import { CORNER_RADIUS } from "@/theme/metrics";
+import { useFontScale } from "@/theme/useFontScale";
 
 import { useGuideTopic } from "./useGuideTopic";
 
 type Props = { guide: GuideSummary };
 
+export const TILE_HEIGHT = 190;
+const MIN_TILE_WIDTH = 130;
+
+/** Sizes a tile for two columns, or for one when large text needs the width. */
+export function useTileCellStyle(): ViewStyle {
+  return { flexGrow: 1, flexBasis: "40%", minWidth: MIN_TILE_WIDTH * useFontScale() };
+}
+
 export function GuideTile({ guide }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { title, icon, tint } = useGuideTopic(guide);
+  const cellStyle = useTileCellStyle();
   const wordCount = t("common.wordCount", { count: guide.entryCount });
   const tintedText = { color: tint.foreground };
 
@@ -23,10 +33,10 @@ export function GuideTile({ guide }: Props) {
     <Touchable
       aria-label={`${title}, ${wordCount}`}
       onPress={() => navigation.navigate("Guide", { guideId: guide.id })}
-      style={[tileStyles.cell, tileStyles.tile, { backgroundColor: tint.background }]}
+      style={[cellStyle, styles.tile, { backgroundColor: tint.background }]}
     >
       <Icon name={icon} size={64} colorValue={tint.foreground} />
-      <Text isCentered variant="eyebrow" style={[tileStyles.eyebrow, tintedText]}>
+      <Text isCentered variant="eyebrow" style={[styles.eyebrow, tintedText]}>
         {t("guides.howToSay")}
       </Text>
       <Text isCentered variant="heading" weight="800">
@@ -39,10 +49,7 @@ export function GuideTile({ guide }: Props) {
   );
 }
 
-export const TILE_HEIGHT = 190;
-
-export const tileStyles = StyleSheet.create({
-  cell: { flexGrow: 1, flexBasis: "40%" },
+const styles = StyleSheet.create({
   tile: {
     minHeight: TILE_HEIGHT,
     alignItems: "center",

@@ -12,16 +12,17 @@ import { useSetting } from "@/hooks/useSettings";
 import { useAppNavigation } from "@/navigation/routes";
 import { CORNER_RADIUS } from "@/theme/metrics";
 
-import { GuideTile, TILE_HEIGHT, tileStyles } from "./GuideTile";
+import { GuideTile, TILE_HEIGHT, useTileCellStyle } from "./GuideTile";
 
 const SKELETON_TILE_COUNT = 6;
 
 function TileSkeletons() {
   const { t } = useTranslation();
+  const cellStyle = useTileCellStyle();
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.grid}>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-        <Skeleton key={index} height={TILE_HEIGHT} radius={CORNER_RADIUS} style={tileStyles.cell} />
+        <Skeleton key={index} height={TILE_HEIGHT} radius={CORNER_RADIUS} style={cellStyle} />
       ))}
     </View>
   );
@@ -33,21 +34,27 @@ function GuideTiles() {
   const { data: guides, isError, isFetching, refetch } = useGuides(useSetting("targetLang"));
 
   if (!guides && isError) {
-    return <OfflineState onRetry={() => void refetch()} isRetrying={isFetching} />;
+    return (
+      <ScrollBody>
+        <OfflineState onRetry={() => void refetch()} isRetrying={isFetching} />
+      </ScrollBody>
+    );
   }
   if (guides?.length === 0) {
     return (
-      <StateView
-        icon="compass-outline"
-        title={t("guides.emptyTitle")}
-        message={t("guides.emptyMessage")}
-      >
-        <Button
-          icon="search"
-          label={t("guides.searchWord")}
-          onPress={() => navigation.navigate("Home", { screen: "Search" })}
-        />
-      </StateView>
+      <ScrollBody>
+        <StateView
+          icon="compass-outline"
+          title={t("guides.emptyTitle")}
+          message={t("guides.emptyMessage")}
+        >
+          <Button
+            icon="search"
+            label={t("guides.searchWord")}
+            onPress={() => navigation.navigate("Home", { screen: "Search" })}
+          />
+        </StateView>
+      </ScrollBody>
     );
   }
   return (

@@ -69,7 +69,7 @@ export function BookCard({ book }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 14, padding: 12 },
-  texts: { flex: 1, gap: 7 },
+  card: { flexDirection: "row", alignItems: "flex-start", gap: 14, padding: 12 },
+  texts: { flex: 1, alignSelf: "center", gap: 7 },
   titles: { alignItems: "flex-start" },
 });

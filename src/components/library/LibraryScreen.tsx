@@ -36,7 +36,11 @@ function LibraryContent() {
   const { books, isOffline, isFetching, refetch } = useLibrary();
 
   if (isOffline && !books?.length) {
-    return <OfflineState onRetry={refetch} isRetrying={isFetching} />;
+    return (
+      <ScrollBody>
+        <OfflineState onRetry={refetch} isRetrying={isFetching} />
+      </ScrollBody>
+    );
   }
   if (!books) {
     return (
@@ -47,18 +51,20 @@ function LibraryContent() {
   }
   if (books.length === 0) {
     return (
-      <StateView
-        icon="headset-outline"
-        title={t("library.emptyTitle")}
-        message={t("library.emptyMessage")}
-      >
-        <Button
-          label={t("common.tabs.stories")}
-          icon="play-circle-outline"
-          onPress={() => navigation.navigate("Home", { screen: "Stories" })}
-        />
-        <Button variant="link" label={t("common.retry")} isBusy={isFetching} onPress={refetch} />
-      </StateView>
+      <ScrollBody>
+        <StateView
+          icon="headset-outline"
+          title={t("library.emptyTitle")}
+          message={t("library.emptyMessage")}
+        >
+          <Button
+            label={t("common.tabs.stories")}
+            icon="play-circle-outline"
+            onPress={() => navigation.navigate("Home", { screen: "Stories" })}
+          />
+          <Button variant="link" label={t("common.retry")} isBusy={isFetching} onPress={refetch} />
+        </StateView>
+      </ScrollBody>
     );
   }
   return (

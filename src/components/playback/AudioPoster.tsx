@@ -11,6 +11,7 @@ import { usePlayerState } from "@/hooks/playback/usePlayer";
 import type { Player } from "@/services/playback/player";
 import { PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 type Props = { clip: Clip; hit: TimeRange; player: Player };
 
@@ -53,7 +54,7 @@ export function AudioPoster({ clip, hit, player }: Props) {
       </LeftToRight>
       <View style={styles.caption}>
         <Icon name="headset" size={14} color="onMediaOverlay" />
-        <Text variant="eyebrow" color="onMediaOverlay" maxFontSizeMultiplier={1.3}>
+        <Text variant="eyebrow" color="onMediaOverlay" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {t("player.audioOnly")}
         </Text>
       </View>

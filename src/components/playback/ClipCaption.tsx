@@ -13,6 +13,7 @@ import type { Segment, TimeRange, Token } from "@/domain/transcript";
 import type { Player } from "@/services/playback/player";
 import { MIN_TOUCH_SIZE, SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { useFontScale } from "@/theme/useFontScale";
 
 import { SourceSheet } from "./SourceSheet";
 
@@ -33,6 +34,7 @@ const MIN_CREDIT_WIDTH = 120;
 export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   // Held in state, so that an open sheet keeps its clip when playback advances.
   const [shownSource, setShownSource] = useState<Clip["source"] | null>(null);
   const { title, license } = clip.source;
@@ -56,7 +58,7 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
           aria-label={t("player.sourceLabel", { title, license })}
           testID="clip-credit"
           onPress={() => setShownSource(clip.source)}
-          style={styles.credit}
+          style={[styles.credit, { flexBasis: MIN_CREDIT_WIDTH * fontScale }]}
         >
           <Text
             isTargetLanguage
@@ -90,7 +92,6 @@ const styles = StyleSheet.create({
   credit: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: MIN_CREDIT_WIDTH,
     flexDirection: "row",
     alignItems: "center",
     gap: 4,

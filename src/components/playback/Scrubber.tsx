@@ -10,6 +10,7 @@ import { usePlayerState } from "@/hooks/playback/usePlayer";
 import type { Player } from "@/services/playback/player";
 import { MIN_TOUCH_SIZE, PILL_RADIUS } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 type Props = {
   player: Player;
@@ -66,12 +67,17 @@ export function Scrubber({ player, durationMs }: Props) {
         <View style={[styles.thumb, fillStyle]} />
       </View>
       <View style={styles.times}>
-        <Text variant="caption" color="textSecondary" style={styles.time}>
-          {formatDuration(positionMs)}
-        </Text>
-        <Text variant="caption" color="textSecondary" style={styles.time}>
-          {formatDuration(durationMs)}
-        </Text>
+        {[positionMs, durationMs].map((timeMs, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={styles.time}
+          >
+            {formatDuration(timeMs)}
+          </Text>
+        ))}
       </View>
     </LeftToRight>
   );
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: "flex-end",
     gap: 6,
+    paddingTop: 12,
     pointerEvents: "box-only",
   },
   track: {

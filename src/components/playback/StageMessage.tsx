@@ -5,6 +5,7 @@ import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 type Props = { message: string; children?: ReactNode };
 
@@ -18,7 +19,12 @@ export function StageMessage({ message, children }: Props) {
       role="status"
       style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.mediaOverlay }]}
     >
-      <Text isCentered variant="bodyStrong" color="onMediaOverlay" maxFontSizeMultiplier={1.3}>
+      <Text
+        isCentered
+        variant="bodyStrong"
+        color="onMediaOverlay"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+      >
         {message}
       </Text>
       {children}

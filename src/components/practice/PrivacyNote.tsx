@@ -8,7 +8,7 @@ type Props = { message: string };
 export function PrivacyNote({ message }: Props) {
   return (
     <View style={styles.note}>
-      <Icon name="shield-checkmark-outline" size={18} color="textSecondary" />
+      <Icon isInline name="shield-checkmark-outline" size={18} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.message}>
         {message}
       </Text>

@@ -16,7 +16,7 @@ export function ProToolPitch({ message }: Props) {
   return (
     <View accessible style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
       <View style={styles.heading}>
-        <Icon name="lock-closed" size={14} color="onPrimaryContainer" />
+        <Icon isInline name="lock-closed" size={14} color="onPrimaryContainer" />
         <Text variant="eyebrow" color="onPrimaryContainer">
           {t("common.pro")}
         </Text>

@@ -11,6 +11,7 @@ import type { Accent, TargetLanguage } from "@/domain/languages";
 import { getSpeakerAccent } from "@/domain/speakerAccent";
 import { useWordAudio } from "@/hooks/useWordAudio";
 import { useAppNavigation } from "@/navigation/routes";
+import { useIsLargeText } from "@/theme/useFontScale";
 
 type Props = { summary: TermSummary; lang: TargetLanguage; accent: Accent | undefined };
 
@@ -18,6 +19,7 @@ type Props = { summary: TermSummary; lang: TargetLanguage; accent: Accent | unde
 export function ResultRow({ summary, lang, accent }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { term, ipa, isEstimated, bestHit, audioUrl } = summary;
   const audio = useWordAudio({ word: term, lang, accent, bestHit, audioUrl });
   const details = [
@@ -45,10 +47,12 @@ export function ResultRow({ summary, lang, accent }: Props) {
         onPress={openTerm}
         style={styles.summary}
       >
-        <Thumbnail
-          url={bestHit?.clip.thumbnailUrl ?? null}
-          icon={bestHit ? undefined : "flask-outline"}
-        />
+        {!isLargeText && (
+          <Thumbnail
+            url={bestHit?.clip.thumbnailUrl ?? null}
+            icon={bestHit ? undefined : "flask-outline"}
+          />
+        )}
         <View style={styles.texts}>
           <Text isTargetLanguage variant="bodyStrong">
             {term}

@@ -29,7 +29,11 @@ export function StoriesScreen() {
 
   function renderContent() {
     if (!stories && isError) {
-      return <OfflineState onRetry={refetch} isRetrying={isFetching} />;
+      return (
+        <ScrollBody>
+          <OfflineState onRetry={refetch} isRetrying={isFetching} />
+        </ScrollBody>
+      );
     }
     if (!stories || !progressById) {
       return (
@@ -45,16 +49,24 @@ export function StoriesScreen() {
       );
     }
     return allStories?.length ? (
-      <StateView icon="film-outline" title={t("stories.emptyLevel", { level: levelFilter })}>
-        <Button label={t("stories.showAllLevels")} onPress={() => setLevelFilter("all")} />
-      </StateView>
+      <ScrollBody>
+        <StateView icon="film-outline" title={t("stories.emptyLevel", { level: levelFilter })}>
+          <Button label={t("stories.showAllLevels")} onPress={() => setLevelFilter("all")} />
+        </StateView>
+      </ScrollBody>
     ) : (
-      <StateView icon="film-outline" title={t("stories.empty")} message={t("stories.emptyMessage")}>
-        <Button
-          label={t("stories.searchInstead")}
-          onPress={() => navigation.navigate("Home", { screen: "Search" })}
-        />
-      </StateView>
+      <ScrollBody>
+        <StateView
+          icon="film-outline"
+          title={t("stories.empty")}
+          message={t("stories.emptyMessage")}
+        >
+          <Button
+            label={t("stories.searchInstead")}
+            onPress={() => navigation.navigate("Home", { screen: "Search" })}
+          />
+        </StateView>
+      </ScrollBody>
     );
   }
 

@@ -6,6 +6,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { StorySummary } from "@/data/generated";
 import type { StoryProgress } from "@/domain/stories";
+import { useIsLargeText } from "@/theme/useFontScale";
 
 import { describeStory, formatReadingEase, formatTempo } from "./describeStory";
 import { LevelBadge } from "./LevelBadge";
@@ -21,6 +22,10 @@ export type StoryCardProps = {
 
 export function StoryCard({ story, progress, isLocked, onPress }: StoryCardProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const status = (
+    <StoryStatus quizScore={progress?.quizScore} isLocked={isLocked} isRow={isLargeText} />
+  );
 
   return (
     <Touchable aria-label={describeStory(t, story, progress, isLocked)} onPress={onPress}>
@@ -29,7 +34,7 @@ export function StoryCard({ story, progress, isLocked, onPress }: StoryCardProps
           <LevelBadge level={story.level} />
         </StoryThumbnail>
         <View style={styles.texts}>
-          <Text isTargetLanguage variant="bodyStrong" numberOfLines={2}>
+          <Text isTargetLanguage variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2}>
             {story.title}
           </Text>
           <Text variant="caption" color="textSecondary">
@@ -38,8 +43,9 @@ export function StoryCard({ story, progress, isLocked, onPress }: StoryCardProps
           <Text variant="caption" color="textSecondary">
             {formatReadingEase(t, story)}
           </Text>
+          {isLargeText && status}
         </View>
-        <StoryStatus quizScore={progress?.quizScore} isLocked={isLocked} />
+        {!isLargeText && status}
       </Card>
     </Touchable>
   );
@@ -51,6 +57,7 @@ const styles = StyleSheet.create({
     width: "29%",
     maxWidth: 140,
     minHeight: 80,
+    maxHeight: 120,
     alignSelf: "stretch",
     alignItems: "flex-start",
     justifyContent: "flex-end",

@@ -6,13 +6,18 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import type { Story } from "@/data/generated";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
+import { useFontScale } from "@/theme/useFontScale";
 
 import { listFigures } from "./listFigures";
 
 type Props = { story: Story; onWordPress: (word: string) => void; onClose: () => void };
 
+const VALUE_WIDTH = 68;
+
 export function InsightsSheet({ story, onWordPress, onClose }: Props) {
   const { t } = useTranslation();
+  const valueWidth = VALUE_WIDTH * Math.min(useFontScale(), MAX_FIXED_FONT_SCALE);
   const { hardestWords } = story.insights;
 
   return (
@@ -20,7 +25,13 @@ export function InsightsSheet({ story, onWordPress, onClose }: Props) {
       <Text color="textSecondary">{t(`stories.levelDescriptions.${story.level}`)}</Text>
       {listFigures(t, story).map(({ name, value }) => (
         <View key={name} accessible style={styles.figure}>
-          <Text isCentered variant="title" color="primary" style={styles.value}>
+          <Text
+            isCentered
+            variant="title"
+            color="primary"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={{ minWidth: valueWidth }}
+          >
             {value}
           </Text>
           <View style={styles.texts}>
@@ -54,7 +65,6 @@ export function InsightsSheet({ story, onWordPress, onClose }: Props) {
 
 const styles = StyleSheet.create({
   figure: { flexDirection: "row", alignItems: "center", gap: 12 },
-  value: { minWidth: 68 },
   texts: { flex: 1 },
   words: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 });

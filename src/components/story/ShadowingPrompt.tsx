@@ -5,6 +5,7 @@ import Animated from "react-native-reanimated";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 type Props = { durationMs: number };
 
@@ -23,7 +24,7 @@ export function ShadowingPrompt({ durationMs }: Props) {
     <View aria-live="polite" style={[styles.prompt, { backgroundColor: colors.mediaOverlay }]}>
       <View style={styles.message}>
         <Icon name="chatbubble-ellipses" size={18} color="highlight" />
-        <Text variant="label" color="onMediaOverlay" maxFontSizeMultiplier={1.3}>
+        <Text variant="label" color="onMediaOverlay" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {t("player.queue.yourTurn")}
         </Text>
       </View>

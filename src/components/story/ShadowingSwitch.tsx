@@ -23,8 +23,13 @@ export function ShadowingSwitch({ isEnabled, onChange }: Props) {
       onPress={() => onChange(!isEnabled)}
       style={[styles.chip, { backgroundColor: isEnabled ? colors.primary : colors.background }]}
     >
-      <Icon name={isEnabled ? "checkmark" : "chatbubbles-outline"} size={18} color={color} />
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+      <Icon
+        isInline
+        name={isEnabled ? "checkmark" : "chatbubbles-outline"}
+        size={18}
+        color={color}
+      />
+      <Text variant="label" color={color}>
         {t("stories.shadowing")}
       </Text>
     </Touchable>
@@ -38,6 +43,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
+    paddingVertical: 6,
     borderRadius: PILL_RADIUS,
   },
 });

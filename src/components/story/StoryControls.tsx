@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    rowGap: 6,
   },
 });

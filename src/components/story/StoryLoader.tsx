@@ -33,12 +33,19 @@ export function StoryLoader({ storyId, children }: Props) {
   function renderPlaceholder() {
     if (isNotFoundError(error)) {
       return (
-        <StateView icon="film-outline" title={t("stories.gone")}>
-          <Button label={t("stories.chooseAnother")} onPress={() => navigation.popToTop()} />
-        </StateView>
+        <ScrollBody>
+          <StateView icon="film-outline" title={t("stories.gone")}>
+            <Button label={t("stories.chooseAnother")} onPress={() => navigation.popToTop()} />
+          </StateView>
+        </ScrollBody>
       );
     }
-    if (error) return <OfflineState onRetry={refetch} isRetrying={isFetching} />;
+    if (error)
+      return (
+        <ScrollBody>
+          <OfflineState onRetry={refetch} isRetrying={isFetching} />
+        </ScrollBody>
+      );
     return (
       <>
         <StageFrame />

@@ -16,6 +16,7 @@ import { usePlayerState } from "@/hooks/playback/usePlayer";
 import type { Player } from "@/services/playback/player";
 import { useTheme } from "@/theme/ThemeContext";
 import { SANS_FONT_FAMILIES } from "@/theme/typography";
+import { useFontScale } from "@/theme/useFontScale";
 
 import { getHighlightColors } from "./wordColors";
 import { WordFlow } from "./WordFlow";
@@ -36,12 +37,14 @@ const RESERVED_LINE_COUNT = 2;
 const CHARACTER_WIDTH = 13.5;
 const HORIZONTAL_PADDING = 40;
 const MAX_PAGE_LENGTH = 80;
+/** Above this, a page holds too few words to read as a phrase. */
+const MAX_SUBTITLE_FONT_SCALE = 1.5;
 
 /** Shows the words being spoken, a page at a time. Words not yet spoken are dimmed. */
 export function Subtitle({ segments, player, lang, hit, termTokens, onWordPress }: Props) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const fontScale = useWindowDimensions().fontScale;
+  const fontScale = Math.min(useFontScale(), MAX_SUBTITLE_FONT_SCALE);
   // During the hit's lead-in the term is already shown, even if it starts a sentence or a page.
   const getDisplayMs = (positionMs: number) =>
     positionMs >= getHitStartMs(hit) ? Math.max(positionMs, hit.startMs) : positionMs;
@@ -71,6 +74,7 @@ export function Subtitle({ segments, player, lang, hit, termTokens, onWordPress 
       <WordFlow
         groups={findSubtitlePage(paginateSentence(segment, pageLength), spokenIndex)}
         textStyle={styles.text}
+        maxFontScale={MAX_SUBTITLE_FONT_SCALE}
         getPunctuationColor={getColor}
         getWordColors={(word) =>
           termTokens.has(word.token) ? getHighlightColors(colors) : { color: getColor(word) }

@@ -4,12 +4,14 @@ import { StyleSheet, View, type TextStyle } from "react-native";
 import { Text } from "@/components/ui/Text";
 import type { DisplayWord } from "@/domain/sentenceLayout";
 import type { Token } from "@/domain/transcript";
+import { MAX_FONT_SCALE } from "@/theme/typography";
 
 import type { WordColors } from "./wordColors";
 
 type WordGroupsProps = {
   groups: DisplayWord[][];
   textStyle: TextStyle;
+  maxFontScale?: number;
   backgroundColor?: string;
   getPunctuationColor: (word: DisplayWord) => string;
   getWordColors: (word: DisplayWord) => WordColors;
@@ -47,6 +49,7 @@ export function WordFlowContainer({ children }: { children: ReactNode }) {
 export function WordGroups({
   groups,
   textStyle,
+  maxFontScale = MAX_FONT_SCALE,
   backgroundColor,
   getPunctuationColor,
   getWordColors,
@@ -60,6 +63,7 @@ export function WordGroups({
       <Text
         key={key}
         isTargetLanguage
+        maxFontSizeMultiplier={maxFontScale}
         onPress={onPunctuationPress}
         style={[textStyle, text.trim() !== "" && styles.mark, { color: getPunctuationColor(word) }]}
       >
@@ -78,6 +82,7 @@ export function WordGroups({
             <Text
               key={word.tokenIndex}
               isTargetLanguage
+              maxFontSizeMultiplier={maxFontScale}
               testID={getWordTestId(word)}
               onPress={() => onWordPress(word.token)}
               style={[textStyle, styles.word, getWordColors(word)]}

@@ -2,19 +2,14 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type RefObject } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { findSegmentIndex, findTokenIndex, type Segment } from "@/domain/transcript";
+import { findSegmentIndex, type Segment } from "@/domain/transcript";
 import type { Player } from "@/services/playback/player";
+import { useFontScale } from "@/theme/useFontScale";
 
-/** Where the active sentence rests, from 0 (top of the viewport) to 1 (bottom). */
-const RESTING_VIEW_POSITION = 0.3;
-/** A row with more tokens may be taller than the viewport, so it scrolls in steps. */
-const LONG_ROW_TOKEN_COUNT = 30;
-const TOKENS_PER_STEP = 8;
+import { getScrollTarget, RESTING_VIEW_POSITION, type ScrollTarget } from "./scrollTarget";
 
 /** Scroll events this soon after an automatic scroll belong to it. */
 const AUTO_SCROLL_DURATION_MS = 800;
-
-type ScrollTarget = { index: number; viewPosition: number };
 
 type FollowControls = {
   isFollowing: boolean;
@@ -33,13 +28,14 @@ export function useFollowPlayback<Row extends Segment>(
   const [isFollowing, setIsFollowing] = useState(true);
   const autoScrolledAtMsRef = useRef(0);
   const isMotionReduced = useReducedMotion();
+  const fontScale = useFontScale();
 
   useEffect(() => {
     if (!isEnabled || !isFollowing) return;
     let previousTarget: ScrollTarget | undefined;
 
     function scrollToPosition(positionMs: number): void {
-      const target = getScrollTarget(segments, positionMs);
+      const target = getScrollTarget(segments, positionMs, fontScale);
       if (
         target.index === previousTarget?.index &&
         target.viewPosition === previousTarget.viewPosition
@@ -67,7 +63,7 @@ export function useFollowPlayback<Row extends Segment>(
 
     scrollToPosition(player.state.positionMs);
     return player.store.subscribe((state) => scrollToPosition(state.positionMs));
-  }, [listRef, player, segments, isEnabled, isFollowing, isMotionReduced]);
+  }, [listRef, player, segments, isEnabled, isFollowing, isMotionReduced, fontScale]);
 
   /** A screen reader or a mouse wheel scrolls without a drag; that shows as a hidden sentence. */
   function handleScroll(): void {
@@ -85,14 +81,4 @@ export function useFollowPlayback<Row extends Segment>(
     startFollowing: () => setIsFollowing(true),
     stopFollowing: () => setIsFollowing(false),
   };
-}
-
-function getScrollTarget(segments: readonly Segment[], positionMs: number): ScrollTarget {
-  const index = findSegmentIndex(segments, positionMs);
-  const tokens = segments[index]?.tokens ?? [];
-  if (tokens.length <= LONG_ROW_TOKEN_COUNT) {
-    return { index, viewPosition: RESTING_VIEW_POSITION };
-  }
-  const tokenIndex = Math.max(0, findTokenIndex(tokens, positionMs));
-  return { index, viewPosition: (tokenIndex - (tokenIndex % TOKENS_PER_STEP)) / tokens.length };
 }
