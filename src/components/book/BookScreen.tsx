@@ -42,12 +42,13 @@ export function BookScreen({ route, navigation }: ScreenProps<"Book">) {
         </ScrollBody>
       );
     }
-    if (isOffline)
+    if (isOffline) {
       return (
         <ScrollBody>
           <OfflineState onRetry={refetch} isRetrying={isFetching} />
         </ScrollBody>
       );
+    }
     return (
       <ScrollBody scrollEnabled={false}>
         <SkeletonList rowCount={3} rowHeight={130} />

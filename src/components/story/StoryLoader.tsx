@@ -8,7 +8,7 @@ import { OfflineState } from "@/components/ui/OfflineState";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { SkeletonList } from "@/components/ui/Skeleton";
+import { Skeleton, SkeletonList } from "@/components/ui/Skeleton";
 import { StateView } from "@/components/ui/StateView";
 import { isNotFoundError } from "@/data/apiClient";
 import type { Story } from "@/data/generated";
@@ -40,15 +40,18 @@ export function StoryLoader({ storyId, children }: Props) {
         </ScrollBody>
       );
     }
-    if (error)
+    if (error) {
       return (
         <ScrollBody>
           <OfflineState onRetry={refetch} isRetrying={isFetching} />
         </ScrollBody>
       );
+    }
     return (
       <>
-        <StageFrame />
+        <StageFrame>
+          <Skeleton height="100%" radius={0} />
+        </StageFrame>
         <ScrollBody scrollEnabled={false} contentContainerStyle={styles.skeleton}>
           <SkeletonList rowCount={5} rowHeight={48} />
         </ScrollBody>
