@@ -21,6 +21,10 @@ KEYFRAME_INTERVAL_SECONDS = 2
 MAX_VIDEO_BIT_RATE = "900k"
 VIDEO_QUALITY_CRF = 26
 AUDIO_BIT_RATE = "64k"
+# A player downloads the whole MP4 index before it starts, and the index grows with the sample
+# rate. Speech has next to no sound above 12 kHz.
+LONG_AUDIO_MIN_DURATION_MS = 60_000
+LONG_AUDIO_SAMPLE_RATE_HZ = 24_000
 PEAK_LIMIT = 0.84  # -1.5 dBFS
 LIMITER_LOOKAHEAD_MS = 5
 # These containers have no index, so a seek lands between keyframes: decoding starts earlier.
@@ -65,6 +69,8 @@ def encode_range(
     filter_graph = _build_audio_filter(media, start_ms, end_ms)
     output_arguments = ["-map", "[audio]", "-c:a", "aac", "-aac_coder", "fast"]
     output_arguments += ["-b:a", AUDIO_BIT_RATE, "-map_metadata", "-1", "-map_chapters", "-1"]
+    if not video and end_ms - start_ms >= LONG_AUDIO_MIN_DURATION_MS:
+        output_arguments += ["-ar", str(LONG_AUDIO_SAMPLE_RATE_HZ)]
     is_video_copied = allow_stream_copy and is_delivery_format(media)
     if video and is_video_copied:
         # The packets start at the previous keyframe; an edit list hides those before start_ms.

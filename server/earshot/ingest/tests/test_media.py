@@ -78,6 +78,20 @@ def test_an_audio_track_that_starts_late_stays_in_sync(tmp_path):
     assert find_tone_start_ms(encode_file(source).path) == pytest.approx(1000, abs=2)
 
 
+@pytest.fixture(scope="module")
+def encoded_chapter(tmp_path_factory):
+    path = tmp_path_factory.mktemp("chapter") / "source.wav"
+    return encode_file(create_media(path, 60, has_video=False, marker_seconds=59))
+
+
+def test_a_minute_of_a_chapter_has_under_7_kb_before_its_audio(encoded_chapter):
+    assert encoded_chapter.path.read_bytes().index(b"mdat") < 7000
+
+
+def test_a_chapter_keeps_its_times(encoded_chapter):
+    assert find_tone_start_ms(encoded_chapter.path) == pytest.approx(59_000, abs=2)
+
+
 def test_cover_art_is_not_video(tmp_path):
     Image.new("RGB", (16, 16)).save(tmp_path / "cover.png")
     inputs = ["-f", "lavfi", "-i", "sine=d=1", "-i", tmp_path / "cover.png"]
