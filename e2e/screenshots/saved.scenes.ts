@@ -69,3 +69,11 @@ defineScene("playlist-empty", async ({ app, page, t }) => {
   await openSaved(page, t, "playlists");
   await page.getByRole("button", { name: "Audition" }).click();
 });
+
+defineScene("playlist-delete", async ({ app, page, t }) => {
+  await app.open({ sql: buildPlaylistSql("Audition", []) });
+  await openSaved(page, t, "playlists");
+  await page.getByRole("button", { name: "Audition" }).click();
+  await page.getByRole("button", { name: t("saved.deletePlaylist") }).click();
+  await expect(page.getByText(t("saved.deleteMessage"))).toBeVisible();
+});

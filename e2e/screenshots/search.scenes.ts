@@ -2,10 +2,11 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import type { SearchPage } from "../../src/data/generated";
-import { PRO_DAILY_SEARCH_LIMIT } from "../../src/domain/quota";
+import { FREE_DAILY_SEARCH_LIMIT, PRO_DAILY_SEARCH_LIMIT } from "../../src/domain/quota";
 import { API_URL, expect } from "../support/fixtures";
 import { buildPlaylistSql, fetchFirstHits, openSaved } from "../support/saved";
 import { defineScene } from "../support/scene";
+import { submitSearch } from "../support/search";
 
 const SCHEDULE_PATH = "/search?q=schedule";
 /** Fixed, so that the README's image does not change with the day. */
@@ -43,13 +44,27 @@ defineScene("search-completions", async ({ app, page }) => {
   await expect(page.getByRole("button", { name: /^the,/i })).toBeVisible();
 });
 
+defineScene("search-invalid", async ({ app, page, t }) => {
+  await app.open();
+  await submitSearch(page, t, "?!");
+  await expect(page.getByText(t("search.noWord"))).toBeVisible();
+  await page.waitForLoadState("networkidle");
+});
+
+defineScene("search-free-limit", async ({ app, page, t }) => {
+  await app.open({
+    sql: [`INSERT INTO usage_days VALUES (date('now'), ${FREE_DAILY_SEARCH_LIMIT}, '[]')`],
+  });
+  await submitSearch(page, t, "water");
+  await page.getByText(t("paywall.renewalNote")).scrollIntoViewIfNeeded();
+});
+
 defineScene("search-pro-limit", async ({ app, page, t }) => {
   await app.open({
     subscription: "active",
     sql: [`INSERT INTO usage_days VALUES (date('now'), ${PRO_DAILY_SEARCH_LIMIT}, '[]')`],
   });
-  await page.getByRole("searchbox").fill("water");
-  await page.getByRole("searchbox").press("Enter");
+  await submitSearch(page, t, "water");
   const message = t("paywall.proLimitReached", { limit: PRO_DAILY_SEARCH_LIMIT });
   await expect(page.getByText(message)).toBeVisible();
 });
