@@ -5,9 +5,11 @@ import { useQuotaGate } from "@/hooks/useQuotaGate";
 import { type Billing, unavailableBilling } from "@/services/billing";
 import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
+import { setWindow } from "@/testing/setWindow";
 import { PRO_STATUS } from "@/testing/testServices";
 
 installFakeTimers();
+beforeEach(() => setWindow({ width: 390, fontScale: 1 }));
 
 const TRIAL_BUTTON = { name: "Start 3-day free trial" };
 
@@ -38,6 +40,13 @@ it("names the limit that opened it", async () => {
   await openPaywall(createStoreBilling());
 
   expect(await screen.findByText("See how every sound is made")).toBeOnTheScreen();
+});
+
+it("offers the purchase at large text", async () => {
+  setWindow({ width: 390, fontScale: 2 });
+  await openPaywall(createStoreBilling());
+
+  expect(await screen.findByRole("button", TRIAL_BUTTON)).toBeEnabled();
 });
 
 it("shows the store's price", async () => {

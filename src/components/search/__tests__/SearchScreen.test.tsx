@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { addRecentSearch } from "@/storage/recentSearchRepository";
 import { FakeApi } from "@/testing/fakeApi";
@@ -23,6 +23,14 @@ test("submitting opens a metered search in the chosen accent", async () => {
   fireEvent.press(screen.getByRole("radio", { name: "UK" }));
   submitText("  would  you ");
   expect(navigations).toEqual([createNavigation("would you", "UK")]);
+});
+
+test("returning to an earlier default accent does not restore the chosen chip", async () => {
+  const { stores } = await renderScreen(SearchScreen, { settings: { accent: "US" } });
+  fireEvent.press(screen.getByRole("radio", { name: "UK" }));
+  act(() => stores.settings.setState({ accent: "AU" }));
+  act(() => stores.settings.setState({ accent: "US" }));
+  expect(screen.getByRole("radio", { name: "US" })).toBeChecked();
 });
 
 test("another language has no accent", async () => {
