@@ -10,7 +10,7 @@ import { submitSearch } from "../support/search";
 
 const SCHEDULE_PATH = "/search?q=schedule";
 /** Fixed, so that the README's image does not change with the day. */
-const WORD_OF_THE_DAY_DATE = "2027-01-10";
+const WORD_OF_THE_DAY_DATE = "2027-01-04";
 const RECENT_SEARCHES_SQL = `INSERT INTO recent_searches (term, term_key, lang, accent) VALUES
   ('would you mind', 'would you mind', 'en', 'US'),
   ('Worcestershire', 'worcestershire', 'en', 'all'),

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { SpeedButton } from "@/components/playback/SpeedButton";
 import { TransportControls } from "@/components/playback/TransportControls";
@@ -73,7 +73,9 @@ export function ClipQueueScreen({ navigation, route }: ScreenProps<"ClipQueue">)
         </Text>
       </ScreenHeader>
       <QueueStage queue={queue} />
-      <QueueCaption queue={queue} />
+      <ScrollView alwaysBounceVertical={false} style={styles.caption}>
+        <QueueCaption queue={queue} />
+      </ScrollView>
       <QueueList
         items={items}
         state={state}
@@ -103,5 +105,7 @@ export function ClipQueueScreen({ navigation, route }: ScreenProps<"ClipQueue">)
 }
 
 const styles = StyleSheet.create({
+  // Scrolls only where large text would push the controls off a short screen.
+  caption: { flexGrow: 0 },
   position: { marginEnd: 12, fontVariant: ["tabular-nums"] },
 });

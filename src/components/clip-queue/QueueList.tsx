@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/Text";
 import type { QueueItem, QueueStep } from "@/domain/queuePlan";
 import { findItemStep, type QueueState } from "@/domain/queueState";
 import { SCREEN_GUTTER } from "@/theme/metrics";
+import { useTheme } from "@/theme/ThemeContext";
 
 type Props = {
   items: QueueItem[];
@@ -21,6 +22,7 @@ type Props = {
 /** The items in playback order. It scrolls to each item as that item starts. */
 export function QueueList({ items, state, repeatCount, onSelectStep }: Props) {
   const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
   const listRef = useRef<FlashListRef<QueueStep>>(null);
   const { plan, failures } = state;
   const currentStep = plan[state.stepIndex];
@@ -55,7 +57,7 @@ export function QueueList({ items, state, repeatCount, onSelectStep }: Props) {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { borderColor: colors.border }]}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -81,7 +83,7 @@ export function QueueList({ items, state, repeatCount, onSelectStep }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, borderTopWidth: 1 },
   content: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: 12 },
   marker: { minWidth: 26, alignItems: "center" },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { getColumnWidth, useColumnCount } from "@/components/ui/keyGrid";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -20,6 +21,7 @@ const NON_LETTER_ENTRY = "#";
 export function LetterIndex({ letters, selectedLetter, onSelect }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const width = getColumnWidth(useColumnCount());
 
   return (
     <LeftToRight role="radiogroup" aria-label={t("dictionary.letters")} style={styles.grid}>
@@ -33,7 +35,7 @@ export function LetterIndex({ letters, selectedLetter, onSelect }: Props) {
             aria-checked={isSelected}
             disabled={wordCount === 0}
             onPress={() => onSelect(letter)}
-            style={styles.cell}
+            style={[styles.cell, { width }]}
           >
             <View
               style={[
@@ -54,7 +56,6 @@ export function LetterIndex({ letters, selectedLetter, onSelect }: Props) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -2 },
-  // Seven columns, or six where that would make a cell too narrow to tap.
-  cell: { width: "14.28%", minWidth: MIN_TOUCH_SIZE + 3, minHeight: MIN_TOUCH_SIZE, padding: 2 },
+  cell: { minHeight: MIN_TOUCH_SIZE, padding: 2 },
   key: { flexGrow: 1, alignItems: "center", justifyContent: "center", borderRadius: 10 },
 });

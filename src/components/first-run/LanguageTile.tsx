@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
-    minHeight: 140,
+    minHeight: 122,
     justifyContent: "space-between",
     padding: 12,
     borderWidth: 2,

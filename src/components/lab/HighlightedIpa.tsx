@@ -5,7 +5,7 @@ import { useTheme } from "@/theme/ThemeContext";
 
 type Props = { variant: Pick<Variant, "ipa" | "phonemes">; activeIndex: number | null };
 
-/** The text of an `IpaText`, with one phoneme in the primary colour. */
+/** The text of an `IpaText`, with one phoneme highlighted. */
 export function HighlightedIpa({ variant: { ipa, phonemes }, activeIndex }: Props) {
   const { colors } = useTheme();
   if (activeIndex === null) return ipa;
@@ -21,7 +21,9 @@ export function HighlightedIpa({ variant: { ipa, phonemes }, activeIndex }: Prop
   return (
     <>
       {ipa.slice(0, startIndex)}
-      <Text style={{ color: colors.primary }}>{ipa.slice(startIndex, endIndex)}</Text>
+      <Text style={{ color: colors.onPrimaryContainer, backgroundColor: colors.primaryContainer }}>
+        {ipa.slice(startIndex, endIndex)}
+      </Text>
       {ipa.slice(endIndex)}
     </>
   );

@@ -16,6 +16,7 @@ import {
 import type { Accent } from "@/domain/languages";
 import { getTranscriptionAccent } from "@/domain/wordAudio";
 import type { ScreenProps } from "@/navigation/routes";
+import { MAX_FIXED_FONT_SCALE } from "@/theme/typography";
 
 import { LabContent } from "./LabContent";
 import { LabSkeleton } from "./LabSkeleton";
@@ -77,6 +78,7 @@ export function LabScreen({ navigation, route: { params } }: ScreenProps<"Lab">)
               accessibilityLabel: t(`common.accentNames.${value}`),
             }))}
             value={getTranscriptionAccent(accent ?? "US")}
+            maxFontScale={MAX_FIXED_FONT_SCALE}
             onChange={setChosenAccent}
           />
         )}

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { getColumnWidth, useColumnCount } from "@/components/ui/keyGrid";
 import { LeftToRight } from "@/components/ui/LeftToRight";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Phoneme } from "@/data/generated/types.gen";
-import { MIN_TOUCH_SIZE, SCREEN_GUTTER } from "@/theme/metrics";
+import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { MAX_FIXED_FONT_SCALE, SERIF_FONT_FAMILY } from "@/theme/typography";
 
@@ -15,16 +16,11 @@ type Props = {
   onSelect: (index: number) => void;
 };
 
-/** Up to this many chips share one row; more wrap into rows of equal chips. */
-const MAX_CHIPS_PER_ROW = 7;
-
 export function PhonemeChips({ phonemes, activeIndex, onSelect }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
-  const fittingChipCount = Math.floor((width - 2 * SCREEN_GUTTER) / MIN_TOUCH_SIZE);
-  const rowCount = Math.ceil(phonemes.length / Math.min(MAX_CHIPS_PER_ROW, fittingChipCount));
-  const widthPercent = Math.floor(1000 / Math.ceil(phonemes.length / rowCount)) / 10;
+  const rowCount = Math.ceil(phonemes.length / useColumnCount());
+  const width = getColumnWidth(Math.ceil(phonemes.length / rowCount));
 
   return (
     <LeftToRight role="radiogroup" aria-label={t("lab.phonemes")} style={styles.row}>
@@ -37,7 +33,7 @@ export function PhonemeChips({ phonemes, activeIndex, onSelect }: Props) {
             aria-label={t("lab.phoneme", { position: index + 1, total: phonemes.length, symbol })}
             aria-checked={isActive}
             onPress={() => onSelect(index)}
-            style={[styles.touchArea, { width: `${widthPercent}%` }]}
+            style={[styles.touchArea, { width }]}
           >
             <View
               style={[styles.chip, { backgroundColor: isActive ? colors.primary : colors.surface }]}

@@ -48,6 +48,7 @@ export function PlaybackBar({ playback }: Props) {
             variant="caption"
             color="textSecondary"
             numberOfLines={1}
+            ellipsizeMode="middle"
           >
             {credit.filter(Boolean).join(" · ")}
           </Text>

@@ -16,20 +16,22 @@ import type { ScreenProps } from "@/navigation/routes";
 import type { BillingPlan } from "@/services/billing";
 import { useIsLargeText } from "@/theme/useFontScale";
 
+import { BenefitList } from "./BenefitList";
+import { PaywallHeading } from "./PaywallHeading";
 import { PlanOption } from "./PlanOption";
-import { ProPitch } from "./ProPitch";
 import { useContinueWhenPro } from "./useContinueWhenPro";
 
 const PLAN_ORDER: BillingPlan[] = ["yearly", "monthly"];
 
 export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
   const { t } = useTranslation();
+  const { reason } = route.params;
   const offersQuery = useBillingOffers();
   const [selectedPlan, setSelectedPlan] = useState<BillingPlan>();
   const [notice, setNotice] = useState<PurchaseNotice | null>(null);
   const { activeRequest, purchase, restore } = usePurchaseFlow(setNotice);
-  // With large text the price is out of view, so the purchase button scrolls with it.
-  const isActionFixed = !useIsLargeText();
+  // At large text the benefits would hide the price, so the plans and their button come first.
+  const isLargeText = useIsLargeText();
   useContinueWhenPro();
 
   const offers = PLAN_ORDER.flatMap(
@@ -89,7 +91,8 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
         />
       </ScreenHeader>
       <ScrollBody isTextOnly={offers.length === 0}>
-        <ProPitch reason={route.params.reason} />
+        <PaywallHeading reason={reason} />
+        {!isLargeText && <BenefitList reason={reason} />}
         {offersQuery.isPending && <SkeletonList rowCount={PLAN_ORDER.length} rowHeight={68} />}
         {offers.length > 0 && (
           <View role="radiogroup" aria-label={t("paywall.plans")} style={styles.plans}>
@@ -103,13 +106,14 @@ export function PaywallScreen({ route, navigation }: ScreenProps<"Paywall">) {
             ))}
           </View>
         )}
-        {!isActionFixed && renderAction()}
+        {isLargeText && renderAction()}
+        {isLargeText && <BenefitList reason={reason} />}
       </ScrollBody>
       <BottomBar>
         {notice && notice !== "unlocked" && !activeRequest && (
           <Notice isError={notice === "failed"} message={t(`paywall.notices.${notice}`)} />
         )}
-        {isActionFixed && renderAction()}
+        {!isLargeText && renderAction()}
       </BottomBar>
     </Screen>
   );

@@ -1,7 +1,7 @@
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SCREEN_GUTTER } from "@/theme/metrics";
+import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 
 type Props = ViewProps & {
@@ -10,27 +10,36 @@ type Props = ViewProps & {
 };
 
 /** Holds a screen's main controls within reach of a thumb. */
-export function BottomBar({ isRaised = false, style, ...viewProps }: Props) {
+export function BottomBar({ isRaised = false, style, children, ...viewProps }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // On a tablet the surface extends past the content column to the window's edges.
+  const sideMargin = Math.max(0, useWindowDimensions().width - MAX_CONTENT_WIDTH) / 2;
 
   return (
     <View
       {...viewProps}
-      style={[
-        styles.bar,
-        { paddingBottom: Math.max(insets.bottom, 12) },
-        isRaised && {
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-          borderTopWidth: 1,
-        },
-        style,
-      ]}
-    />
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 12) }, style]}
+    >
+      {isRaised && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.surface,
+            {
+              marginHorizontal: -sideMargin,
+              backgroundColor: colors.surface,
+              borderColor: colors.border,
+            },
+          ]}
+        />
+      )}
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { gap: 8, paddingHorizontal: SCREEN_GUTTER, paddingTop: 12 },
+  surface: { borderTopWidth: 1 },
 });

@@ -2,8 +2,7 @@ import type { ComponentProps } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { MAX_CONTENT_WIDTH, SCREEN_GUTTER } from "@/theme/metrics";
-import { getTypeStyle, type TextVariant } from "@/theme/typography";
-import { useFontScale } from "@/theme/useFontScale";
+import { getTypeStyle, MAX_FONT_SCALE, type TextVariant } from "@/theme/typography";
 
 import { Text } from "./Text";
 
@@ -13,28 +12,39 @@ type Props = Omit<ComponentProps<typeof Text>, "variant" | "children"> & {
   reservedWidth?: number;
 };
 
-/** The mean advance of a bold character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.55;
+/** The approximate advance of a character of Inter ExtraBold, in em. */
+function getCharacterWidthEm(character: string): number {
+  if (/[mwMW]/.test(character)) return 0.92;
+  if (/[fijlrtI '-]/.test(character)) return 0.38;
+  return /\p{Lu}/u.test(character) ? 0.72 : 0.62;
+}
+
+function estimateWidthEm(text: string): number {
+  return [...text].reduce((widthEm, character) => widthEm + getCharacterWidthEm(character), 0);
+}
 
 /** A target-language term in the largest size at which no word is split across lines. */
 export function Headword({ text, reservedWidth = 0, ...textProps }: Props) {
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const fontScale = useFontScale();
   const availableWidth = width - 2 * SCREEN_GUTTER - reservedWidth;
-
-  function fitsOneLine(line: string, variant: TextVariant): boolean {
-    const { fontSize, maxFontScale = fontScale } = getTypeStyle(variant);
-    const characterWidth = fontSize * Math.min(fontScale, maxFontScale) * CHARACTER_WIDTH_RATIO;
-    return line.length * characterWidth <= availableWidth;
-  }
+  const maxFontSize = availableWidth / Math.max(...text.split(" ").map(estimateWidthEm));
 
   function selectVariant(): TextVariant {
-    if (fitsOneLine(text, "display")) return "display";
-    return text.split(" ").every((word) => fitsOneLine(word, "title")) ? "title" : "heading";
+    const isOneLine = estimateWidthEm(text) * getTypeStyle("display").fontSize <= availableWidth;
+    if (isOneLine) return "display";
+    return getTypeStyle("title").fontSize <= maxFontSize ? "title" : "heading";
   }
 
+  const variant = selectVariant();
+  const { fontSize, maxFontScale = MAX_FONT_SCALE } = getTypeStyle(variant);
+
   return (
-    <Text isTargetLanguage variant={selectVariant()} {...textProps}>
+    <Text
+      isTargetLanguage
+      variant={variant}
+      maxFontSizeMultiplier={Math.max(1, Math.min(maxFontScale, maxFontSize / fontSize))}
+      {...textProps}
+    >
       {text}
     </Text>
   );

@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
     minHeight: 32,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
 });

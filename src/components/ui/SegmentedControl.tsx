@@ -2,14 +2,16 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
+import { MAX_FONT_SCALE } from "@/theme/typography";
 
 import type { ChoiceProps } from "./option";
 import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
 
-type Props<Value> = ChoiceProps<Value> & { style?: StyleProp<ViewStyle> };
+type Props<Value> = ChoiceProps<Value> & { maxFontScale?: number; style?: StyleProp<ViewStyle> };
 
 export function SegmentedControl<Value extends string | number>({
+  maxFontScale = MAX_FONT_SCALE,
   style,
   ...choiceProps
 }: Props<Value>) {
@@ -24,7 +26,12 @@ export function SegmentedControl<Value extends string | number>({
       optionStyle={styles.touchArea}
       renderOption={(label, isSelected) => (
         <View style={[styles.segment, isSelected && { backgroundColor: selectedBackground }]}>
-          <Text isCentered variant="label" color={isSelected ? selectedColor : "textSecondary"}>
+          <Text
+            isCentered
+            variant="label"
+            maxFontSizeMultiplier={maxFontScale}
+            color={isSelected ? selectedColor : "textSecondary"}
+          >
             {label}
           </Text>
         </View>

@@ -8,19 +8,22 @@ import { getTypeStyle } from "@/theme/typography";
 import { Headword } from "../Headword";
 
 installFakeTimers();
+beforeEach(() => setWindow({ width: 390, fontScale: 1 }));
 
 test.each([
-  { text: "Worcestershire", fontScale: 1, expectedVariant: "display" },
-  { text: "internationalization committee", fontScale: 1, expectedVariant: "title" },
-  { text: "Worcestershire", fontScale: 2, expectedVariant: "title" },
-  { text: "internationalization", fontScale: 2, expectedVariant: "heading" },
-] as const)(
-  "$text has the $expectedVariant size at font scale $fontScale",
-  async ({ text, fontScale, expectedVariant }) => {
-    setWindow({ width: 390, fontScale });
-    await renderScreen(() => <Headword text={text} />);
-    expect(screen.getByText(text)).toHaveStyle({
-      fontSize: getTypeStyle(expectedVariant).fontSize,
-    });
-  },
-);
+  { text: "Worcestershire", expectedVariant: "display" },
+  { text: "internationalization committee", expectedVariant: "title" },
+  { text: "Donaudampfschifffahrtsgesellschaft", expectedVariant: "heading" },
+] as const)("$text has the $expectedVariant size", async ({ text, expectedVariant }) => {
+  await renderScreen(() => <Headword text={text} />);
+  expect(screen.getByText(text)).toHaveStyle({ fontSize: getTypeStyle(expectedVariant).fontSize });
+});
+
+test("large text does not widen a word beyond its row", async () => {
+  const availableWidth = 242;
+  // In Chromium at the display size, read from a screenshot.
+  const wordWidth = 171;
+  await renderScreen(() => <Headword text="pneumonia" reservedWidth={350 - availableWidth} />);
+  const { maxFontSizeMultiplier } = screen.getByText("pneumonia").props;
+  expect(wordWidth * maxFontSizeMultiplier).toBeLessThanOrEqual(availableWidth);
+});
