@@ -5,12 +5,12 @@ import { OfflineState } from "@/components/ui/OfflineState";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { NoClipsYet } from "@/components/word-sheet/NoClipsYet";
 import { resolveAccent, type AccentFilter } from "@/domain/languages";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { ClipPlayerSkeleton } from "./ClipPlayerSkeleton";
 import { HitPlayer } from "./HitPlayer";
+import { NoClipsYet } from "./NoClipsYet";
 import { useHitList } from "./useHitList";
 import { useSearchMetering } from "./useSearchMetering";
 

@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ClipCaption } from "@/components/playback/ClipCaption";
 import { Transcript } from "@/components/transcript/Transcript";
 import { SectionHeader } from "@/components/ui/SectionHeader";
-import { PronunciationRow } from "@/components/word-sheet/PronunciationRow";
 import type { Hit } from "@/data/generated";
 import { getSpeakerAccent } from "@/domain/speakerAccent";
 import { findTermTokens } from "@/domain/termMatching";
@@ -14,6 +13,7 @@ import type { Player } from "@/services/playback/player";
 import { SCREEN_GUTTER } from "@/theme/metrics";
 
 import { EverySpeakerButton } from "./EverySpeakerButton";
+import { PronunciationRow } from "./PronunciationRow";
 
 type Props = {
   term: string;
@@ -23,7 +23,7 @@ type Props = {
   setIsEverySpeaker: (isEnabled: boolean) => void;
 };
 
-/** On a lower window, divided by the font scale, the caption scrolls with the transcript. */
+/** In a shorter window, divided by the font scale, the caption scrolls with the transcript. */
 const MIN_HEIGHT_FOR_FIXED_CAPTION = 740;
 
 /** The subtitle, pronunciation and transcript below a hit's video. */

@@ -7,15 +7,15 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
+import { PlayWordButton } from "@/components/word-sheet/PlayWordButton";
+import { WordHeading } from "@/components/word-sheet/WordHeading";
 import type { AccentCount } from "@/data/generated/types.gen";
 import { isUnpronounceableError, usePronunciation } from "@/data/pronunciationQueries";
 import type { Accent, AccentFilter, TargetLanguage } from "@/domain/languages";
 import { useWordAudio } from "@/hooks/useWordAudio";
 
 import { LabButton } from "./LabButton";
-import { PlayWordButton } from "./PlayWordButton";
 import { SuggestionList } from "./SuggestionList";
-import { WordHeading } from "./WordHeading";
 
 type Props = {
   term: string;
