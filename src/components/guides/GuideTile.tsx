@@ -53,9 +53,9 @@ const styles = StyleSheet.create({
   tile: {
     minHeight: TILE_HEIGHT,
     alignItems: "center",
-    justifyContent: "center",
     paddingHorizontal: 8,
-    paddingVertical: 14,
+    paddingTop: 26,
+    paddingBottom: 18,
     borderRadius: CORNER_RADIUS,
   },
   eyebrow: { marginTop: 14 },

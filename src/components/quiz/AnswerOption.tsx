@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -11,6 +11,7 @@ export type OptionState = "open" | "closed" | "correct" | "incorrect";
 
 type Props = { text: string; state: OptionState; onPress: () => void };
 
+const MARK_SIZE = 24;
 const MARKS = {
   correct: {
     icon: "checkmark-circle",
@@ -53,7 +54,9 @@ export function AnswerOption({ text, state, onPress }: Props) {
       >
         {text}
       </Text>
-      {mark && <Icon name={mark.icon} size={24} color={mark.color} />}
+      <View style={styles.mark}>
+        {mark && <Icon name={mark.icon} size={MARK_SIZE} color={mark.color} />}
+      </View>
     </Pressable>
   );
 }
@@ -70,4 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
   },
   text: { flex: 1, fontSize: 17 },
+  // Always reserved, so that an answer does not reflow the text.
+  mark: { width: MARK_SIZE },
 });
