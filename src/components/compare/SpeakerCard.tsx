@@ -12,6 +12,8 @@ import { VoiceCard } from "./VoiceCard";
 type Props = { target: ComparisonTarget; comparison: Comparison };
 
 const PADDING_AND_BUTTON_WIDTH = 106;
+/** Above this, a long word would split beside the play button. */
+const MAX_WORD_FONT_SCALE = 1.5;
 
 export function SpeakerCard({ target, comparison }: Props) {
   const { t } = useTranslation();
@@ -31,7 +33,11 @@ export function SpeakerCard({ target, comparison }: Props) {
       }
     >
       <LeftToRight>
-        <Headword text={target.word} reservedWidth={PADDING_AND_BUTTON_WIDTH} />
+        <Headword
+          text={target.word}
+          reservedWidth={PADDING_AND_BUTTON_WIDTH}
+          maxFontSizeMultiplier={MAX_WORD_FONT_SCALE}
+        />
         {target.ipa !== undefined && <IpaText size={20}>{target.ipa}</IpaText>}
       </LeftToRight>
     </VoiceCard>

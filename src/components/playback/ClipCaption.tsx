@@ -78,7 +78,7 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
           >
             · {license}
           </Text>
-          <Icon name="information-circle-outline" size={15} color="textSecondary" />
+          <Icon isInline name="information-circle-outline" size={15} color="textSecondary" />
         </Touchable>
       </LeftToRight>
       {shownSource && <SourceSheet source={shownSource} onClose={() => setShownSource(null)} />}

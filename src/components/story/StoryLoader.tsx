@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { StageFrame } from "@/components/playback/StageFrame";
 import { Button } from "@/components/ui/Button";
@@ -8,7 +8,7 @@ import { OfflineState } from "@/components/ui/OfflineState";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { Skeleton, SkeletonList } from "@/components/ui/Skeleton";
+import { SkeletonList } from "@/components/ui/Skeleton";
 import { StateView } from "@/components/ui/StateView";
 import { isNotFoundError } from "@/data/apiClient";
 import type { Story } from "@/data/generated";
@@ -16,6 +16,7 @@ import { useStoryQuery } from "@/data/storyQueries";
 import type { StoryProgress } from "@/domain/stories";
 import { useStoryProgress } from "@/hooks/useStoryProgress";
 import { useAppNavigation } from "@/navigation/routes";
+import { useTheme } from "@/theme/ThemeContext";
 
 type Props = {
   storyId: string;
@@ -26,6 +27,7 @@ type Props = {
 /** The frame of a story's screens, with their loading and error states. */
 export function StoryLoader({ storyId, children }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { data: story, error, isFetching, refetch } = useStoryQuery(storyId);
   const progressById = useStoryProgress();
@@ -50,7 +52,12 @@ export function StoryLoader({ storyId, children }: Props) {
     return (
       <>
         <StageFrame>
-          <Skeleton height="100%" radius={0} />
+          <ActivityIndicator
+            aria-hidden
+            size="large"
+            color={colors.onMediaOverlay}
+            style={StyleSheet.absoluteFill}
+          />
         </StageFrame>
         <ScrollBody scrollEnabled={false} contentContainerStyle={styles.skeleton}>
           <SkeletonList rowCount={5} rowHeight={48} />

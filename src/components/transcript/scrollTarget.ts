@@ -2,9 +2,11 @@ import { findSegmentIndex, findTokenIndex, type Segment } from "@/domain/transcr
 
 export type ScrollTarget = { index: number; viewPosition: number };
 
+type RowMetrics = { fontScale: number; fitsViewport: (index: number) => boolean };
+
 /** Where the active sentence rests, from 0 (top of the viewport) to 1 (bottom). */
 export const RESTING_VIEW_POSITION = 0.3;
-/** At font scale 1, a row with more tokens may be taller than the viewport. It scrolls in steps. */
+/** A row with more tokens scrolls in steps, as does any that is taller than the viewport. */
 const LONG_ROW_TOKEN_COUNT = 30;
 const TOKENS_PER_STEP = 8;
 
@@ -12,12 +14,11 @@ const TOKENS_PER_STEP = 8;
 export function getScrollTarget(
   segments: readonly Segment[],
   positionMs: number,
-  fontScale: number,
+  { fontScale, fitsViewport }: RowMetrics,
 ): ScrollTarget {
   const index = findSegmentIndex(segments, positionMs);
   const tokens = segments[index]?.tokens ?? [];
-  // Larger text has both more lines and taller ones.
-  if (tokens.length * fontScale ** 2 <= LONG_ROW_TOKEN_COUNT) {
+  if (tokens.length === 0 || (tokens.length <= LONG_ROW_TOKEN_COUNT && fitsViewport(index))) {
     return { index, viewPosition: RESTING_VIEW_POSITION };
   }
   const tokenIndex = Math.max(0, findTokenIndex(tokens, positionMs));

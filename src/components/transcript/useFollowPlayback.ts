@@ -34,8 +34,13 @@ export function useFollowPlayback<Row extends Segment>(
     if (!isEnabled || !isFollowing) return;
     let previousTarget: ScrollTarget | undefined;
 
+    function fitsViewport(index: number): boolean {
+      const list = listRef.current;
+      return !list || (list.getLayout(index)?.height ?? 0) <= list.getWindowSize().height;
+    }
+
     function scrollToPosition(positionMs: number): void {
-      const target = getScrollTarget(segments, positionMs, fontScale);
+      const target = getScrollTarget(segments, positionMs, { fontScale, fitsViewport });
       if (
         target.index === previousTarget?.index &&
         target.viewPosition === previousTarget.viewPosition
