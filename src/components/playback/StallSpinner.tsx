@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { usePlayerState } from "@/hooks/playback/usePlayer";
 import { useDebouncedValue } from "@/hooks/useDebouncedValue";
 import type { Player } from "@/services/playback/player";
-import { useTheme } from "@/theme/ThemeContext";
+
+import { StageSpinner } from "./StageSpinner";
 
 type Props = { player: Player };
 
@@ -14,7 +14,6 @@ const SPINNER_DELAY_MS = 300;
 /** Covers a stage while its player waits for data. */
 export function StallSpinner({ player }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isWaiting = usePlayerState(
     player,
     ({ status }) => status === "loading" || status === "buffering",
@@ -22,12 +21,5 @@ export function StallSpinner({ player }: Props) {
   const isStalled = useDebouncedValue(isWaiting, SPINNER_DELAY_MS) && isWaiting;
   if (!isStalled) return null;
 
-  return (
-    <ActivityIndicator
-      aria-label={t("common.loading")}
-      size="large"
-      color={colors.onMediaOverlay}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  return <StageSpinner aria-label={t("common.loading")} />;
 }

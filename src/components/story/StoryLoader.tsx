@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { StageFrame } from "@/components/playback/StageFrame";
+import { StageSpinner } from "@/components/playback/StageSpinner";
 import { Button } from "@/components/ui/Button";
 import { OfflineState } from "@/components/ui/OfflineState";
 import { Screen } from "@/components/ui/Screen";
@@ -16,7 +17,6 @@ import { useStoryQuery } from "@/data/storyQueries";
 import type { StoryProgress } from "@/domain/stories";
 import { useStoryProgress } from "@/hooks/useStoryProgress";
 import { useAppNavigation } from "@/navigation/routes";
-import { useTheme } from "@/theme/ThemeContext";
 
 type Props = {
   storyId: string;
@@ -27,7 +27,6 @@ type Props = {
 /** The frame of a story's screens, with their loading and error states. */
 export function StoryLoader({ storyId, children }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { data: story, error, isFetching, refetch } = useStoryQuery(storyId);
   const progressById = useStoryProgress();
@@ -52,12 +51,7 @@ export function StoryLoader({ storyId, children }: Props) {
     return (
       <>
         <StageFrame>
-          <ActivityIndicator
-            aria-hidden
-            size="large"
-            color={colors.onMediaOverlay}
-            style={StyleSheet.absoluteFill}
-          />
+          <StageSpinner aria-hidden />
         </StageFrame>
         <ScrollBody scrollEnabled={false} contentContainerStyle={styles.skeleton}>
           <SkeletonList rowCount={5} rowHeight={48} />
