@@ -49,12 +49,17 @@ def align_recording(item: RecordingItem, work_directory: Path) -> AlignedRecordi
     return AlignedRecording(media, item.lang, segments)
 
 
-def transcode_recording(
-    recording: AlignedRecording, work_directory: Path, *, keep_video: bool = True
-) -> DeliveryFiles:
+def transcode_recording(recording: AlignedRecording, work_directory: Path) -> DeliveryFiles:
     """Produce one file of the whole recording, for which `recording.segments` hold unchanged."""
-    end_ms = recording.media.duration_ms
-    return transcode_range(recording, 0, end_ms, work_directory / "whole", keep_video=keep_video)
+    return transcode_range(recording, 0, recording.media.duration_ms, work_directory / "whole")
+
+
+def transcode_audio(recording: AlignedRecording, work_directory: Path) -> Path:
+    """Like `transcode_recording`, without the video track and the thumbnail."""
+    media = recording.media
+    return encode_range(
+        media, 0, media.duration_ms, work_directory / "whole", keep_video=False
+    ).path
 
 
 def transcode_range(

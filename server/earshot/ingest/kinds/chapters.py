@@ -16,7 +16,7 @@ from earshot.ingest.exercise_entries import (
 from earshot.ingest.items import RecordingItem, RequiredText, Text
 from earshot.ingest.jobs.kind import JobKind
 from earshot.ingest.media.covers import save_cover, select_cover_color
-from earshot.ingest.pipeline import align_recording, transcode_recording
+from earshot.ingest.pipeline import align_recording, transcode_audio
 from earshot.ingest.storage import replace_stored_files
 from earshot.lessons.exercises import KeyWord, Question
 from earshot.lessons.generation.content_words import collect_content_words
@@ -59,7 +59,7 @@ def prepare_chapter(item: ChapterItem, work_directory: Path) -> PreparedChapter:
         segments=recording.segments,
         authored_questions=locate_questions(item.quiz, recording.segments),
         authored_key_words=locate_key_words(item.vocab, recording.segments),
-        audio_path=transcode_recording(recording, work_directory, keep_video=False).media_path,
+        audio_path=transcode_audio(recording, work_directory),
         cover_path=cover_path,
         clips=prepare_clips(recording, work_directory),
     )
