@@ -11,42 +11,13 @@ from earshot.alignment.connected_speech import FRENCH_ELISIONS, Symbols, derive_
 from earshot.alignment.document import DocumentWord
 from earshot.alignment.phones import PhoneGroup, has_phones, map_to_phones
 from earshot.alignment.readings import expand_word
+from earshot.phonetics.arpabet import convert_arpabet
 from earshot.phonetics.g2p import phonemize_word
 from earshot.phonetics.symbols import Variety, get_variety
 from earshot.text import Accent, Language, normalize_spelling
 
 _WORD_CACHE_SIZE = 8192
 _VOWEL_LETTERS = "aeiouyh"
-_SYMBOLS_BY_PHONE = {
-    "AH0": "ə",
-    "AH": "ʌ",
-    "ER0": "ɚ",
-    "ER": "ɝ",
-    "AA": "ɑ",
-    "AE": "æ",
-    "AO": "ɔ",
-    "AW": "aʊ",
-    "AY": "aɪ",
-    "EH": "ɛ",
-    "EY": "eɪ",
-    "IH": "ɪ",
-    "IY": "i",
-    "OW": "oʊ",
-    "OY": "ɔɪ",
-    "UH": "ʊ",
-    "UW": "u",
-    "CH": "tʃ",
-    "DH": "ð",
-    "G": "ɡ",
-    "HH": "h",
-    "JH": "dʒ",
-    "NG": "ŋ",
-    "R": "ɹ",
-    "SH": "ʃ",
-    "TH": "θ",
-    "Y": "j",
-    "ZH": "ʒ",
-}
 
 
 @dataclass(frozen=True, slots=True)
@@ -131,11 +102,6 @@ def _look_up_cmudict(spelling: str) -> list[Symbols]:
     forms: list[Symbols] = []
     index = dictionary.find(f"\n{spelling} ")
     while entry := entry_pattern.match(dictionary, index):
-        forms.append(tuple(map(_convert_phone, entry[1].split())))
+        forms.append(tuple(map(convert_arpabet, entry[1].split())))
         index = entry.end()
     return forms
-
-
-def _convert_phone(phone: str) -> str:
-    unstressed = phone.rstrip("012")
-    return _SYMBOLS_BY_PHONE.get(phone) or _SYMBOLS_BY_PHONE.get(unstressed, unstressed.lower())

@@ -10,13 +10,8 @@ from earshot.lexicon.records import PartOfSpeech, Sense
 from earshot.lexicon.sources import wordnet
 from earshot.lexicon.sources.package_files import locate_package_file
 from earshot.lexicon.sources.record_table import RecordTable
+from earshot.phonetics.arpabet import convert_arpabet
 
-_ARPABET_TABLE = """
-AA:ɑ AE:æ AH:ʌ AH0:ə AO:ɔ AW:aʊ AY:aɪ EH:ɛ ER:ɝ ER0:ɚ EY:eɪ IH:ɪ IY:i OW:oʊ OY:ɔɪ UH:ʊ UW:u
-B:b CH:tʃ D:d DH:ð F:f G:ɡ HH:h JH:dʒ K:k L:l M:m N:n NG:ŋ P:p R:ɹ S:s SH:ʃ T:t TH:θ V:v W:w
-Y:j Z:z ZH:ʒ
-"""
-_IPA_BY_ARPABET = dict(item.split(":") for item in _ARPABET_TABLE.split())
 _STRESS_MARKS = {"1": "ˈ", "2": "ˌ"}
 # CMUdict marks a secondary stress on these when they end a word unreduced: `tomato`, `happy`.
 _WEAK_FINAL_VOWELS = {"OW2": "OW0", "IY2": "IY0"}
@@ -53,13 +48,12 @@ def _read_cmudict() -> Iterator[tuple[str, str]]:
         phones = transcription.split()
         phones[-1] = _WEAK_FINAL_VOWELS.get(phones[-1], phones[-1])
         # Spaces keep `t ʃ` in `nutshell` apart from the affricate.
-        yield headword.partition("(")[0], " ".join(map(_convert_arpabet, phones))
+        yield headword.partition("(")[0], " ".join(map(_convert_with_stress, phones))
 
 
 @cache
-def _convert_arpabet(phone: str) -> str:
-    symbol = _IPA_BY_ARPABET.get(phone) or _IPA_BY_ARPABET[phone[:-1]]
-    return _STRESS_MARKS.get(phone[-1], "") + symbol
+def _convert_with_stress(phone: str) -> str:
+    return _STRESS_MARKS.get(phone[-1], "") + convert_arpabet(phone)
 
 
 def _add_wordnet_senses(records: RecordTable) -> None:
