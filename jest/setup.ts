@@ -1,3 +1,8 @@
+import { setWindow } from "@/testing/setWindow";
+
+// React Native's mock reports a width of 750 and a font scale of 2.
+beforeEach(() => setWindow({ width: 390, fontScale: 1 }));
+
 // Mocks of native modules, which do not exist in Node. Everything else runs unmocked.
 
 jest.mock("@react-native-async-storage/async-storage", () =>

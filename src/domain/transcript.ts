@@ -6,7 +6,7 @@ export type Token = TimeRange & { text: string; norm: string };
 export type Segment = TimeRange & { text: string; startsParagraph: boolean; tokens: Token[] };
 
 /** Playback starts this long before a word, so that its first sound is whole. */
-export const LEAD_IN_MS = 150;
+const LEAD_IN_MS = 150;
 
 /** Shorter than `LEAD_IN_MS`, because an isolated word must not include the previous one. */
 const WORD_LEAD_IN_MS = 30;

@@ -35,7 +35,7 @@ export function createChapter(index: number, overrides: Partial<Chapter> = {}): 
   };
 }
 
-export function createBook(chapters: Chapter[], overrides: Partial<Audiobook> = {}): Audiobook {
+function createBook(chapters: Chapter[], overrides: Partial<Audiobook> = {}): Audiobook {
   return {
     id: "emma",
     title: "Emma",

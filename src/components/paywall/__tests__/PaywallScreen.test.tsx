@@ -9,7 +9,6 @@ import { setWindow } from "@/testing/setWindow";
 import { PRO_STATUS } from "@/testing/testServices";
 
 installFakeTimers();
-beforeEach(() => setWindow({ width: 390, fontScale: 1 }));
 
 const TRIAL_BUTTON = { name: "Start 3-day free trial" };
 

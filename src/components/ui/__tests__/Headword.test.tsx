@@ -8,7 +8,6 @@ import { getTypeStyle } from "@/theme/typography";
 import { Headword } from "../Headword";
 
 installFakeTimers();
-beforeEach(() => setWindow({ width: 390, fontScale: 1 }));
 
 test.each([
   { text: "Worcestershire", expectedVariant: "display" },
