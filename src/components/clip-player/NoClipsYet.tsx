@@ -7,6 +7,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
+import { DefinitionList } from "@/components/word-sheet/DefinitionList";
 import { PlayWordButton } from "@/components/word-sheet/PlayWordButton";
 import { WordHeading } from "@/components/word-sheet/WordHeading";
 import type { AccentCount } from "@/data/generated/types.gen";
@@ -34,6 +35,7 @@ export function NoClipsYet({ term, lang, accent, otherAccents = [], onSelectAcce
   // A best hit here would be in an accent that the user has filtered out.
   const audio = useWordAudio({ ...request, audioUrl: pronunciation?.audioUrl });
   const isUnpronounceable = isUnpronounceableError(error);
+  const definitions = pronunciation?.definitions ?? [];
 
   return (
     <View style={styles.body}>
@@ -57,6 +59,14 @@ export function NoClipsYet({ term, lang, accent, otherAccents = [], onSelectAcce
             <BookmarkButton word={term} lang={lang} ipa={pronunciation?.ipa} variant="tonal" />
             <PlayWordButton word={term} audio={audio} />
           </WordHeading>
+          {definitions.length > 0 && (
+            <DefinitionList
+              word={term}
+              definitions={definitions}
+              collapsedCount={1}
+              hasContext={false}
+            />
+          )}
           <LabButton request={request} />
         </Card>
       )}

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { FakeApi } from "@/testing/fakeApi";
 import { installFakeTimers } from "@/testing/fakeTimers";
-import { createPronunciation } from "@/testing/pronunciationFactory";
+import { createDefinition, createPronunciation } from "@/testing/pronunciationFactory";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { NoClipsYet } from "../NoClipsYet";
@@ -32,6 +32,15 @@ installFakeTimers();
 it("marks a rule-based pronunciation as estimated", async () => {
   await renderNoClips();
   expect(await screen.findByText("Estimated from the spelling")).toBeOnTheScreen();
+});
+
+it("defines a word that has no clips", async () => {
+  const definitions = [createDefinition("A timetable")];
+  const api = new FakeApi({ "/pronunciation/en/rota": createPronunciation({ definitions }) });
+  await renderScreen(() => <NoClipsYet term="rota" lang="en" onSelectAccent={jest.fn()} />, {
+    services: { httpAdapter: api.adapter },
+  });
+  expect(await screen.findByText("A timetable")).toBeOnTheScreen();
 });
 
 it("searches for a spelling correction", async () => {
