@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { CAPTION_HEIGHT } from "@/components/playback/ClipCaption";
 import { StageFrame } from "@/components/playback/StageFrame";
+import { StageSpinner } from "@/components/playback/StageSpinner";
 import { PLAY_BUTTON_SIZE } from "@/components/playback/TransportControls";
 import { BottomBar } from "@/components/ui/BottomBar";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -18,12 +19,7 @@ export function ClipPlayerSkeleton() {
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.screen}>
       <StageFrame>
-        <ActivityIndicator
-          aria-hidden
-          size="large"
-          color={colors.onMediaOverlay}
-          style={StyleSheet.absoluteFill}
-        />
+        <StageSpinner aria-hidden />
       </StageFrame>
       <View style={[styles.section, styles.caption, { backgroundColor: colors.surface }]}>
         <Skeleton height={20} width="88%" />

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CreditText } from "@/components/playback/CreditText";
 import { BottomBar } from "@/components/ui/BottomBar";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -14,7 +15,7 @@ export function PlaybackBar({ playback }: Props) {
   const { t } = useTranslation();
   const { hit, hasAudio, isSynthetic, isLocked, isPlaying } = playback;
   const isSlow = playback.isSlow && !isLocked;
-  const credit = hit && [hit.clip.source.speaker || hit.clip.source.title, hit.clip.source.license];
+  const source = hit?.clip.source;
 
   function getVoiceLabel(): string {
     if (!hasAudio) return t("lab.silentVariant");
@@ -42,16 +43,12 @@ export function PlaybackBar({ playback }: Props) {
             {getTimingLabel()}
           </Text>
         )}
-        {credit && (
-          <Text
+        {source && (
+          <CreditText
+            name={source.speaker || source.title}
+            license={source.license}
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
-            {credit.filter(Boolean).join(" · ")}
-          </Text>
+          />
         )}
       </View>
       <IconButton

@@ -6,7 +6,6 @@ import { Subtitle } from "@/components/transcript/Subtitle";
 import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { LeftToRight } from "@/components/ui/LeftToRight";
-import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Clip } from "@/data/generated";
 import type { Segment, TimeRange, Token } from "@/domain/transcript";
@@ -15,6 +14,7 @@ import { MIN_TOUCH_SIZE, SCREEN_GUTTER } from "@/theme/metrics";
 import { useTheme } from "@/theme/ThemeContext";
 import { useFontScale } from "@/theme/useFontScale";
 
+import { CreditText } from "./CreditText";
 import { SourceSheet } from "./SourceSheet";
 
 type Props = {
@@ -60,24 +60,7 @@ export function ClipCaption({ clip, hit, player, termTokens, onWordPress }: Prop
           onPress={() => setShownSource(clip.source)}
           style={[styles.credit, { flexBasis: MIN_CREDIT_WIDTH * fontScale }]}
         >
-          <Text
-            isTargetLanguage
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <Text
-            isTargetLanguage
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.license}
-          >
-            · {license}
-          </Text>
+          <CreditText name={title} license={license} />
           <Icon isInline name="information-circle-outline" size={15} color="textSecondary" />
         </Touchable>
       </LeftToRight>
@@ -97,6 +80,4 @@ const styles = StyleSheet.create({
     gap: 4,
     minHeight: MIN_TOUCH_SIZE,
   },
-  title: { flexShrink: 1 },
-  license: { flexShrink: 0, maxWidth: "60%" },
 });
