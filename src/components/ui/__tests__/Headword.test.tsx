@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
-import { setWindow } from "@/testing/setWindow";
 import { getTypeStyle } from "@/theme/typography";
 
 import { Headword } from "../Headword";
